@@ -1,0 +1,26 @@
+import type { Point } from '../geo';
+import type { Language } from '../language';
+
+/** What rarely changes about a station. Stock is kept apart, so that a new count rebuilds no index. */
+export interface Station extends Point {
+  id: string;
+  name: string;
+  nameEn?: string;
+  address: string;
+  addressEn?: string;
+  hours: string;
+}
+
+export interface Stock {
+  /** Null when the back office gave no usable count. It is never shown as zero. */
+  charged: number | null;
+  updatedAt: number | null;
+}
+
+export function stationName(station: Pick<Station, 'name' | 'nameEn'>, language: Language): string {
+  return (language === 'en' && station.nameEn) || station.name;
+}
+
+export function stationAddress(station: Station, language: Language): string {
+  return (language === 'en' && station.addressEn) || station.address;
+}
