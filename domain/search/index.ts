@@ -1,6 +1,11 @@
-import { nearestFirst, type Point } from '../geo';
+import type { Point } from '../geo';
 import type { Station } from '../stations/station';
-import { tidyTyped } from '../typed-text';
+import { Tier } from './costs';
+import { highlightRanges } from './highlight';
+import { interpret } from './interpret';
+import { createRanker } from './ranking';
+import { createScorer } from './scorer';
+import { indexFields } from './station-fields';
 
 export interface SearchHit {
   station: Station;
@@ -13,23 +18,37 @@ export interface SearchResult {
   hits: SearchHit[];
   /** The query as re-read through the other keyboard layout, when that is what was searched. */
   reading: string | null;
+  /** The sorted ranges of a displayed name or address that the query matched. */
   highlight(text: string): [start: number, end: number][];
 }
 
 export interface StationIndex {
+  /** Among equal matches the nearest comes first, or with no `near` the first in the list. */
   search(query: string, near?: Point | null): SearchResult;
 }
 
+/** Room for a pasted name and address. The rest of a longer paste is not read. */
+const LONGEST_QUERY = 160;
+
 export function buildStationIndex(stations: readonly Station[]): StationIndex {
-  const texts = stations.map(({ name, nameEn, address, addressEn }) =>
-    [name, nameEn, address, addressEn].join(' ').toLowerCase(),
-  );
+  const fields = indexFields(stations);
+  const scorer = createScorer(fields);
+  const rank = createRanker(stations);
+
   return {
     search(query, near) {
-      const words = tidyTyped(query).toLowerCase().split(' ');
-      const found = stations.filter((_, at) => words.every((word) => texts[at]?.includes(word)));
-      const hits = (near ? nearestFirst(found, near) : found).map((station) => ({ station, close: false }));
-      return { hits, reading: null, highlight: () => [] };
+      scorer.beginSearch();
+      const { scores, termLists, reading } = interpret(
+        scorer,
+        fields.corpus,
+        query.trimStart().slice(0, LONGEST_QUERY),
+      );
+      const hits: SearchHit[] = [];
+      rank(scores, near).forEach((at) => {
+        const station = stations[at];
+        if (station) hits.push({ station, close: (scores.costs[at] ?? 0) >= Tier.close });
+      });
+      return { hits, reading, highlight: (text) => highlightRanges(text, termLists, scores.best >= Tier.guess) };
     },
   };
 }

@@ -1,0 +1,77 @@
+import { Role } from '../text/alphabet';
+import type { Word } from '../text/fold';
+import { BREAK } from '../text/sections';
+import type { Report } from '../text/vocabulary';
+import { Flaw, forEachOccurrence, type Matcher } from './matcher';
+
+/** Below this, a word is one slip away from too much. A Latin one may still stand for a whole word. */
+const SHORTEST_PART = 5;
+/** From here, half of the word is rare enough to look for in the whole corpus, and so across spaces. */
+const SHORTEST_ACROSS_WORDS = 9;
+
+/**
+ * Where `typed` ends if it is read at `start` with one letter swapped, wrong, missing or extra. -1 if it takes
+ * no slip or more than one. Edit-distance libraries need both ends, which Thai does not mark.
+ */
+export function endAfterSlip(text: string, start: number, typed: string): number {
+  const { length } = typed;
+  let same = 0;
+  while (same < length && text.charCodeAt(start + same) === typed.charCodeAt(same)) same++;
+  if (same === length) return -1;
+
+  const at = start + same;
+  const rest = typed.slice(same + 1);
+  if (at < text.length && text[at] !== BREAK) {
+    const isSwap = text[at] === rest[0] && text[at + 1] === typed[same] && text.startsWith(rest.slice(1), at + 2);
+    if (isSwap) return start + length;
+    if (text[at + 1] === typed[same] && text.startsWith(rest, at + 2)) return start + length + 1;
+    if (text.startsWith(rest, at + 1)) return start + length;
+  }
+  return text.startsWith(rest, at) ? start + length - 1 : -1;
+}
+
+/** One slip leaves the letters before the middle one intact, or those after it, so only those places are tried. */
+function findSlips(text: string, typed: string, visit: (start: number, end: number) => void): void {
+  const middle = typed.length >> 1;
+  const [head, tail] = [typed.slice(0, middle), typed.slice(middle + 1)];
+  const tryAt = (start: number): void => {
+    const end = endAfterSlip(text, start, typed);
+    if (end >= 0) visit(start, end);
+  };
+  forEachOccurrence(text, head, tryAt);
+  forEachOccurrence(text, tail, (at) => {
+    const start = at - middle - 1;
+    if (text.startsWith(head, start)) return;
+    for (let shifted = Math.max(0, start - 1); shifted <= start + 1; shifted++) tryAt(shifted);
+  });
+}
+
+function findShortWordSlips(text: string, typed: string, visit: (start: number, end: number) => void): void {
+  forEachOccurrence(text, BREAK + typed.charAt(0), (at) => {
+    const start = at + BREAK.length;
+    const end = text.indexOf(BREAK, start);
+    if (Math.abs(end - start - typed.length) <= 1 && endAfterSlip(text, start, typed) === end) visit(start, end);
+  });
+}
+
+/** Text that is one slip of the finger away from the word. */
+export function slip({ letters, script }: Word): Matcher {
+  const isLatin = script === Role.latin;
+  return {
+    findAll(corpus, report) {
+      const fromWordStart: Report = (start, end, flaws) => {
+        if (!isLatin || corpus.edges[start]) report(start, end, flaws);
+      };
+      const vocabulary = isLatin ? corpus.latin : corpus.thai;
+      const spread = (start: number, end: number): void => vocabulary.spread(start, end, Flaw.slip, fromWordStart);
+      if (letters.length >= SHORTEST_ACROSS_WORDS) {
+        findSlips(corpus.letters, letters, (start, end) => fromWordStart(start, end, Flaw.slip));
+      } else if (letters.length >= SHORTEST_PART) findSlips(vocabulary.letters, letters, spread);
+      else if (letters.length > 2) findShortWordSlips(vocabulary.letters, letters, spread);
+    },
+    findAt(corpus, start, report) {
+      const end = endAfterSlip(corpus.letters, start, letters);
+      if (end > start && (letters.length >= SHORTEST_PART || corpus.edges[end])) report(start, end, Flaw.slip);
+    },
+  };
+}

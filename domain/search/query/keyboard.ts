@@ -1,0 +1,31 @@
+// The same keys, row by row, on the US layout and on Kedmanee: first plain, then with Shift.
+const US_KEYS = "`1234567890-=qwertyuiop[]\\asdfghjkl;'zxcvbnm,./" + '~!@#$%^&*()_+QWERTYUIOP{}|ASDFGHJKL:"ZXCVBNM<>?';
+const THAI_KEYS = '_ๅ/-ภถุึคตจขชๆไำพะัีรนยบลฃฟหกดเ้่าสวงผปแอิืทมใฝ' + '%+๑๒๓๔ู฿๕๖๗๘๙๐"ฎฑธํ๊ณฯญฐ,ฅฤฆฏโฌ็๋ษศซ.()ฉฮฺ์?ฒฬฦ';
+
+const THAI = /[\u0e01-\u0e5b]/;
+/** A vowel sign or tone mark with no consonant to sit on, or two tone marks on one. */
+const UNWRITABLE_THAI = /(?:^|[ \u0e40-\u0e44])[\u0e30-\u0e3a\u0e45\u0e47-\u0e4e]|[\u0e47-\u0e4c]{2}/;
+const THREE_LETTERS = /[a-z]{3}|[\u0e01-\u0e4c]{3}/i;
+
+function press(text: string, from: string, to: string): string {
+  return Array.from(text, (character) => to[from.indexOf(character)] ?? character).join('');
+}
+
+function switchLayout(chunk: string): string {
+  if (THAI.test(chunk)) return press(chunk, THAI_KEYS, US_KEYS);
+  // Phones curl quotes as they are typed.
+  return /^\d+$/.test(chunk) ? chunk : press(chunk.replace(/[‘’]/g, "'").replace(/[“”]/g, '"'), US_KEYS, THAI_KEYS);
+}
+
+/**
+ * What the same keys give on the other layout, likeliest first: all of the query, then all but the chunks
+ * that make sense as they are and a number at the end.
+ */
+export function otherLayoutReadings(query: string, makesSense: (chunk: string) => boolean): string[] {
+  if (!/[a-z]/i.test(query) && !THAI.test(query)) return [];
+  const whole = query.replace(/\S+/g, switchLayout);
+  const partial = query.replace(/\S*[^\s\d]/g, (chunk) => (makesSense(chunk) ? chunk : switchLayout(chunk)));
+  return [...new Set([whole, partial])].filter(
+    (reading) => reading !== query && THREE_LETTERS.test(reading) && !UNWRITABLE_THAI.test(reading),
+  );
+}

@@ -1,0 +1,55 @@
+import { Role } from '../text/alphabet';
+import type { Corpus } from '../text/corpus';
+import { sliceWord } from '../text/fold';
+import { joinTerms, withKnownForms, type Term } from './terms';
+
+const SHORTEST_HALF = 4;
+const MOST_CUTS = 3;
+
+/** How many letters from the start of `letters` occur together in `text`. */
+function longestKnownStart(text: string, letters: string): number {
+  let length = 0;
+  for (let at = 0; length < letters.length; length++) {
+    at = text.indexOf(letters.slice(0, length + 1), at);
+    if (at < 0) break;
+  }
+  return length;
+}
+
+/** Ways to read an unknown word as two known ones, typed with no space between: บางนาโลตัส. */
+function cutsInTwo(term: Term, { letters: text }: Corpus): Term[][] {
+  const { letters } = term;
+  if (term.script === Role.digit || letters.length < 2 * SHORTEST_HALF) return [];
+  const known = longestKnownStart(text, letters);
+  if (known === letters.length) return [];
+
+  const cuts: Term[][] = [];
+  let cut = Math.min(known, letters.length - SHORTEST_HALF);
+  for (; cut >= SHORTEST_HALF - 1 && cuts.length < MOST_CUTS && text.includes(letters.slice(cut)); cut--) {
+    cuts.push([
+      { ...sliceWord(term, 0, cut), finished: true, respaced: true },
+      { ...sliceWord(term, cut), finished: term.finished, respaced: true },
+    ]);
+  }
+  return cuts;
+}
+
+function doubted(terms: Term[]): Term[] {
+  return terms.map((term) => ({ ...term, doubtful: term.script === Role.latin || term.script === Role.thai }));
+}
+
+/** Looser readings of a query that found nothing convincing: other spacing, and slips of the finger. */
+export function repairs(typed: Term[], corpus: Corpus): Term[][] {
+  const split = withKnownForms(typed);
+  const joined = joinTerms(typed);
+  const cut = typed.flatMap((term, at) =>
+    cutsInTwo(term, corpus).map((halves) => [...typed.slice(0, at), ...halves, ...typed.slice(at + 1)]),
+  );
+  return [
+    doubted(split),
+    // A slip may have made or broken a known form, and then the split is in the wrong place.
+    ...(split.length > typed.length ? [doubted(typed)] : []),
+    ...(joined.length < typed.length ? [joined] : []),
+    ...cut.slice(0, MOST_CUTS),
+  ];
+}

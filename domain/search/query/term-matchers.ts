@@ -1,0 +1,78 @@
+import {
+  afterAnyOf,
+  anywhere,
+  inNames,
+  leftOut,
+  numberStart,
+  onlyFollowing,
+  otherForm,
+  wholeWord,
+} from '../matchers/literal';
+import { Flaw, type Matcher } from '../matchers/matcher';
+import { endAfterSlip, slip } from '../matchers/slip';
+import { latinSound, thaiSound } from '../matchers/sound';
+import { Role } from '../text/alphabet';
+import { isTiny, type Term } from './terms';
+import { KNOWN_FORMS, NUMBER_FILLERS, otherForms, otherReignForms } from './word-forms';
+
+/** From this length, the start of a known form, or a slip in one, stands for it. */
+const SHORTEST_HINT = 5;
+const SHORTEST_POSTCODE_START = 3;
+const LONGEST_BY_SOUND = 32;
+
+function numberMatchers({ letters, finished }: Term): Matcher[] {
+  const whole = wholeWord(letters, Flaw.none);
+  const matchers = [whole, afterAnyOf(NUMBER_FILLERS, whole)];
+  if (finished) return matchers;
+  const start = numberStart(letters);
+  return [...matchers, letters.length >= SHORTEST_POSTCODE_START ? start : onlyFollowing(start)];
+}
+
+function literalMatchers(term: Term): Matcher[] {
+  if (term.script === Role.digit) return numberMatchers(term);
+  if (!isTiny(term)) return [anywhere(term)];
+  const whole = wholeWord(term.letters, Flaw.none);
+  if (term.finished) return [whole, onlyFollowing(anywhere(term))];
+  return [whole, inNames(term), leftOut(Flaw.guess)];
+}
+
+function formsMeant({ letters, finished, doubtful }: Term): string[] {
+  if (letters.length < SHORTEST_HINT) return [letters];
+  return KNOWN_FORMS.filter(
+    (form) =>
+      form[0] === letters[0] &&
+      ((finished ? form === letters : form.startsWith(letters)) ||
+        (doubtful && endAfterSlip(form, 0, letters) === form.length)),
+  );
+}
+
+function formMatchers(term: Term, wordBefore: string): Matcher[] {
+  const matcherFor = (form: string, flaws: number): Matcher =>
+    form.length === 1 ? wholeWord(form, flaws) : otherForm(form, /^(..|[a-z]+)$/.test(form), flaws);
+  return [
+    ...otherReignForms(term.letters, wordBefore).map((form) => onlyFollowing(matcherFor(form, Flaw.otherForm))),
+    ...formsMeant(term).flatMap((meant) => {
+      const flaws = meant.startsWith(term.letters) ? Flaw.otherForm : Flaw.slip;
+      return otherForms(meant).map((form) => matcherFor(form, flaws));
+    }),
+  ];
+}
+
+function soundMatchers(term: Term): Matcher[] {
+  if (term.script === Role.thai) return term.doubtful && term.letters.length > 2 ? [thaiSound(term)] : [];
+  if (term.script !== Role.latin || term.letters.length > LONGEST_BY_SOUND) return [];
+  const matcher = latinSound(term.letters, term.finished);
+  const isSyllable = /[aeiouy]/.test(term.letters) && (term.finished || !isTiny(term));
+  return [isSyllable ? matcher : onlyFollowing(matcher)];
+}
+
+/** Every way in which a term may be found, strictest first. */
+export function matchersFor(term: Term, wordBefore: string): Matcher[] {
+  return [
+    ...literalMatchers(term),
+    ...formMatchers(term, wordBefore),
+    ...soundMatchers(term),
+    ...(term.doubtful ? [slip(term)] : []),
+    ...(term.optional ? [leftOut(Flaw.kindWordMissing)] : []),
+  ];
+}

@@ -1,0 +1,88 @@
+import { Role } from '../text/alphabet';
+import { foldLetters, foldWords, sliceWord, type Word } from '../text/fold';
+import { isKindWord, KNOWN_FORMS } from './word-forms';
+
+/** A word of the query, and what may be assumed about it. */
+export interface Term extends Word {
+  /** False for a last word that nothing follows yet. */
+  finished: boolean;
+  /** Typed with no space before it, so it must follow the term before. */
+  attached?: boolean;
+  /** A station may lack it. */
+  optional?: boolean;
+  /** It may hold a slip of the finger. */
+  doubtful?: boolean;
+  /** It was cut out of a longer word. */
+  respaced?: boolean;
+}
+
+const MOST_WORDS = 24;
+
+// Longest first, so that กรุงเทพมหานคร is not cut after กรุงเทพ. Of the short forms, only two start no other word.
+const LONG_FORMS = KNOWN_FORMS.filter((form) => /^[^a-z]{3}/.test(form)).sort((a, b) => b.length - a.length);
+const KNOWN_THAI_FORM = new RegExp(`(${LONG_FORMS.join('|')}|^${foldLetters('รพ')}|^${foldLetters('รร')})`);
+
+/** Too short to say which station is meant. */
+export function isTiny({ script, letters }: Word): boolean {
+  return script === Role.latin ? letters.length <= 2 : script === Role.thai && letters.length === 1;
+}
+
+/** The words of a query, as the user spaced them. */
+export function typedTerms(query: string): Term[] {
+  const words = foldWords(query).slice(0, MOST_WORDS);
+  const endsInGap = /[\s.,]$/.test(query);
+  return words.map((word, at) => ({ ...word, finished: endsInGap || at < words.length - 1 }));
+}
+
+function splitAtKnownForms(term: Term): Term[] {
+  if (term.script !== Role.thai) return [term];
+  let end = 0;
+  return term.letters
+    .split(KNOWN_THAI_FORM)
+    .filter(Boolean)
+    .map((part, at) => ({
+      ...term,
+      ...sliceWord(term, end, (end += part.length)),
+      finished: term.finished || end < term.letters.length,
+      attached: at > 0,
+    }));
+}
+
+/** ร.พ. and ก.ท.ม. are typed with dots inside too. */
+function joinInitials(terms: Term[]): Term[] {
+  for (let start = 0; start < terms.length; start++) {
+    for (let end = start + 1; terms[start]?.letters.length === 1 && terms[end]?.letters.length === 1; end++) {
+      const [joined] = joinTerms(terms.slice(start, end + 1));
+      if (joined && joined.letters.length > end - start && KNOWN_FORMS.includes(joined.letters)) {
+        return [...terms.slice(0, start), joined, ...joinInitials(terms.slice(end + 1))];
+      }
+    }
+  }
+  return terms;
+}
+
+/** A kind word may be missing only when a name is left to search for, and at most two in a row. */
+function markOptional(terms: Term[]): Term[] {
+  const isKind = terms.map((term) => isKindWord(term.letters) && (term.finished || term.letters.length > 1));
+  const hasName = terms.some((term, at) => !isKind[at] && !isTiny(term) && term.script !== Role.digit);
+  if (!hasName) return terms;
+  return terms.map((term, at) =>
+    isKind[at] && !(isKind[at - 1] && isKind[at - 2]) ? { ...term, optional: true } : term,
+  );
+}
+
+/** Makes each word that has other forms a term of its own: ซอยอารีย์ becomes ซอย and อารีย์. */
+export function withKnownForms(terms: Term[]): Term[] {
+  return markOptional(joinInitials(terms).flatMap(splitAtKnownForms));
+}
+
+/** Drops the spaces between words of one script. Numbers stay apart. */
+export function joinTerms(terms: Term[]): Term[] {
+  const joined: Term[] = [];
+  for (const term of terms) {
+    const last = joined.at(-1);
+    if (last?.script !== term.script || term.script === Role.digit) joined.push(term);
+    else joined[joined.length - 1] = { ...term, letters: last.letters + term.letters, marks: last.marks + term.marks };
+  }
+  return joined;
+}

@@ -1,0 +1,91 @@
+import { foldLetters } from '../text/fold';
+
+function groups(lines: string[]): string[][] {
+  return lines.map((line) => line.split(' ').map(foldLetters));
+}
+
+/** Words that say what kind of place a name is. Addresses often leave them out. */
+const KINDS = groups([
+  'ซอย ซ soi',
+  'ถนน ถ road rd thanon',
+  'ตำบล ต tambon subdistrict',
+  'แขวง khwaeng subdistrict',
+  'อำเภอ อ amphoe amphur district',
+  'เขต khet district',
+  'จังหวัด จ changwat province',
+  'สาขา branch',
+]);
+
+/** Short forms, and English words and brands that cannot be told from the sound of the Thai. */
+const SAME_MEANING = groups([
+  'กรุงเทพมหานคร กรุงเทพ กทม bangkok bkk',
+  'นครราชสีมา โคราช korat khorat',
+  'พระราม rama',
+  'โรงพยาบาล รพ hospital',
+  'โรงเรียน รร school',
+  'โรงแรม รร hotel',
+  'มหาวิทยาลัย มหาลัย ม university univ',
+  'หมู่บ้าน มบ ม village',
+  'หมู่ที่ หมู่ ม moo',
+  'สถานีตำรวจ สน สภ police',
+  'สำนักงาน สนง office',
+  'บริษัท บจก บจ company',
+  'กิโลเมตร กม km',
+  'วิทยาลัย college',
+  'สถานี station stn',
+  'สนามบิน ท่าอากาศยาน airport',
+  'ตลาด market',
+  'วัด temple',
+  'แยก intersection junction',
+  'สะพาน bridge',
+  'ท่าเรือ pier',
+  'อาคาร building bldg',
+  'อนุสาวรีย์ monument',
+  'ปตท ptt',
+  'เซ็นทรัล central',
+  'บิ๊กซี bigc',
+  'บีทีเอส bts',
+  'เอ็มอาร์ที mrt',
+]);
+
+/** The numbers of the roads named after kings, which mean the same only after พระราม. */
+const REIGNS = groups([
+  '1 i หนึ่ง',
+  '2 ii สอง',
+  '3 iii สาม',
+  '4 iv สี่',
+  '5 v ห้า',
+  '6 vi หก',
+  '7 vii เจ็ด',
+  '8 viii แปด',
+  '9 ix เก้า',
+]);
+
+function byForm(all: string[][]): Map<string, string[]> {
+  const found = new Map<string, string[]>();
+  for (const group of all) {
+    for (const form of group) found.set(form, [...(found.get(form) ?? []), ...group.filter((other) => other !== form)]);
+  }
+  return found;
+}
+
+const OTHER_FORMS = byForm([...KINDS, ...SAME_MEANING]);
+const OTHER_REIGN_FORMS = byForm(REIGNS);
+const KIND_WORDS = new Set(KINDS.flat());
+
+export const KNOWN_FORMS: readonly string[] = [...OTHER_FORMS.keys()];
+/** Words that may stand between a road and its number. */
+export const NUMBER_FILLERS: readonly string[] = groups(['ซอย ซ soi ที่ สาย sai']).flat();
+
+export function isKindWord(letters: string): boolean {
+  return KIND_WORDS.has(letters);
+}
+
+export function otherForms(letters: string): readonly string[] {
+  return OTHER_FORMS.get(letters) ?? [];
+}
+
+export function otherReignForms(letters: string, wordBefore: string): readonly string[] {
+  const isReign = wordBefore === 'rama' || otherForms(wordBefore).includes('rama');
+  return (isReign && OTHER_REIGN_FORMS.get(letters)) || [];
+}
