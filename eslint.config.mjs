@@ -39,9 +39,13 @@ const notInHermes = (property, object) => ({ object, property, message: 'Hermes 
 export default defineConfig(
   globalIgnores(['**/.expo', '**/.cache', '**/dist', 'functions/lib', 'test-results']),
   expo,
+  // fast-check and typescript-eslint document their default exports.
+  { files: ['test/**', '*.mjs'], rules: { 'import/no-named-as-default-member': 'off' } },
   {
-    files: ['**/*.{ts,tsx,mts}'],
-    rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)),
+    files: ['**/*.{ts,tsx}'],
+    rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules), {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.png$'] }],
+    }),
   },
   {
     files: ['**/*.{ts,tsx}'],

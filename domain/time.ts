@@ -15,3 +15,8 @@ const BANGKOK_OFFSET_MS = dayjs.tz('2025-01-15 12:00', 'Asia/Bangkok').utcOffset
 export function bangkokClock(epochMs: number): Dayjs {
   return dayjs.utc(epochMs + BANGKOK_OFFSET_MS);
 }
+
+/** Monday is 0. */
+export function bangkokWeekday(epochMs: number): number {
+  return (bangkokClock(epochMs).day() + 6) % 7;
+}

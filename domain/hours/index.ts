@@ -1,4 +1,4 @@
-import { bangkokClock, MINUTE_MS } from '../time';
+import { bangkokClock, bangkokWeekday, MINUTE_MS } from '../time';
 import { DAY_MINUTES, type TimeRange } from './time-range';
 import { readWeek, type Week } from './week';
 
@@ -12,8 +12,7 @@ export type Opening =
   | { state: 'closed'; opensAt: number | null };
 
 const WEEK_MINUTES = 7 * DAY_MINUTES;
-const EPOCH = bangkokClock(0);
-const EPOCH_MINUTE_OF_WEEK = ((EPOCH.day() + 6) % 7) * DAY_MINUTES + EPOCH.hour() * 60;
+const EPOCH_MINUTE_OF_WEEK = bangkokWeekday(0) * DAY_MINUTES + bangkokClock(0).hour() * 60;
 const MOST_REMEMBERED = 5000;
 
 interface Schedule {

@@ -19,6 +19,7 @@ export const colors = {
   warningTint: '#FFFBEB',
   error: '#DC2626',
   errorTint: '#FFF7F7',
+  rider: '#2563EB',
   scrim: 'rgba(17, 24, 39, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.06)',
   raisedShadow: 'rgba(0, 0, 0, 0.1)',

@@ -37,3 +37,15 @@ export const shadows = {
   floating: { boxShadow: `0 2px 8px ${colors.raisedShadow}` },
   upward: { boxShadow: `0 -2px 8px ${colors.raisedShadow}` },
 } as const;
+
+/** Text as it is typed. The field around it shows the focus. */
+export const typing = {
+  flex: 1,
+  minWidth: 0,
+  padding: 0,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+  fontFamily: fonts.regular,
+  fontSize: fontSizes.body,
+  color: colors.text,
+} as const;

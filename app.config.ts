@@ -1,0 +1,81 @@
+import type { ExpoConfig } from 'expo/config';
+import english from './assets/locales/en.json';
+import { version } from './package.json';
+
+const IDENTIFIER = 'app.paitor.rider';
+const BRAND_COLOR = '#0E7490';
+
+const FIREBASE_SETTINGS = {
+  apiKey: 'EXPO_PUBLIC_FIREBASE_API_KEY',
+  projectId: 'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  appId: 'EXPO_PUBLIC_FIREBASE_APP_ID',
+};
+
+function firebaseSettings(env: NodeJS.ProcessEnv): Record<string, string | undefined> {
+  const missing = Object.values(FIREBASE_SETTINGS).filter((name) => !env[name]?.trim());
+  if (missing.length > 0) throw new Error(`Missing Firebase settings: ${missing.join(', ')}. See .env.example.`);
+  return Object.fromEntries(Object.entries(FIREBASE_SETTINGS).map(([key, name]) => [key, env[name]?.trim()]));
+}
+
+export default function appConfig(): ExpoConfig {
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim();
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim();
+  return {
+    name: 'PaiTor',
+    slug: 'paitor',
+    scheme: 'paitor',
+    version,
+    orientation: 'portrait',
+    icon: './assets/icon.png',
+    locales: { en: './assets/locales/en.json', th: './assets/locales/th.json' },
+    ios: {
+      bundleIdentifier: IDENTIFIER,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: IDENTIFIER,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: BRAND_COLOR,
+      },
+      blockedPermissions: [
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'RECORD_AUDIO',
+      ].map((name) => `android.permission.${name}`),
+    },
+    web: { favicon: './assets/favicon.png' },
+    plugins: [
+      ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
+      ['expo-localization', { supportedLocales: ['th', 'en'] }],
+      ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-camera',
+        {
+          cameraPermission: english.ios.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ],
+    extra: {
+      firebase: firebaseSettings(process.env),
+      hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+      eas: { projectId: process.env.EAS_PROJECT_ID || undefined },
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** Singapore, close to riders in Thailand. */
+export const REGION = 'asia-southeast1';

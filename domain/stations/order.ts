@@ -1,0 +1,13 @@
+import type { Language } from '../language';
+import { stationName, type Station } from './station';
+
+const collators: Record<Language, Intl.Collator> = {
+  th: new Intl.Collator('th', { numeric: true }),
+  en: new Intl.Collator('en', { numeric: true }),
+};
+
+/** Dictionary order of the names as shown: a leading Thai vowel sorts by its consonant, and 71 comes before 101. */
+export function byName(stations: readonly Station[], language: Language): Station[] {
+  const { compare } = collators[language];
+  return [...stations].sort((a, b) => compare(stationName(a, language), stationName(b, language)));
+}

@@ -1,0 +1,5 @@
+import { drawIcons } from './icons';
+import { drawMarkers } from './markers';
+
+drawIcons();
+drawMarkers();

@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, space } from '../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  checked: boolean;
+  onChange(checked: boolean): void;
+}
+
+export const Chip = memo(function Chip({ label, icon, checked, onChange }: Props): ReactNode {
+  const ink = checked ? 'onAction' : 'label';
+  return (
+    <Touch role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)}>
+      <Row style={[styles.chip, checked && styles.checked]}>
+        <Icon name={checked ? 'checkmark' : icon} size={16} color={ink} />
+        <Text bold size="small" color={ink} maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      </Row>
+    </Touch>
+  );
+});
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 36,
+    columnGap: space.tight,
+    paddingHorizontal: space.wideGap,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    ...shadows.card,
+  },
+  checked: { borderColor: colors.action, backgroundColor: colors.action },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, space, tones, type Tone } from '../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+export interface NoticeProps {
+  tone: Tone;
+  message: string;
+  icon?: IconName;
+  /** Makes the whole notice a button. */
+  action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
+}
+
+const ICONS: Record<Tone, IconName> = {
+  info: 'information-circle-outline',
+  neutral: 'information-circle-outline',
+  good: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+};
+
+export function Notice({ tone, message, icon = ICONS[tone], action, style }: NoticeProps): ReactNode {
+  const { ink, ground } = tones[tone];
+  const frame = [styles.notice, { backgroundColor: colors[ground] }, style];
+  const content = (
+    <>
+      <Icon name={icon} size={20} color={ink} />
+      <Text fill size="small" color={ink}>
+        {message}
+        {action && <Text bold size="small" color="action">{` ${action.label}`}</Text>}
+      </Text>
+    </>
+  );
+  return action ? (
+    <Touch onPress={action.onPress} style={frame}>
+      {content}
+    </Touch>
+  ) : (
+    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={frame}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.wideGap,
+    paddingVertical: space.gap,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,79 @@
+import Supercluster from 'supercluster';
+import { isInside, nearestFirst, type Point } from '../../../domain/geo';
+import type { Station } from '../../../domain/stations/station';
+import { fitCamera, MAX_ZOOM, visibleBounds, type Camera, type Frame } from './camera';
+import { extentOf, toPixel, WORLD_SIZE } from './projection';
+
+// The selected pin and the rider's dot make it 150.
+const MOST_GROUPS = 148;
+const RADIUS = 52;
+const OFFSCREEN_MARGIN = 48;
+const MOST_HIDDEN_IN_CLUSTERS = 40;
+
+/** One station is drawn as a pin, and more as a cluster. */
+export interface Group extends Point {
+  key: string;
+  size: number;
+  members(): Station[];
+}
+
+export type Grouping = (camera: Camera, frame: Frame) => Group[];
+
+/** Indexes a zoom level when it is first seen. A rider sees few of them before the search or a filter changes. */
+export function groupStations(stations: readonly Station[]): Grouping {
+  const levels = new Map<number, Supercluster<Station>>();
+  const index = (zoom: number): Supercluster<Station> =>
+    new Supercluster<Station>({ minZoom: zoom, maxZoom: zoom, radius: RADIUS, extent: WORLD_SIZE }).load(
+      stations.map((station) => ({
+        type: 'Feature',
+        properties: station,
+        geometry: { type: 'Point', coordinates: [station.lng, station.lat] },
+      })),
+    );
+
+  return (camera, frame) => {
+    const zoom = Math.min(MAX_ZOOM, Math.floor(camera.zoom + 0.01));
+    const level = levels.get(zoom) ?? index(zoom);
+    levels.set(zoom, level);
+    const { west, south, east, north } = visibleBounds(camera, frame, OFFSCREEN_MARGIN);
+    const groups = level.getClusters([west, south, east, north], zoom).map(({ geometry, properties }): Group => {
+      if (!('cluster' in properties)) {
+        return { key: properties.id, lat: properties.lat, lng: properties.lng, size: 1, members: () => [properties] };
+      }
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      const members = (): Station[] => level.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties);
+      return { key: `${lat}/${lng}`, lat, lng, size: properties.point_count, members };
+    });
+    return groups.length > MOST_GROUPS ? nearestFirst(groups, camera.center).slice(0, MOST_GROUPS) : groups;
+  };
+}
+
+/** A camera that splits the cluster, or null when its stations stand at one spot and no zoom would. */
+export function splitCamera(members: readonly Point[], current: Camera, frame: Frame): Camera | null {
+  const { width, height } = extentOf(members);
+  const splitsAt = Math.ceil(Math.log2((2 * RADIUS) / Math.max(width, height)));
+  if (splitsAt > MAX_ZOOM || current.zoom >= MAX_ZOOM) return null;
+  const { center, zoom } = fitCamera(members, frame, MAX_ZOOM);
+  return { center, zoom: Math.max(zoom, splitsAt) };
+}
+
+/** Stations in view that the stock filter hides. All that would come back as a pin, and the nearest of the rest. */
+export function hiddenInView(
+  hidden: readonly Station[],
+  groups: readonly Group[],
+  camera: Camera,
+  frame: Frame,
+): Station[] {
+  const bounds = visibleBounds(camera, frame, 0);
+  const clusters = groups.filter(({ size }) => size > 1).map((group) => toPixel(group, camera.zoom));
+  const alone: Station[] = [];
+  const inClusters: Station[] = [];
+  for (const station of nearestFirst(
+    hidden.filter((station) => isInside(station, bounds)),
+    camera.center,
+  )) {
+    const { x, y } = toPixel(station, camera.zoom);
+    (clusters.some((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < RADIUS) ? inClusters : alone).push(station);
+  }
+  return [...alone, ...inClusters.slice(0, MOST_HIDDEN_IN_CLUSTERS)];
+}

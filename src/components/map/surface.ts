@@ -1,0 +1,36 @@
+import { createContext, type ComponentType, type ReactNode } from 'react';
+import type { ImageRequireSource } from 'react-native';
+import type { Point } from '../../../domain/geo';
+import type { Camera, Frame } from './camera';
+
+export interface CanvasProps {
+  /** The canvas starts here, and goes to each new object. */
+  target: Camera;
+  animated: boolean;
+  frame: Frame;
+  /** True while the list lies over the map. */
+  covered: boolean;
+  onSettled(camera: Camera): void;
+  onGesture(): void;
+  onPress(): void;
+  onLoaded(): void;
+  children: ReactNode;
+}
+
+export interface MarkerProps extends Point {
+  image: ImageRequireSource;
+  width: number;
+  height: number;
+  anchorY: number;
+  layer: number;
+  label: string;
+  onPress?(): void;
+}
+
+/** Only draws. What to draw and where to look is decided above it. */
+export interface MapSurface {
+  Canvas: ComponentType<CanvasProps>;
+  Marker: ComponentType<MarkerProps>;
+}
+
+export const MapSurfaceContext = createContext<MapSurface | null>(null);

@@ -1,0 +1,26 @@
+import { isStale } from '../../../domain/freshness';
+import { distanceKm } from '../../../domain/geo';
+import { openingAt, type Opening } from '../../../domain/hours';
+import type { Station, Stock } from '../../../domain/stations/station';
+import type { Surroundings } from '../../types/surroundings';
+import { useStock } from './useStock';
+
+export interface StationFacts extends Stock {
+  opening: Opening;
+  /** In a straight line from the rider. */
+  km: number | null;
+  /** The count may be out of date. */
+  doubtful: boolean;
+}
+
+export function useStationFacts(station: Station, { stock, position, now, live }: Surroundings): StationFacts {
+  const { charged, updatedAt } = useStock(stock, station.id);
+  const km = position && distanceKm(position, station);
+  return {
+    charged,
+    updatedAt,
+    opening: openingAt(station.hours, now),
+    km,
+    doubtful: charged !== null && (!live || isStale(updatedAt, now)),
+  };
+}

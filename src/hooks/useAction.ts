@@ -1,0 +1,25 @@
+import { useRef, useState } from 'react';
+import { reasonOf, type Reason } from '../../domain/reasons';
+import { showRefusal } from '../services/toastService';
+
+interface Action {
+  busy: boolean;
+  run(work: () => Promise<unknown>): Promise<void>;
+}
+
+/** Runs one request at a time, so that a double tap sends one, and shows why it failed. */
+export function useAction(onRefusal: (reason: Reason) => void = showRefusal): Action {
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  return {
+    busy,
+    async run(work) {
+      if (running.current) return;
+      running.current = true;
+      setBusy(true);
+      await work().catch((error: unknown) => onRefusal(reasonOf(error)));
+      running.current = false;
+      setBusy(false);
+    },
+  };
+}

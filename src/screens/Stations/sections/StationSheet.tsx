@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { closesBeforeArrival } from '../../../../domain/stations/availability';
+import { stationName, type Station } from '../../../../domain/stations/station';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { Sheet, type SheetFrame } from '../../../components/Sheet';
+import { describeCount, describeOpening, describeTrip, OPENING_COLORS } from '../../../components/stations/describe';
+import { StockTile } from '../../../components/stations/StockTile';
+import { useStationFacts } from '../../../components/stations/useStationFacts';
+import { Text } from '../../../components/Text';
+import { useLiveStock } from '../../../hooks/useStations';
+import { useText } from '../../../i18n/useText';
+import type { Surroundings } from '../../../types/surroundings';
+import { Alternatives } from './Alternatives';
+import { StationActions } from './StationActions';
+import { StationAddress } from './StationAddress';
+import { WeekHours } from './WeekHours';
+
+interface Props {
+  station: Station;
+  surroundings: Surroundings;
+  frame: SheetFrame;
+  onChoose(station: Station): void;
+}
+
+export function StationSheet({ station, surroundings, frame, onChoose }: Props): ReactNode {
+  const { t, format } = useText();
+  const { now } = surroundings;
+  const facts = useStationFacts(station, surroundings);
+  const { charged, updatedAt, opening, km, doubtful } = facts;
+  useLiveStock([station]);
+
+  const closed = opening.state === 'closed';
+  const closesFirst = km !== null && closesBeforeArrival(opening, km, now);
+  const age = updatedAt !== null && charged !== null && t('stations.updated', { age: format.age(updatedAt, now) });
+  const freshness = [age, doubtful && t('common.stale')].filter(Boolean).join(' · ');
+
+  return (
+    <Sheet {...frame} title={stationName(station, format.language)} footer={<StationActions station={station} />}>
+      <Row>
+        <View style={styles.summary}>
+          <Text bold aria-live="polite">
+            {describeCount(charged, t)}
+          </Text>
+          {freshness !== '' && (
+            <Text size="caption" color={doubtful ? 'warning' : 'secondary'}>
+              {freshness}
+            </Text>
+          )}
+          <Text bold size="small" color={OPENING_COLORS[opening.state]}>
+            {describeOpening(opening, now, t, format)}
+          </Text>
+          {km !== null && (
+            <Text size="small" color="label">
+              {t('stations.estimate', { trip: describeTrip(km, t, format) })}
+            </Text>
+          )}
+        </View>
+        <StockTile charged={charged} closed={closed} />
+      </Row>
+      {closesFirst && <Notice tone="warning" message={t('stations.closesFirst')} />}
+      {(closed || closesFirst || charged === 0) && (
+        <Alternatives station={station} surroundings={surroundings} onChoose={onChoose} />
+      )}
+      <StationAddress station={station} />
+      <WeekHours hours={station.hours} now={now} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1 } });

@@ -1,0 +1,38 @@
+import { FirebaseError } from 'firebase/app';
+import { createUserWithEmailAndPassword, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { Refusal, type Reason } from '../../domain/reasons';
+import { auth } from '../firebase/app';
+import { requireConnection } from './connectionService';
+
+const AUTH_REASONS: Record<string, Reason> = {
+  'auth/network-request-failed': 'no_connection',
+  'auth/timeout': 'no_connection',
+  'auth/email-already-in-use': 'email_in_use',
+  'auth/invalid-credential': 'wrong_password',
+  'auth/wrong-password': 'wrong_password',
+  'auth/user-not-found': 'wrong_password',
+  'auth/user-disabled': 'account_closed',
+  'auth/too-many-requests': 'too_many_tries',
+};
+
+async function withReasons(attempt: () => Promise<unknown>): Promise<void> {
+  requireConnection();
+  try {
+    await attempt();
+  } catch (error) {
+    const reason = error instanceof FirebaseError && AUTH_REASONS[error.code];
+    throw reason ? new Refusal(reason) : error;
+  }
+}
+
+export function signUpWithEmail(email: string, password: string): Promise<void> {
+  return withReasons(() => createUserWithEmailAndPassword(auth, email, password));
+}
+
+export function signInWithEmail(email: string, password: string): Promise<void> {
+  return withReasons(() => signInWithEmailAndPassword(auth, email, password));
+}
+
+export function signOutRider(): Promise<void> {
+  return signOut(auth);
+}

@@ -1,0 +1,64 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import { distanceKm, type Point } from '../../domain/geo';
+import { MINUTE_MS } from '../../domain/time';
+import { openAppSettings } from './linkService';
+import { observable, type Observable } from './observable';
+
+const FIX_TIMEOUT_MS = 10_000;
+const LAST_KNOWN_MAX_AGE_MS = 30 * MINUTE_MS;
+const JITTER_KM = 0.02;
+
+export interface Whereabouts {
+  status: 'locating' | 'found' | 'denied' | 'off' | 'noAnswer';
+  position: Point | null;
+}
+
+const current = observable<Whereabouts>({ status: 'locating', position: null });
+export const whereabouts: Observable<Whereabouts> = current;
+
+function report(status: Whereabouts['status'], position: Point | null): void {
+  if (status !== current.get().status || position !== current.get().position) current.set({ status, position });
+}
+
+function reportFix(fix: Location.LocationObject | null): void {
+  if (!fix) return;
+  const [before, position] = [current.get().position, { lat: fix.coords.latitude, lng: fix.coords.longitude }];
+  report('found', before && distanceKm(before, position) < JITTER_KM ? before : position);
+}
+
+async function findPosition(ask: 'never' | 'once' | 'again'): Promise<void> {
+  let { status } = await Location.getForegroundPermissionsAsync();
+  if ((ask === 'once' && status === 'undetermined') || (ask === 'again' && status !== 'granted')) {
+    ({ status } = await Location.requestForegroundPermissionsAsync());
+  }
+  if (status !== 'granted') return report('denied', null);
+  if (!(await Location.hasServicesEnabledAsync())) return report('off', null);
+  if (['denied', 'off'].includes(current.get().status)) report('locating', null);
+  if (!current.get().position) reportFix(await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }));
+  reportFix(
+    await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }),
+  );
+}
+
+/** Settles within ten seconds, since the device may never answer. A later fix is still reported. */
+export async function locate(ask: 'never' | 'once' | 'again'): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FIX_TIMEOUT_MS)));
+  await Promise.race([findPosition(ask).catch(() => undefined), timeout]);
+  clearTimeout(timer);
+  if (current.get().status === 'locating') report('noAnswer', null);
+}
+
+/** Takes the shortest way to a position. Resolves to false when only the rider can open the right settings. */
+export async function turnOnLocation(): Promise<boolean> {
+  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (status === 'denied' && !canAskAgain) return openAppSettings();
+  if (current.get().status === 'off') {
+    if (Platform.OS !== 'android') return openAppSettings();
+    await Location.enableNetworkProviderAsync().catch(() => undefined);
+  }
+  if (!current.get().position) report('locating', null);
+  await locate('again');
+  return current.get().status !== 'denied';
+}

@@ -1,0 +1,11 @@
+import Toast from 'react-native-toast-message';
+import type { Reason } from '../../domain/reasons';
+import { i18n } from '../i18n';
+
+export function showToast(type: 'success' | 'error', message: string): void {
+  Toast.show({ type, text1: message });
+}
+
+export function showRefusal(reason: Reason): void {
+  showToast('error', i18n.t(`reasons.${reason}`));
+}
