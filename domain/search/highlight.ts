@@ -1,20 +1,21 @@
 import { runPricer, Tier } from './costs';
-import type { Term } from './query/terms';
-import { nextRuns, type Run } from './runs';
+import { findMatches, nextRuns, type Run, type SoughtTerm } from './runs';
 import { buildCorpus, type Corpus } from './text/corpus';
 import { foldWords } from './text/fold';
 
-export type Range = [start: number, end: number];
+type Range = [start: number, end: number];
 
 /** Signs drawn on the letter before them. ำ is one too, also when it is typed as ํ and า. */
 const CLUSTER =
   /เเ|[^](?:\u0e4d[\u0e48-\u0e4b]?\u0e32|\u0e31|[\u0e33-\u0e3a]|[\u0e47-\u0e4e]|[\u0300-\u036f]|[\u200b-\u200d])*/g;
 
 /** For each term, the run that explains it best: the one with the most terms, then the cheapest. */
-function bestRuns(corpus: Corpus, terms: Term[], withGuesses: boolean): Run[] {
+function bestRuns(corpus: Corpus, sought: SoughtTerm[], withGuesses: boolean): Run[] {
+  const terms = sought.map(({ term }) => term);
   let runs: Run[] = [];
-  const candidates = terms.flatMap((_, lastTerm) => {
-    runs = nextRuns(corpus, terms.slice(0, lastTerm + 1), runs, () => 1);
+  const candidates = sought.flatMap(({ term, matchers }, lastTerm) => {
+    const matches = matchers.map((matcher) => findMatches(corpus, matcher));
+    runs = nextRuns(corpus, terms.slice(0, lastTerm), runs, { term, matchers, matches }, () => 1);
     const price = runPricer(corpus, lastTerm === terms.length - 1, () => false);
     return runs.map((run) => ({ run, first: run.firstTerm, last: lastTerm, cost: price(run) }));
   });
@@ -29,12 +30,12 @@ function bestRuns(corpus: Corpus, terms: Term[], withGuesses: boolean): Run[] {
 }
 
 /** Finds the terms in one displayed text, by searching it as a corpus of its own. */
-export function highlightRanges(text: string, termLists: Term[][], withGuesses: boolean): Range[] {
+export function highlightRanges(text: string, splits: SoughtTerm[][], withGuesses: boolean): Range[] {
   const corpus = buildCorpus([text], []);
   const origins: number[] = [];
   foldWords(text, origins);
   const matched = new Uint8Array(text.length);
-  for (const { start, end } of termLists.flatMap((terms) => bestRuns(corpus, terms, withGuesses))) {
+  for (const { start, end } of splits.flatMap((sought) => bestRuns(corpus, sought, withGuesses))) {
     matched.fill(1, origins[start], (origins[end - 1] ?? 0) + 1);
   }
 

@@ -38,17 +38,15 @@ export function buildStationIndex(stations: readonly Station[]): StationIndex {
   return {
     search(query, near) {
       scorer.beginSearch();
-      const { scores, termLists, reading } = interpret(
-        scorer,
-        fields.corpus,
-        query.trimStart().slice(0, LONGEST_QUERY),
-      );
+      const typed = query.trimStart().slice(0, LONGEST_QUERY);
+      const { scores, splits, reading = null, shortened } = interpret(scorer, fields.corpus, typed);
+      const closeFrom = shortened ? Tier.exact : Tier.close;
       const hits: SearchHit[] = [];
       rank(scores, near).forEach((at) => {
         const station = stations[at];
-        if (station) hits.push({ station, close: (scores.costs[at] ?? 0) >= Tier.close });
+        if (station) hits.push({ station, close: (scores.costs[at] ?? 0) >= closeFrom });
       });
-      return { hits, reading, highlight: (text) => highlightRanges(text, termLists, scores.best >= Tier.guess) };
+      return { hits, reading, highlight: (text) => highlightRanges(text, splits, scores.best >= Tier.guess) };
     },
   };
 }

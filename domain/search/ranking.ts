@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '../geo';
-import { NOT_FOUND, Tier } from './costs';
-import type { Scores } from './scorer';
+import { costLimit, NOT_FOUND } from './costs';
+import type { Scores } from './scores';
 
 const HALF_EARTH_KM = 20_100;
 
@@ -25,7 +25,7 @@ export function createRanker(places: readonly Point[]): (scores: Scores, near?: 
   return ({ costs, found, best }, near) => {
     if (near?.lat !== origin?.lat || near?.lng !== origin?.lng) tieBreaks.fill(0);
     origin = near ? { lat: near.lat, lng: near.lng } : null;
-    const limit = best < Tier.guess ? Tier.guess : NOT_FOUND;
+    const limit = costLimit(best);
     const keys = new Float64Array(found.length);
     let kept = 0;
     found.forEach((station) => {

@@ -1,5 +1,4 @@
 import { Flaw, type Matcher } from './matchers/matcher';
-import { matchersFor } from './query/term-matchers';
 import type { Term } from './query/terms';
 import type { Corpus } from './text/corpus';
 import type { Report } from './text/vocabulary';
@@ -15,7 +14,27 @@ export interface Run {
   costBefore: number;
 }
 
-function continueRuns(corpus: Corpus, runs: readonly Run[], matchers: Matcher[], termFlaws: number): Run[] {
+/** A term, the ways to find it, and where they find it by itself. */
+export interface SoughtTerm {
+  term: Term;
+  matchers: Matcher[];
+  matches: Run[][];
+}
+
+/** What the terms so far cost in the station of a field, or MISSING. */
+export type CostSoFar = (field: number) => number;
+export const MISSING = 0;
+
+export function findMatches(corpus: Corpus, matcher: Matcher): Run[] {
+  const matches: Run[] = [];
+  const { fieldAt } = corpus;
+  matcher.findAll?.(corpus, (start, end, flaws) => {
+    matches.push({ field: fieldAt(start), start, end, flaws, firstTerm: 0, costBefore: 0 });
+  });
+  return matches;
+}
+
+function continueRuns(corpus: Corpus, runs: readonly Run[], matchers: Matcher[]): Run[] {
   const continued: Run[] = [];
   let run: Run;
   let lastEnd: number;
@@ -24,44 +43,44 @@ function continueRuns(corpus: Corpus, runs: readonly Run[], matchers: Matcher[],
     if (end === lastEnd) return;
     lastEnd = end;
     const { field, start, firstTerm, costBefore } = run;
-    continued.push({ field, start, end, flaws: run.flaws | flaws | termFlaws, firstTerm, costBefore });
+    continued.push({ field, start, end, flaws: run.flaws | flaws, firstTerm, costBefore });
   };
-  const tryMatcher = (matcher: Matcher): void => matcher.findAt(corpus, run.end, report);
   runs.forEach((next) => {
     run = next;
     lastEnd = -1;
-    matchers.forEach(tryMatcher);
+    for (let at = 0; at < matchers.length; at++) matchers[at]?.findAt(corpus, next.end, report);
   });
   return continued;
 }
 
-/**
- * The runs that end with the last of `terms`: those of the term before that go on, and new ones.
- * `costSoFar` gives what the earlier terms cost in a field's station, or 0 if it lacks one of them.
- */
+/** True when a match need hold none of these terms. */
+export function areOptional(terms: readonly Term[]): boolean {
+  return terms.every((term) => term.optional);
+}
+
+/** The runs that end with a term: the `runs` of the term before that go on, and new ones. */
 export function nextRuns(
   corpus: Corpus,
-  terms: readonly Term[],
+  earlier: readonly Term[],
   runs: readonly Run[],
-  costSoFar: (field: number) => number,
+  { term, matchers, matches }: SoughtTerm,
+  costSoFar: CostSoFar,
 ): Run[] {
-  const term = terms.at(-1);
-  if (!term) return [];
-  const earlier = terms.slice(0, -1);
-  const matchers = matchersFor(term, earlier.at(-1)?.letters ?? '');
-  const termFlaws = term.respaced ? Flaw.respaced : Flaw.none;
-  const next = continueRuns(corpus, runs, matchers, termFlaws);
+  const next = continueRuns(corpus, runs, matchers);
+  const opens = areOptional(earlier);
+  if (term.attached && !opens) return next;
 
-  const mayOpen = earlier.every(({ optional }) => optional);
-  if (term.attached && !mayOpen) return next;
-  const startFlaws = termFlaws | (mayOpen && earlier.length > 0 ? Flaw.kindWordMissing : Flaw.none);
-  const firstTerm = mayOpen ? 0 : earlier.length;
-  const { fieldAt } = corpus;
-  const report: Report = (start, end, flaws) => {
-    const field = fieldAt(start);
-    const costBefore = mayOpen ? 0 : costSoFar(field);
-    if (mayOpen || costBefore) next.push({ field, start, end, flaws: flaws | startFlaws, firstTerm, costBefore });
+  const added = (term.respaced ? Flaw.respaced : 0) | (opens && earlier.length > 0 ? Flaw.kindWordMissing : 0);
+  const firstTerm = opens ? 0 : earlier.length;
+  const startRun = (match: Run): void => {
+    const cost = costSoFar(match.field);
+    if (cost === MISSING) return;
+    if (opens && !added) next.push(match);
+    else {
+      const { field, start, end, flaws } = match;
+      next.push({ field, start, end, flaws: flaws | added, firstTerm, costBefore: opens ? 0 : cost });
+    }
   };
-  matchers.forEach((matcher) => matcher.findAll(corpus, report));
+  matches.forEach((found) => found.forEach(startRun));
   return next;
 }

@@ -1,75 +1,92 @@
-import { addCosts, NOT_FOUND, runPricer } from './costs';
-import type { Term } from './query/terms';
-import { nextRuns, type Run } from './runs';
+import { addCosts, runPricer } from './costs';
+import type { Matcher } from './matchers/matcher';
+import { matchersFor } from './query/term-matchers';
+import { anchorOf, type Term } from './query/terms';
+import { createRecentCache } from './recent-cache';
+import { areOptional, findMatches, MISSING, nextRuns, type CostSoFar, type Run, type SoughtTerm } from './runs';
+import { emptyScores, lowerCost, type Scores } from './scores';
 import type { StationFields } from './station-fields';
 
-export interface Scores {
-  /** By station; 0 where a term is missing. */
-  costs: Uint16Array;
-  /** The stations that have every term. */
-  found: number[];
-  best: number;
-}
-
-interface Step extends Scores {
-  runs: Run[];
+/** What the cheapest way to find all the terms costs in each station. */
+export interface Scored {
+  scores: Scores;
+  sought: SoughtTerm[];
 }
 
 export interface Scorer {
-  /** What the cheapest way to find all the terms costs in each station. */
-  score(terms: readonly Term[]): Scores;
-  /** Drops the work that the last search did not use. The rest saves the next keystroke all but its last word. */
+  score(terms: readonly Term[]): Scored;
+  /** Drops the work that the last search did not use. The rest spares the next keystroke all but its last word. */
   beginSearch(): void;
 }
 
-const START: Step = { costs: new Uint16Array(0), found: [], best: NOT_FOUND, runs: [] };
-
-function lower(scores: Scores, station: number, cost: number): void {
-  const known = scores.costs[station];
-  if (!known) scores.found.push(station);
-  else if (known <= cost) return;
-  scores.costs[station] = cost;
-  if (cost < scores.best) scores.best = cost;
+/** The state after some of the terms. */
+interface Step {
+  runs: Run[];
+  scores: Scores;
 }
 
-function takeStep(fields: StationFields, previous: Step, terms: readonly Term[], endsQuery: boolean): Step {
+const FIRST_STEP: Step = { runs: [], scores: emptyScores(0) };
+
+function priceRuns(fields: StationFields, runs: Run[], endsQuery: boolean): Scores {
   const { corpus, stationOf, stationCount, hasEnglish } = fields;
-  const runs = nextRuns(corpus, terms, previous.runs, (field) => previous.costs[stationOf[field] ?? 0] ?? 0);
   const price = runPricer(corpus, endsQuery, hasEnglish);
-  const step: Step = { costs: new Uint16Array(stationCount), found: [], best: NOT_FOUND, runs };
+  const scores = emptyScores(stationCount);
   runs.forEach((run) => {
-    lower(step, stationOf[run.field] ?? 0, run.costBefore ? addCosts(run.costBefore, price(run)) : price(run));
+    lowerCost(scores, stationOf[run.field] ?? 0, run.costBefore ? addCosts(run.costBefore, price(run)) : price(run));
   });
-  return step;
+  return scores;
+}
+
+/** 1 for each station that has the term. */
+function stationsWith({ stationOf, stationCount }: StationFields, { matches }: SoughtTerm): Int32Array {
+  const marked = new Int32Array(stationCount);
+  matches.forEach((found) => found.forEach(({ field }) => (marked[stationOf[field] ?? 0] = 1)));
+  return marked;
 }
 
 export function createScorer(fields: StationFields): Scorer {
-  let earlier = new Map<string, Step>();
-  let current = new Map<string, Step>();
+  const { corpus, stationOf, stationCount } = fields;
+  const everyStation = new Int32Array(stationCount).fill(1);
+  const searches = createRecentCache<{ matcher: Matcher; matches: Run[] }>();
+  const steps = createRecentCache<Step>();
+
+  function seek(term: Term, before: Term | undefined): SoughtTerm {
+    const done = matchersFor(term, before).map((matcher) =>
+      searches.get(matcher.key, () => ({ matcher, matches: findMatches(corpus, matcher) })),
+    );
+    return { term, matchers: done.map(({ matcher }) => matcher), matches: done.map(({ matches }) => matches) };
+  }
+
+  function score(terms: readonly Term[]): Scored {
+    // Common words such as "soi" are followed up only in the stations that have the query's most telling word.
+    const anchorTerm = anchorOf(terms);
+    const anchor = anchorTerm && seek(anchorTerm, terms[terms.indexOf(anchorTerm) - 1]);
+    const sought: SoughtTerm[] = [];
+    let step = FIRST_STEP;
+    let key = JSON.stringify([anchorTerm]);
+    for (const [at, term] of terms.entries()) {
+      const next = anchor?.term === term ? anchor : seek(term, terms[at - 1]);
+      const endsQuery = at === terms.length - 1;
+      const earlier = terms.slice(0, at);
+      const isSkippable = areOptional([...earlier, term]);
+      sought.push(next);
+      step = steps.get((key += JSON.stringify([term, endsQuery])), () => {
+        const opening = (): Int32Array => (anchor ? stationsWith(fields, anchor) : everyStation);
+        const costs = areOptional(earlier) ? opening() : step.scores.costs;
+        const costSoFar: CostSoFar = (field) => costs[stationOf[field] ?? 0] ?? MISSING;
+        const runs = nextRuns(corpus, earlier, step.runs, next, costSoFar);
+        return { runs, scores: priceRuns(fields, isSkippable ? [] : runs, endsQuery) };
+      });
+      if (step.runs.length === 0 && !isSkippable) break;
+    }
+    return { scores: step.scores, sought };
+  }
+
   return {
+    score,
     beginSearch() {
-      [earlier, current] = [current, new Map()];
-    },
-    score(terms) {
-      let step = START;
-      let key = '';
-      for (const [at, term] of terms.entries()) {
-        const endsQuery = at === terms.length - 1;
-        key += JSON.stringify([term, endsQuery]);
-        step = current.get(key) ?? earlier.get(key) ?? takeStep(fields, step, terms.slice(0, at + 1), endsQuery);
-        current.set(key, step);
-        if (step.found.length === 0 && !term.optional) break;
-      }
-      return step;
+      searches.nextRound();
+      steps.nextRound();
     },
   };
-}
-
-/** Each station at the lowest cost that either reading gives it. */
-export function mergeScores(a: Scores, b: Scores): Scores {
-  if (a.found.length === 0) return b;
-  if (b.found.length === 0) return a;
-  const merged: Scores = { costs: a.costs.slice(), found: a.found.slice(), best: a.best };
-  b.found.forEach((station) => lower(merged, station, b.costs[station] ?? 0));
-  return merged;
 }

@@ -1,92 +1,99 @@
+import type { Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
-import { Flaw, forEachOccurrence, type Matcher } from './matcher';
+import { forEachOccurrence } from '../text/occurrences';
+import type { Report } from '../text/vocabulary';
+import { Flaw, type Matcher } from './matcher';
+
+const { none: NO_FLAW, otherMarks: OTHER_MARKS } = Flaw;
+
+function scanningFor(letters: string, key: string, findAt: Matcher['findAt']): Matcher {
+  return {
+    key: `${key} ${letters}`,
+    findAll: (corpus, report) => forEachOccurrence(corpus.letters, letters, (at) => findAt(corpus, at, report)),
+    findAt,
+  };
+}
+
+function reportAsTyped({ marks }: Word, corpus: Corpus, report: Report): (start: number) => void {
+  return (start) => report(start, start + marks.length, corpus.marks.startsWith(marks, start) ? NO_FLAW : OTHER_MARKS);
+}
 
 /** The letters as typed, in any part of a word or across words. */
-export function anywhere({ letters, marks }: Word): Matcher {
-  const { length } = letters;
-  const { none, otherMarks } = Flaw;
+export function anywhere(word: Word): Matcher {
+  const { letters, marks } = word;
   return {
-    findAll(corpus, report) {
-      forEachOccurrence(corpus.letters, letters, (start) =>
-        report(start, start + length, corpus.marks.startsWith(marks, start) ? none : otherMarks),
-      );
-    },
+    key: `anywhere ${letters} ${marks}`,
+    findAll: (corpus, report) => forEachOccurrence(corpus.letters, letters, reportAsTyped(word, corpus, report)),
     findAt(corpus, start, report) {
-      if (!corpus.letters.startsWith(letters, start)) return;
-      report(start, start + length, corpus.marks.startsWith(marks, start) ? none : otherMarks);
+      if (corpus.letters.startsWith(letters, start)) reportAsTyped(word, corpus, report)(start);
     },
   };
 }
 
-/** A letter or two are in nearly every address, so they start a match only in a name. */
-export function inNames(word: Word): Matcher {
-  const { findAll, findAt } = anywhere(word);
+/** A few letters are somewhere in nearly every station, so they start a match only where a word starts. */
+export function startingWord(word: Word, reach: 'names' | 'all'): Matcher {
+  const { key, findAt } = anywhere(word);
   return {
+    key: `starts in ${reach} ${key}`,
     findAll(corpus, report) {
-      findAll({ ...corpus, letters: corpus.letters.slice(0, corpus.fieldStarts[corpus.nameCount]) }, report);
+      const { letters, edges, namesEnd } = corpus;
+      const reportAt = reportAsTyped(word, corpus, report);
+      forEachOccurrence(reach === 'names' ? letters.slice(0, namesEnd) : letters, word.letters, (start) => {
+        if (edges[start]) reportAt(start);
+      });
     },
     findAt,
   };
 }
 
-/** A number or an initial, which means something else as part of a longer word. */
+/** A number, an initial or an English word, which means something else as part of a longer one. */
 export function wholeWord(letters: string, flaws: number): Matcher {
   const { length } = letters;
   return {
+    key: `word ${flaws} ${letters}`,
     findAll(corpus, report) {
       corpus.usesOf(letters).forEach((start) => report(start, start + length, flaws));
     },
-    findAt(corpus, start, report) {
-      if (!corpus.letters.startsWith(letters, start)) return;
-      if (corpus.edges.indexOf(1, start + 1) === start + length) report(start, start + length, flaws);
+    findAt({ letters: text, edges }, start, report) {
+      if (!edges[start] || !text.startsWith(letters, start)) return;
+      if (edges.indexOf(1, start + 1) === start + length) report(start, start + length, flaws);
     },
   };
 }
 
 /** The first digits of a longer number. */
 export function numberStart(digits: string): Matcher {
-  const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
+  return scanningFor(digits, 'number', ({ letters, edges }, start, report) => {
     const end = start + digits.length;
     if (!edges[start] || !letters.startsWith(digits, start)) return;
-    if (edges.indexOf(1, start + 1) > end) report(start, end, Flaw.guess);
-  };
-  return scanningFor(digits, findAt);
-}
-
-/** Another form of the word typed. An abbreviation must stand alone, though it may have dots inside: ร.พ. */
-export function otherForm(form: string, standsAlone: boolean, flaws: number): Matcher {
-  const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
-    const end = start + form.length;
-    if (standsAlone && !(edges[start] && edges[end])) return;
-    if (letters.startsWith(form, start)) report(start, end, flaws);
-  };
-  return scanningFor(form, findAt);
-}
-
-/** Lets a match go on without the word. */
-export function leftOut(flaws: number): Matcher {
-  return onlyFollowing({ findAt: (_, start, report) => report(start, start, flaws) });
-}
-
-/** Continues matches, but starts none. */
-export function onlyFollowing({ findAt }: Pick<Matcher, 'findAt'>): Matcher {
-  return { findAll: () => undefined, findAt };
-}
-
-/** Continues a match over a word that was not typed, as the ซอย of สุขุมวิท ซอย 71. */
-export function afterAnyOf(fillers: readonly string[], matcher: Matcher): Matcher {
-  return onlyFollowing({
-    findAt(corpus, start, report) {
-      for (const filler of fillers) {
-        if (corpus.letters.startsWith(filler, start)) matcher.findAt(corpus, start + filler.length, report);
-      }
-    },
+    if (edges.indexOf(1, start + 1) > end) report(start, end, Flaw.partOfNumber);
   });
 }
 
-function scanningFor(letters: string, findAt: Matcher['findAt']): Matcher {
+/** Another form of the word typed. Two letters must stand alone, though they may have a dot between: ร.พ. */
+export function otherForm(form: string, flaws: number): Matcher {
+  if (form.length === 1 || /^[a-z\d]/.test(form)) return wholeWord(form, flaws);
+  return scanningFor(form, `form ${flaws}`, ({ letters, edges }, start, report) => {
+    const end = start + form.length;
+    if (form.length === 2 && !(edges[start] && edges[end])) return;
+    if (letters.startsWith(form, start)) report(start, end, flaws);
+  });
+}
+
+/** Lets a match go on without a kind word. */
+export const LEFT_OUT: Matcher = {
+  key: 'left out',
+  findAt: (_, start, report) => report(start, start, Flaw.kindWordMissing),
+};
+
+/** Continues a match over a word that was not typed, as the ซอย of สุขุมวิท ซอย 71. */
+export function afterAnyOf(fillers: readonly string[], matcher: Matcher): Matcher {
   return {
-    findAll: (corpus, report) => forEachOccurrence(corpus.letters, letters, (at) => findAt(corpus, at, report)),
-    findAt,
+    key: `after ${fillers.join()} ${matcher.key}`,
+    findAt(corpus, start, report) {
+      fillers.forEach((filler) => {
+        if (corpus.letters.startsWith(filler, start)) matcher.findAt(corpus, start + filler.length, report);
+      });
+    },
   };
 }

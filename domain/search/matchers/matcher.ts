@@ -11,17 +11,22 @@ export const Flaw = {
   everydaySound: 16,
   slip: 32,
   respaced: 64,
-  guess: 128,
+  partOfNumber: 128,
 } as const;
+
+/** Up to this many letters, a piece of a Latin word or of a sound turns up by chance. */
+export const LONGEST_FRAGMENT = 3;
 
 /** One way to find one word of a query. */
 export interface Matcher {
-  /** Reports every match in the corpus. */
-  findAll(corpus: Corpus, report: Report): void;
+  /** Matchers with the same key find the same text. */
+  key: string;
+  /** Reports every match in the corpus. A matcher without it only continues the matches of the word before. */
+  findAll?(corpus: Corpus, report: Report): void;
   /** Reports the matches that start at an offset, which is where the word before ended. */
   findAt(corpus: Corpus, start: number, report: Report): void;
 }
 
-export function forEachOccurrence(text: string, part: string, visit: (start: number) => void): void {
-  for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) visit(at);
+export function onlyFollowing({ key, findAt }: Matcher): Matcher {
+  return { key: `following ${key}`, findAt };
 }

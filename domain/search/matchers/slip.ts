@@ -1,8 +1,9 @@
 import { Role } from '../text/alphabet';
 import type { Word } from '../text/fold';
+import { forEachOccurrence } from '../text/occurrences';
 import { BREAK } from '../text/sections';
 import type { Report } from '../text/vocabulary';
-import { Flaw, forEachOccurrence, type Matcher } from './matcher';
+import { Flaw, type Matcher } from './matcher';
 
 /** Below this, a word is one slip away from too much. A Latin one may still stand for a whole word. */
 const SHORTEST_PART = 5;
@@ -58,6 +59,7 @@ function findShortWordSlips(text: string, typed: string, visit: (start: number, 
 export function slip({ letters, script }: Word): Matcher {
   const isLatin = script === Role.latin;
   return {
+    key: `slip ${letters}`,
     findAll(corpus, report) {
       const fromWordStart: Report = (start, end, flaws) => {
         if (!isLatin || corpus.edges[start]) report(start, end, flaws);
@@ -67,7 +69,7 @@ export function slip({ letters, script }: Word): Matcher {
       if (letters.length >= SHORTEST_ACROSS_WORDS) {
         findSlips(corpus.letters, letters, (start, end) => fromWordStart(start, end, Flaw.slip));
       } else if (letters.length >= SHORTEST_PART) findSlips(vocabulary.letters, letters, spread);
-      else if (letters.length > 2) findShortWordSlips(vocabulary.letters, letters, spread);
+      else if (letters.length > 1) findShortWordSlips(vocabulary.letters, letters, spread);
     },
     findAt(corpus, start, report) {
       const end = endAfterSlip(corpus.letters, start, letters);

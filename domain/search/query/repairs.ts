@@ -17,9 +17,10 @@ function longestKnownStart(text: string, letters: string): number {
 }
 
 /** Ways to read an unknown word as two known ones, typed with no space between: บางนาโลตัส. */
-function cutsInTwo(term: Term, { letters: text }: Corpus): Term[][] {
+function cutsInTwo(term: Term, { thai, latin }: Corpus): Term[][] {
   const { letters } = term;
   if (term.script === Role.digit || letters.length < 2 * SHORTEST_HALF) return [];
+  const text = term.script === Role.thai ? thai.letters : latin.letters;
   const known = longestKnownStart(text, letters);
   if (known === letters.length) return [];
 
@@ -27,7 +28,7 @@ function cutsInTwo(term: Term, { letters: text }: Corpus): Term[][] {
   let cut = Math.min(known, letters.length - SHORTEST_HALF);
   for (; cut >= SHORTEST_HALF - 1 && cuts.length < MOST_CUTS && text.includes(letters.slice(cut)); cut--) {
     cuts.push([
-      { ...sliceWord(term, 0, cut), finished: true, respaced: true },
+      { ...sliceWord(term, 0, cut), finished: true },
       { ...sliceWord(term, cut), finished: term.finished, respaced: true },
     ]);
   }

@@ -1,14 +1,5 @@
-import {
-  afterAnyOf,
-  anywhere,
-  inNames,
-  leftOut,
-  numberStart,
-  onlyFollowing,
-  otherForm,
-  wholeWord,
-} from '../matchers/literal';
-import { Flaw, type Matcher } from '../matchers/matcher';
+import { afterAnyOf, anywhere, LEFT_OUT, numberStart, otherForm, startingWord, wholeWord } from '../matchers/literal';
+import { Flaw, LONGEST_FRAGMENT, onlyFollowing, type Matcher } from '../matchers/matcher';
 import { endAfterSlip, slip } from '../matchers/slip';
 import { latinSound, thaiSound } from '../matchers/sound';
 import { Role } from '../text/alphabet';
@@ -28,16 +19,19 @@ function numberMatchers({ letters, finished }: Term): Matcher[] {
   return [...matchers, letters.length >= SHORTEST_POSTCODE_START ? start : onlyFollowing(start)];
 }
 
-function literalMatchers(term: Term): Matcher[] {
+function literalMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
   if (term.script === Role.digit) return numberMatchers(term);
-  if (!isTiny(term)) return [anywhere(term)];
-  const whole = wholeWord(term.letters, Flaw.none);
-  if (term.finished) return [whole, onlyFollowing(anywhere(term))];
-  return [whole, inNames(term), leftOut(Flaw.guess)];
+  if (isTiny(term)) {
+    const whole = wholeWord(term.letters, Flaw.none);
+    if (term.finished) return [onlyFollowing(anywhere(term)), whole];
+    return [startingWord(term, 'names'), ...(term.letters.length > 1 ? [whole] : [])];
+  }
+  const isFragment = term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT;
+  return [isFragment && !isOnlyTerm ? startingWord(term, 'all') : anywhere(term)];
 }
 
 function formsMeant({ letters, finished, doubtful }: Term): string[] {
-  if (letters.length < SHORTEST_HINT) return [letters];
+  if (letters.length < SHORTEST_HINT) return finished || letters.length > 1 ? [letters] : [];
   return KNOWN_FORMS.filter(
     (form) =>
       form[0] === letters[0] &&
@@ -47,13 +41,11 @@ function formsMeant({ letters, finished, doubtful }: Term): string[] {
 }
 
 function formMatchers(term: Term, wordBefore: string): Matcher[] {
-  const matcherFor = (form: string, flaws: number): Matcher =>
-    form.length === 1 ? wholeWord(form, flaws) : otherForm(form, /^(..|[a-z]+)$/.test(form), flaws);
   return [
-    ...otherReignForms(term.letters, wordBefore).map((form) => onlyFollowing(matcherFor(form, Flaw.otherForm))),
+    ...otherReignForms(term.letters, wordBefore).map((form) => onlyFollowing(otherForm(form, Flaw.otherForm))),
     ...formsMeant(term).flatMap((meant) => {
       const flaws = meant.startsWith(term.letters) ? Flaw.otherForm : Flaw.slip;
-      return otherForms(meant).map((form) => matcherFor(form, flaws));
+      return otherForms(meant).map((form) => otherForm(form, flaws));
     }),
   ];
 }
@@ -67,12 +59,12 @@ function soundMatchers(term: Term): Matcher[] {
 }
 
 /** Every way in which a term may be found, strictest first. */
-export function matchersFor(term: Term, wordBefore: string): Matcher[] {
+export function matchersFor(term: Term, before: Term | undefined): Matcher[] {
   return [
-    ...literalMatchers(term),
-    ...formMatchers(term, wordBefore),
+    ...literalMatchers(term, !before && !term.finished),
+    ...formMatchers(term, before?.letters ?? ''),
     ...soundMatchers(term),
     ...(term.doubtful ? [slip(term)] : []),
-    ...(term.optional ? [leftOut(Flaw.kindWordMissing)] : []),
+    ...(term.optional ? [LEFT_OUT] : []),
   ];
 }

@@ -17,6 +17,8 @@ export interface Term extends Word {
 }
 
 const MOST_WORDS = 24;
+/** A shorter sound or slip may continue a match where it would not start one, so it cannot rule a station out. */
+const SHORTEST_ANCHOR = 5;
 
 // Longest first, so that กรุงเทพมหานคร is not cut after กรุงเทพ. Of the short forms, only two start no other word.
 const LONG_FORMS = KNOWN_FORMS.filter((form) => /^[^a-z]{3}/.test(form)).sort((a, b) => b.length - a.length);
@@ -25,6 +27,18 @@ const KNOWN_THAI_FORM = new RegExp(`(${LONG_FORMS.join('|')}|^${foldLetters('ร
 /** Too short to say which station is meant. */
 export function isTiny({ script, letters }: Word): boolean {
   return script === Role.latin ? letters.length <= 2 : script === Role.thai && letters.length === 1;
+}
+
+function isLiteralThai(term: Term): boolean {
+  return term.script === Role.thai && !term.doubtful && !isTiny(term);
+}
+
+/** The longest of several terms that every match must hold. */
+export function anchorOf(terms: readonly Term[]): Term | undefined {
+  if (terms.length < 2) return undefined;
+  return terms
+    .filter((term) => !term.optional && (term.letters.length >= SHORTEST_ANCHOR || isLiteralThai(term)))
+    .sort((a, b) => b.letters.length - a.letters.length)[0];
 }
 
 /** The words of a query, as the user spaced them. */

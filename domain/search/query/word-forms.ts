@@ -43,7 +43,6 @@ const SAME_MEANING = groups([
   'อนุสาวรีย์ monument',
   'ปตท ptt',
   'เซ็นทรัล central',
-  'บิ๊กซี bigc',
   'บีทีเอส bts',
   'เอ็มอาร์ที mrt',
 ]);
@@ -76,6 +75,8 @@ const KIND_WORDS = new Set(KINDS.flat());
 export const KNOWN_FORMS: readonly string[] = [...OTHER_FORMS.keys()];
 /** Words that may stand between a road and its number. */
 export const NUMBER_FILLERS: readonly string[] = groups(['ซอย ซ soi ที่ สาย sai']).flat();
+/** Words that are written with no space before the name of a place. */
+export const PLACE_PREFIXES: readonly string[] = groups(['ซอย ถนน ตำบล แขวง อำเภอ เขต จังหวัด เมือง สาขา']).flat();
 
 export function isKindWord(letters: string): boolean {
   return KIND_WORDS.has(letters);

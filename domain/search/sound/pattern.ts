@@ -40,7 +40,7 @@ function startsCluster(piece?: Piece, after?: Piece): boolean {
   return piece?.vowel === '' && /^[kgcptbdfs]h?[rlw]$/.test(piece.consonant + after?.consonant);
 }
 
-/** Thai does not write the a of an open syllable (ส-มุทร) or the o of a closed one (ชล). */
+/** Thai does not write the a of an open syllable (ส-มุทร) or the o of a closed one (ชล), or of บรม. */
 function unwrittenForms({ piece, before, after, afterNext, style }: Place): string[] {
   const isOpen = !after || after.vowel !== '' || startsCluster(after, afterNext);
   if (piece.vowel === 'a' && isOpen) {
@@ -48,7 +48,7 @@ function unwrittenForms({ piece, before, after, afterNext, style }: Place): stri
   }
   const isO = piece.vowel === 'o' || (piece.vowel === 'or' && style === 'everyday');
   const isEnglishSilentE = piece.vowel === 'e' && before && !after && style === 'everyday';
-  return (isO && after) || isEnglishSilentE ? [UNWRITTEN] : [];
+  return (isO && after && (!after.vowel || /[nlr]/.test(after.consonant))) || isEnglishSilentE ? [UNWRITTEN] : [];
 }
 
 /** Two vowels in a row may be two syllables, as in "prachauthit". */
@@ -97,6 +97,7 @@ function syllable(place: Place): string {
 }
 
 function loneConsonant({ piece, before, after, style }: Place): string {
+  if (!before && after?.vowel === '' && after.consonant !== 't') return NOTHING;
   const codas = before ? formsOf(CODAS, piece.consonant, style) : [];
   const onsets = !before?.vowel || startsCluster(piece, after) ? formsOf(ONSETS, piece.consonant, style) : [];
   const written = either([...codas, ...onsets]) + ANY_SILENT;

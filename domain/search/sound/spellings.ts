@@ -81,7 +81,7 @@ export const CODAS = table([
 /** Vowels, with a dash for the consonant. What follows the dash is a regular expression. */
 export const VOWELS = table([
   ['a', '-[ะัา] -รร -(?=ำ) -ร(?=ร)', 'แ-'],
-  ['aa ar ah', '', '-[ะัา] -รร -(?=ำ)'],
+  ['aa ar ah', '', '-[ะา] -รร -(?=ำ)'],
   ['i', '-ิ -(?<=ฤ)'],
   ['ee ii ih', '', '-ิ'],
   ['y', '', '-ิ ไ- -าย'],

@@ -10,8 +10,8 @@ const ROLES: [RegExp, number][] = [
   [/\d/, Role.digit],
   [/[a-z]/, Role.latin],
   [/[\u0e01-\u0e2e\u0e30-\u0e39\u0e40-\u0e45]/, Role.thai],
-  [/[\u0e47-\u0e4d]/, Role.mark],
-  [/^$|[\u0300-\u036f]|\u0e3a|\u0e4e/, Role.invisible],
+  [/[\u0e47-\u0e4c]/, Role.mark],
+  [/^$|[\u0300-\u036f]|\u0e3a|\u0e4d|\u0e4e/, Role.invisible],
   [/[\u0100-\u02af\u0370-\u0dff\u0e80-\u1fff\u3040-\ud7ff]/, Role.otherScript],
 ];
 

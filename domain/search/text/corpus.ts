@@ -1,6 +1,8 @@
+import { PLACE_PREFIXES } from '../query/word-forms';
 import { thaiSounds } from '../sound/thai-sounds';
 import { Role } from './alphabet';
 import { foldWords, type Word } from './fold';
+import { forEachOccurrence } from './occurrences';
 import { BREAK, sectionFinder } from './sections';
 import { buildVocabulary, type Entry, type Vocabulary } from './vocabulary';
 
@@ -12,8 +14,8 @@ export interface Corpus {
   /** 1 where a word starts or ends. */
   edges: Uint8Array;
   fieldStarts: number[];
-  /** The fields below this number are names, and the rest are addresses. */
-  nameCount: number;
+  /** The names come before this offset, and the addresses from it on. */
+  namesEnd: number;
   fieldAt(offset: number): number;
   /** Where a whole word without tone marks is used. */
   usesOf(letters: string): readonly number[];
@@ -39,10 +41,11 @@ function readFields(fields: readonly string[], entries: Map<string, Entry>): Ent
   const chunks = new Map<string, Entry[]>();
   const sequence: Entry[] = [];
   const toEntry = (word: Word): Entry => enter(entries, word);
+  const append = (entry: Entry): number => sequence.push(entry);
   const readChunk = (chunk: string): void => {
     let words = chunks.get(chunk);
     if (!words) chunks.set(chunk, (words = foldWords(chunk).map(toEntry)));
-    sequence.push(...words);
+    words.forEach(append);
   };
   fields.forEach((field) => {
     if (field) field.slice(0, LONGEST_FIELD).split(' ').forEach(readChunk);
@@ -64,6 +67,8 @@ export function buildCorpus(names: readonly string[], addresses: readonly string
     else entry.uses.push(offset);
     offset += entry.letters.length;
   });
+  // Thai leaves no space in เขตบางนา, yet a word starts at บางนา.
+  for (const prefix of PLACE_PREFIXES) forEachOccurrence(letters, prefix, (at) => (edges[at + prefix.length] = 1));
 
   const distinct = Array.from(entries.values());
   return {
@@ -72,7 +77,7 @@ export function buildCorpus(names: readonly string[], addresses: readonly string
     sounds: sequence.map((entry) => entry.sounds).join(''),
     edges,
     fieldStarts,
-    nameCount: names.length,
+    namesEnd: fieldStarts[names.length] ?? 0,
     fieldAt: sectionFinder(fieldStarts),
     usesOf: (word) => entries.get(word)?.uses ?? [],
     thai: buildVocabulary(distinct.filter((entry) => entry.script === Role.thai)),

@@ -9,65 +9,54 @@ export interface Word {
 }
 
 const { gap: GAP, invisible: INVISIBLE, mark: MARK, thai: THAI } = Role;
-const SARA_E = thaiCode('เ');
-const SARA_AA = thaiCode('า');
-const NIKHAHIT = thaiCode('\u0e4d');
-const SARA_AM = thaiCode('ำ');
-const SARA_AE = thaiCode('แ');
 const DO_CHADA = thaiCode('ฎ');
 const TO_PATAK = thaiCode('ฏ');
-const FIRST_STACKED_VOWEL = thaiCode('\u0e34');
-const LAST_STACKED_VOWEL = thaiCode('\u0e39');
 
-function toWord(script: number, codes: number[], marked: number[] | null): Word {
-  const letters = String.fromCharCode.apply(null, codes);
-  const marks = marked ? String.fromCharCode.apply(null, Object.assign(codes, marked)) : letters;
-  return { script, letters, marks };
+/** เ twice for แ, a ring and า for ำ, and a vowel sign typed twice, which draws as one. */
+const LOOK_ALIKE = /เเ|\u0e4d[\u0e48-\u0e4b]?\u0e32|([\u0e34-\u0e39]|\u0e31)\1+/g;
+
+/** Padded with an invisible character, so that offsets stay those of the original. */
+function properForm(lookAlike: string, doubledVowel: string | undefined): string {
+  const proper = doubledVowel ?? (lookAlike === 'เเ' ? 'แ' : `${lookAlike.slice(1, -1)}ำ`);
+  return proper.padEnd(lookAlike.length, '\u200b');
 }
 
-/** Splits text into words. `origins` receives, for each letter kept, its offset in `text`. */
-export function foldWords(text: string, origins?: number[]): Word[] {
+/** `marked` holds pairs: the place of a letter, and its mark. */
+function toWord(script: number, codes: number[], marked: number[]): Word {
+  const letters = String.fromCharCode.apply(null, codes);
+  if (marked.length === 0) return { script, letters, marks: letters };
+  for (let at = 0; at < marked.length; at += 2) codes[marked[at] ?? 0] = marked[at + 1] ?? 0;
+  return { script, letters, marks: String.fromCharCode.apply(null, codes) };
+}
+
+/** Splits text into words. `origins` receives, for each letter kept, its offset in the text. */
+export function foldWords(original: string, origins?: number[]): Word[] {
+  const text = original.replace(LOOK_ALIKE, properForm);
   const words: Word[] = [];
   let codes: number[] = [];
-  let marked: number[] | null = null;
+  let marked: number[] = [];
   let script: number = GAP;
-  let previous = 0;
-  let afterNikhahit = false;
 
   for (let at = 0, length = text.length; at < length; at++) {
-    const original = text.charCodeAt(at);
-    const classified = CLASSIFIED[original] || classify(original);
+    const classified = CLASSIFIED[text.charCodeAt(at)] || classify(text.charCodeAt(at));
     const role = classified >> ROLE_SHIFT;
     let code = classified & 0xffff;
     if (role !== script) {
-      if (role === INVISIBLE) continue;
-      if (role === MARK) {
-        if (code === NIKHAHIT) afterNikhahit = true;
-        else if (script === THAI) (marked ??= [])[codes.length - 1] = code;
-        continue;
-      }
+      if (role === MARK && script === THAI) marked.push(codes.length - 1, code);
+      if (role === MARK || role === INVISIBLE) continue;
       if (script !== GAP) {
         words.push(toWord(script, codes, marked));
         codes = [];
-        marked = null;
+        marked = [];
       }
       script = role;
-      previous = 0;
     }
-    if (role === THAI) {
-      if (code === previous) {
-        if (code === SARA_E) previous = codes[codes.length - 1] = SARA_AE;
-        if (code === SARA_E || (code >= FIRST_STACKED_VOWEL && code <= LAST_STACKED_VOWEL)) continue;
-      }
-      if (afterNikhahit && code === SARA_AA) code = SARA_AM;
-      else if (code === DO_CHADA) {
-        // Signs and lists confuse ฎ with ฏ, so the difference counts only as much as a tone mark.
-        (marked ??= [])[codes.length] = code;
-        code = TO_PATAK;
-      }
-      afterNikhahit = false;
-      previous = code;
-    } else if (role === GAP) continue;
+    if (role === GAP) continue;
+    if (code === DO_CHADA) {
+      // Signs and lists confuse ฎ with ฏ, so the difference counts only as much as a tone mark.
+      marked.push(codes.length, code);
+      code = TO_PATAK;
+    }
     codes.push(code);
     origins?.push(at);
   }
