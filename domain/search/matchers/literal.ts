@@ -30,15 +30,15 @@ export function anywhere(word: Word): Matcher {
   };
 }
 
-/** A few letters are somewhere in nearly every station, so they start a match only where a word starts. */
-export function startingWord(word: Word, reach: 'names' | 'all'): Matcher {
+/** A few letters are somewhere in nearly every station, so they start a match only where a word of a name starts. */
+export function startingWordOfName(word: Word): Matcher {
   const { key, findAt } = anywhere(word);
   return {
-    key: `starts in ${reach} ${key}`,
+    key: `starting ${key}`,
     findAll(corpus, report) {
       const { letters, edges, namesEnd } = corpus;
       const reportAt = reportAsTyped(word, corpus, report);
-      forEachOccurrence(reach === 'names' ? letters.slice(0, namesEnd) : letters, word.letters, (start) => {
+      forEachOccurrence(letters.slice(0, namesEnd), word.letters, (start) => {
         if (edges[start]) reportAt(start);
       });
     },

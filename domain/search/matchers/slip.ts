@@ -47,12 +47,15 @@ function findSlips(text: string, typed: string, visit: (start: number, end: numb
   });
 }
 
+/** One slip leaves a word's first letter in place, or all from its third on. */
 function findShortWordSlips(text: string, typed: string, visit: (start: number, end: number) => void): void {
-  forEachOccurrence(text, BREAK + typed.charAt(0), (at) => {
-    const start = at + BREAK.length;
+  const tryWordAt = (inside: number): void => {
+    const start = text.lastIndexOf(BREAK, inside) + BREAK.length;
     const end = text.indexOf(BREAK, start);
     if (Math.abs(end - start - typed.length) <= 1 && endAfterSlip(text, start, typed) === end) visit(start, end);
-  });
+  };
+  forEachOccurrence(text, BREAK + typed.charAt(0), tryWordAt);
+  if (typed.length > 2) forEachOccurrence(text, typed.slice(2) + BREAK, tryWordAt);
 }
 
 /** Text that is one slip of the finger away from the word. */

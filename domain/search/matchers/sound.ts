@@ -1,27 +1,24 @@
+import { kindWordEnd } from '../query/word-forms';
 import { soundPattern, unfinishedSoundPattern } from '../sound/pattern';
 import { thaiSounds } from '../sound/thai-sounds';
 import { thaiCode } from '../text/alphabet';
 import type { Word } from '../text/fold';
-import { forEachOccurrence } from '../text/occurrences';
-import type { Report } from '../text/vocabulary';
+import { forEachOccurrence, stickyTest } from '../text/occurrences';
+import type { Report, Vocabulary } from '../text/vocabulary';
 import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
 /** The consonant after this vowel always closes its syllable, so no word starts there. */
 const MAI_HAN_AKAT = thaiCode('\u0e31');
 
-/** Tells where a pattern that is tried at an offset ends, or -1. It is compiled at its first use. */
-function stickyTest(pattern: () => string): (text: string, start: number) => number {
-  let sticky: RegExp | undefined;
-  return (text, start) => {
-    sticky ??= new RegExp(pattern(), 'y');
-    sticky.lastIndex = start;
-    return sticky.test(text) ? sticky.lastIndex : -1;
-  };
+/** "Thon" is in every ถนน, but does not mean it. */
+function canBeName({ letters, sounds }: Vocabulary, start: number, end: number): boolean {
+  return sounds.charCodeAt(start - 1) !== MAI_HAN_AKAT && end > kindWordEnd(letters, start);
 }
 
 /** Thai text that sounds like a Latin word. */
 export function latinSound(letters: string, finished: boolean): Matcher {
   let source: string | undefined;
+  let everyday: RegExp | undefined;
   const pattern = (): string =>
     (source ??= finished ? soundPattern(letters, 'everyday') : unfinishedSoundPattern(letters));
   const everydayEnd = stickyTest(pattern);
@@ -34,18 +31,18 @@ export function latinSound(letters: string, finished: boolean): Matcher {
 
   return {
     key: `latin sound ${finished} ${letters}`,
-    findAll({ thai: { sounds, spread, firstUse }, edges, namesEnd }, report) {
-      const scanner = new RegExp(pattern(), 'g');
-      const atEveryUse: Report = (start, end, flaws) => spread(start, end, flaws, report);
-      for (let match = scanner.exec(sounds); match; match = scanner.exec(sounds)) {
+    findAll({ thai, edges, namesEnd }, report) {
+      const scanner = (everyday ??= new RegExp(pattern(), 'g'));
+      let limit = Infinity;
+      const atEachUse: Report = (start, end, flaws) => thai.spread(start, end, flaws, report, limit);
+      for (let match = scanner.exec(thai.sounds); match; match = scanner.exec(thai.sounds)) {
         const start = match.index;
         const end = scanner.lastIndex;
         scanner.lastIndex = start + 1;
-        if (sounds.charCodeAt(start - 1) === MAI_HAN_AKAT) continue;
-        if (letters.length > LONGEST_FRAGMENT || edges[firstUse(start)]) grade(sounds, start, end, atEveryUse);
-        else if (firstUse(start) < namesEnd) {
-          grade(sounds, start, end, (from, to, flaws) => spread(from, to, flaws, report, namesEnd));
-        }
+        const firstUse = thai.firstUse(start);
+        // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
+        limit = letters.length > LONGEST_FRAGMENT || edges[firstUse] ? Infinity : namesEnd;
+        if (firstUse < limit && canBeName(thai, start, end)) grade(thai.sounds, start, end, atEachUse);
       }
     },
     findAt({ sounds }, start, report) {

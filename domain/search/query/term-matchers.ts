@@ -1,4 +1,12 @@
-import { afterAnyOf, anywhere, LEFT_OUT, numberStart, otherForm, startingWord, wholeWord } from '../matchers/literal';
+import {
+  afterAnyOf,
+  anywhere,
+  LEFT_OUT,
+  numberStart,
+  otherForm,
+  startingWordOfName,
+  wholeWord,
+} from '../matchers/literal';
 import { Flaw, LONGEST_FRAGMENT, onlyFollowing, type Matcher } from '../matchers/matcher';
 import { endAfterSlip, slip } from '../matchers/slip';
 import { latinSound, thaiSound } from '../matchers/sound';
@@ -21,13 +29,11 @@ function numberMatchers({ letters, finished }: Term): Matcher[] {
 
 function literalMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
   if (term.script === Role.digit) return numberMatchers(term);
-  if (isTiny(term)) {
-    const whole = wholeWord(term.letters, Flaw.none);
-    if (term.finished) return [onlyFollowing(anywhere(term)), whole];
-    return [startingWord(term, 'names'), ...(term.letters.length > 1 ? [whole] : [])];
-  }
-  const isFragment = term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT;
-  return [isFragment && !isOnlyTerm ? startingWord(term, 'all') : anywhere(term)];
+  const isFragment = term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT && !isOnlyTerm;
+  if (!isFragment && !isTiny(term)) return [anywhere(term)];
+  const whole = wholeWord(term.letters, Flaw.none);
+  if (term.letters.length > 1) return [startingWordOfName(term), whole];
+  return term.finished ? [onlyFollowing(anywhere(term)), whole] : [startingWordOfName(term)];
 }
 
 function formsMeant({ letters, finished, doubtful }: Term): string[] {

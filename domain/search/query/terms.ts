@@ -1,3 +1,4 @@
+import { LONGEST_FRAGMENT } from '../matchers/matcher';
 import { Role } from '../text/alphabet';
 import { foldLetters, foldWords, sliceWord, type Word } from '../text/fold';
 import { isKindWord, KNOWN_FORMS } from './word-forms';
@@ -17,8 +18,6 @@ export interface Term extends Word {
 }
 
 const MOST_WORDS = 24;
-/** A shorter sound or slip may continue a match where it would not start one, so it cannot rule a station out. */
-const SHORTEST_ANCHOR = 5;
 
 // Longest first, so that กรุงเทพมหานคร is not cut after กรุงเทพ. Of the short forms, only two start no other word.
 const LONG_FORMS = KNOWN_FORMS.filter((form) => /^[^a-z]{3}/.test(form)).sort((a, b) => b.length - a.length);
@@ -33,11 +32,14 @@ function isLiteralThai(term: Term): boolean {
   return term.script === Role.thai && !term.doubtful && !isTiny(term);
 }
 
-/** The longest of several terms that every match must hold. */
+/**
+ * The longest of several terms that every match must hold. A fragment may continue a match where it would not
+ * start one, so it cannot rule a station out.
+ */
 export function anchorOf(terms: readonly Term[]): Term | undefined {
   if (terms.length < 2) return undefined;
   return terms
-    .filter((term) => !term.optional && (term.letters.length >= SHORTEST_ANCHOR || isLiteralThai(term)))
+    .filter((term) => !term.optional && (term.letters.length > LONGEST_FRAGMENT || isLiteralThai(term)))
     .sort((a, b) => b.letters.length - a.letters.length)[0];
 }
 

@@ -1,4 +1,6 @@
 import { foldLetters } from '../text/fold';
+import { stickyTest } from '../text/occurrences';
+import { BREAK } from '../text/sections';
 
 function groups(lines: string[]): string[][] {
   return lines.map((line) => line.split(' ').map(foldLetters));
@@ -81,6 +83,14 @@ export const PLACE_PREFIXES: readonly string[] = groups(['ซอย ถนน �
 export function isKindWord(letters: string): boolean {
   return KIND_WORDS.has(letters);
 }
+
+/** Where the Thai kind word at an offset of a vocabulary ends, or -1. */
+export const kindWordEnd = stickyTest(() =>
+  [...KIND_WORDS]
+    .filter((word) => !/[a-z]/.test(word))
+    .map((word) => (word.length > 1 ? word : `${word}(?=${BREAK})`))
+    .join('|'),
+);
 
 export function otherForms(letters: string): readonly string[] {
   return OTHER_FORMS.get(letters) ?? [];
