@@ -5,7 +5,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,7 +14,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { deviceSurface } from './src/components/map/deviceSurface';
 import { MapSurfaceContext, type MapSurface } from './src/components/map/surface';
 import { ToastHost } from './src/components/ToastHost';
-import { i18n } from './src/i18n';
+import { TextProvider } from './src/i18n/useText';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { persistor, store } from './src/store';
 import { colors, sizes } from './src/styles/theme';
@@ -29,7 +28,7 @@ export function App({ mapSurface = deviceSurface }: { mapSurface?: MapSurface | 
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider style={styles.column}>
         <StatusBar style="dark" />
-        <I18nextProvider i18n={i18n}>
+        <TextProvider>
           <Provider store={store}>
             <PersistGate persistor={persistor}>
               <MapSurfaceContext value={mapSurface}>
@@ -40,7 +39,7 @@ export function App({ mapSurface = deviceSurface }: { mapSurface?: MapSurface | 
               <ToastHost />
             </PersistGate>
           </Provider>
-        </I18nextProvider>
+        </TextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -8,6 +8,8 @@ import { observable, type Observable } from './observable';
 const FIX_TIMEOUT_MS = 10_000;
 const LAST_KNOWN_MAX_AGE_MS = 30 * MINUTE_MS;
 const JITTER_KM = 0.02;
+// Without maximumAge, a browser repeats its first fix for ever.
+const FRESH_FIX = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
 export interface Whereabouts {
   status: 'locating' | 'found' | 'denied' | 'off' | 'noAnswer';
@@ -36,9 +38,7 @@ async function findPosition(ask: 'never' | 'once' | 'again'): Promise<void> {
   if (!(await Location.hasServicesEnabledAsync())) return report('off', null);
   if (['denied', 'off'].includes(current.get().status)) report('locating', null);
   if (!current.get().position) reportFix(await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }));
-  reportFix(
-    await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }),
-  );
+  reportFix(await Location.getCurrentPositionAsync(FRESH_FIX));
 }
 
 /** Settles within ten seconds, since the device may never answer. A later fix is still reported. */

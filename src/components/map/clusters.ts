@@ -41,8 +41,10 @@ export function groupStations(stations: readonly Station[]): Grouping {
         return { key: properties.id, lat: properties.lat, lng: properties.lng, size: 1, members: () => [properties] };
       }
       const [lng = 0, lat = 0] = geometry.coordinates;
-      const members = (): Station[] => level.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties);
-      return { key: `${lat}/${lng}`, lat, lng, size: properties.point_count, members };
+      const members = (most = Infinity): Station[] =>
+        level.getLeaves(properties.cluster_id, most).map((leaf) => leaf.properties);
+      // Named after a member, so that its marker is moved and not remade when a filter changes the others.
+      return { key: `around/${members(1)[0]?.id}`, lat, lng, size: properties.point_count, members };
     });
     return groups.length > MOST_GROUPS ? nearestFirst(groups, camera.center).slice(0, MOST_GROUPS) : groups;
   };
