@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+import { LOOPBACK } from './addresses';
+import { enterLocalEnvironment } from './environment';
+import { run } from './processes';
+import { findChromium, findProgram } from './programs';
+
+async function installChromium(): Promise<void> {
+  if (findChromium()) return;
+  if (process.getuid?.() !== 0 || !findProgram('apt-get')) return run(['npx', 'playwright', 'install', 'chromium']);
+  await run(['apt-get', 'update', '-qq']);
+  await run(['env', 'DEBIAN_FRONTEND=noninteractive', 'apt-get', 'install', '-y', '-qq', 'chromium']);
+}
+
+/** Gets a browser, and serves an optimised web build of the local app at the address in APP_URL. */
+export async function prepareBrowserRun(): Promise<void> {
+  enterLocalEnvironment();
+  await installChromium();
+  await run(['npx', 'expo', 'export', 'dev/app', '--platform', 'web'], { quiet: true });
+  const server = createServer(sirv('dev/app/dist', { single: true, dotfiles: true, maxAge: 3600 }));
+  await once(server.listen(0, LOOPBACK), 'listening');
+  process.env.APP_URL = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
+}

@@ -1,0 +1,55 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { networkInterfaces } from 'node:os';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { keepStockMoving } from './backOffice/stock';
+import { inventStations, writeStations } from './seed/stations';
+import { readStationsFile } from './seed/stationsFile';
+import { APP_PORT, LOOPBACK } from './stack/addresses';
+import { localAdmin } from './stack/admin';
+import { checkEmulatorNeeds, startEmulators } from './stack/emulators';
+import { launch, requireFreePorts, SetupProblem, startService } from './stack/processes';
+
+function readOptions(): { lan?: boolean; stations?: string } {
+  try {
+    return parseArgs({ options: { lan: { type: 'boolean' }, stations: { type: 'string' } } }).values;
+  } catch {
+    throw new SetupProblem('Usage: npm start -- [--lan] [--stations FILE]');
+  }
+}
+
+async function startApp(lan: boolean): Promise<void> {
+  const command = ['npx', 'expo', 'start', 'dev/app', '--port', String(APP_PORT), lan ? '--lan' : '--localhost'];
+  await startService('bundler', command, /Waiting on/);
+  // Bundles now, so that the first visit is not a blank page for half a minute.
+  const origin = `http://localhost:${APP_PORT}`;
+  const script = /<script src="([^"]+)"/.exec(await (await fetch(origin)).text())?.[1];
+  await (await fetch(origin + script)).arrayBuffer();
+}
+
+function lanAddress(): string {
+  const address = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
+  if (!address) throw new SetupProblem('--lan needs a network connection, and this computer has none.');
+  return address;
+}
+
+launch(async () => {
+  const { lan = false, stations: file } = readOptions();
+  const stations = file ? readStationsFile(resolve(process.env.INIT_CWD ?? '.', file)) : inventStations();
+  const phoneHost = lan && lanAddress();
+  const host = lan ? '0.0.0.0' : LOOPBACK;
+  await checkEmulatorNeeds(host);
+  await requireFreePorts([APP_PORT], host);
+
+  console.log('Starting the emulators and bundling the app. The first time takes a minute or two…');
+  const db = getFirestore(localAdmin());
+  await Promise.all([startEmulators(host).then(() => writeStations(db, stations)), startApp(lan)]);
+  keepStockMoving(db, stations);
+
+  console.log(`\nPaiTor is running with ${stations.length} stations. Ctrl-C stops it.\n`);
+  console.log(`  App          http://localhost:${APP_PORT}`);
+  if (phoneHost)
+    console.log(`  On a phone   http://${phoneHost}:${APP_PORT}, or exp://${phoneHost}:${APP_PORT} in Expo Go`);
+});

@@ -1,0 +1,133 @@
+import { expect } from '@playwright/test';
+import { away } from '../support/places';
+import { db, setStock } from './support/backend';
+import { chip, drag, names, openStations, pin, row, search, sheet } from './support/finder';
+import { AT_SIAM, button, geolocation, sees, test } from './support/fixtures';
+
+test.use(AT_SIAM);
+test.beforeEach(({ page }) => openStations(page));
+
+test('the map opens on the rider and the nearest stations, each state with its own pin', async ({ page }) => {
+  await expect(page.getByAltText('You are here')).toBeInViewport();
+  const images = { Ekkamai: /stocked_6/, 'Lat Phrao 71': /low_1/, 'Lat Phrao 101': /empty_0/, 'Bang Na': /closed_4/ };
+  for (const [name, image] of Object.entries(images)) {
+    await expect(pin(page, name)).toBeInViewport();
+    await expect(pin(page, name)).toHaveAttribute('src', image);
+  }
+  await expect(pin(page, 'Chaeng Watthana')).toHaveCount(0);
+});
+
+test('live data and GPS leave the camera alone, and "my location" brings it back', async ({ page, context }) => {
+  await pin(page, 'Ekkamai').waitFor();
+  await drag(page, { x: 100, y: 650 }, { x: 40, y: -60 });
+  const [before, rider] = [await pin(page, 'Ekkamai').boundingBox(), page.getByAltText('You are here')];
+  await setStock('ekkamai', 2);
+  await context.setGeolocation(geolocation(away(10.5)));
+  await page.clock.fastForward(21_000);
+  await expect(pin(page, 'Ekkamai')).toHaveAttribute('src', /low_2/);
+  await expect(rider).not.toBeInViewport();
+  expect(await pin(page, 'Ekkamai').boundingBox()).toEqual(before);
+  await button(page, 'My location').click();
+  await expect(rider).toBeInViewport();
+});
+
+test('a cluster splits on a tap, and stations at one spot open a chooser', async ({ page }) => {
+  await pin(page, 'Ekkamai').waitFor();
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, 2000);
+  await pin(page, /Group of [67]/).click();
+  await pin(page, 'Group of 2').first().waitFor();
+  await page.reload();
+  await pin(page, 'Ekkamai').waitFor();
+  await pin(page, 'Group of 2').click();
+  await expect(names(sheet(page))).toHaveCount(2);
+  await row(page, 'Siam B').click();
+  await sees(sheet(page), '5 charged batteries');
+  await expect(pin(page, 'Siam B')).toHaveAttribute('src', /selected/);
+});
+
+test('submitting a search moves the map to its results, and the filter drives the map too', async ({ page }) => {
+  await search(page).fill('หลักสี่');
+  await search(page).press('Enter');
+  await expect(pin(page, 'Chaeng Watthana')).toBeInViewport();
+  await search(page).fill('lat phrao');
+  await search(page).press('Enter');
+  await expect(pin(page, /Lat Phrao/)).toHaveCount(2);
+  await expect(pin(page, 'Ekkamai')).toHaveCount(0);
+  await chip(page, 'Has charged batteries').click();
+  await expect(pin(page, /Lat Phrao/)).toHaveCount(1);
+  await sees(page, '1 station');
+});
+
+test('the sheet shows the station, and changes as time passes with no new data', async ({ page }) => {
+  await pin(page, 'Ekkamai').click();
+  const facts = [
+    '6 charged batteries',
+    'Open · closes 22:00',
+    '500 m · ~2 min (estimate)',
+    '1 Ekkamai Rd',
+    'เขตวัฒนา',
+    '06:00–22:00',
+  ];
+  for (const fact of facts) await sees(sheet(page), fact);
+  await expect(sheet(page)).not.toContainText('may be out of date');
+  await page.clock.fastForward('11:00');
+  await sees(sheet(page), 'Updated 11 min ago · may be out of date');
+  await page.clock.fastForward('10:00');
+  await sees(sheet(page), 'Closed · opens Tue 06:00');
+  await expect(pin(page, 'Ekkamai')).toHaveAttribute('src', /closed_6_selected/);
+});
+
+test('the sheet expands and closes by tap and by drag, with the pin in view above it', async ({ page }) => {
+  await pin(page, 'Lat Phrao 101').click();
+  const top = async () => (await sheet(page).boundingBox()).y;
+  const pinClearance = async () => (await top()) - (await pin(page, 'Lat Phrao 101').boundingBox()).y;
+  await expect.poll(pinClearance).toBeGreaterThan(66);
+  await page.getByRole('button', { name: 'show more' }).click();
+  await expect.poll(top).toBeLessThan(200);
+  await expect.poll(pinClearance).toBeGreaterThan(66);
+  await expect(pin(page, 'Lat Phrao 101')).toBeInViewport({ ratio: 1 });
+  for (const [y, state] of [
+    [120, 'show more'],
+    [-120, 'show less'],
+  ]) {
+    await drag(page, { x: 150, y: (await top()) + 25 }, { x: 0, y });
+    await expect(page.getByRole('button', { name: state })).toBeVisible();
+  }
+  await expect.poll(top).toBeLessThan(200);
+  await drag(page, { x: 150, y: (await top()) + 10 }, { x: 0, y: 450 });
+  await expect(sheet(page)).toHaveCount(0);
+});
+
+test('a station that empties under the filter keeps its sheet and offers the three nearest usable ones', async ({
+  page,
+}) => {
+  await chip(page, 'Has charged batteries').click();
+  await pin(page, 'Ekkamai').click();
+  await setStock('ekkamai', 0);
+  await sees(sheet(page), 'No charged batteries');
+  await expect(names(sheet(page))).toHaveText(['Lat Phrao 71', 'Siam A', 'Siam B']);
+  await expect(pin(page, 'Ekkamai')).toHaveAttribute('src', /empty_0_selected/);
+  await button(page, 'Close').click();
+  await expect(pin(page, 'Ekkamai')).toHaveCount(0);
+});
+
+test('a link opens the sheet, which warns of closing time and gives two-wheeler directions', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/stations/chaeng');
+  await sees(sheet(page), 'It closes before you would arrive.');
+  await expect(pin(page, 'Chaeng Watthana')).toBeInViewport();
+  const request = context.waitForEvent('request', (sent) => sent.url().includes('google.com/maps'));
+  await button(page, 'Directions').click();
+  expect((await request).url()).toContain(`destination=${away(11).lat},${away(11).lng}&travelmode=two-wheeler`);
+  await db.doc('stations/chaeng').delete();
+  await sees(page, 'That station is no longer listed.');
+});
+
+test('unknown stock is not zero, and unreadable hours are shown as typed', async ({ page }) => {
+  await page.goto('/stations/huai');
+  for (const fact of ['Stock unknown', 'Hours not confirmed', 'โทรสอบถาม']) await sees(sheet(page), fact);
+  await expect(pin(page, 'ห้วยขวาง')).toHaveAttribute('src', /unknown/);
+});
