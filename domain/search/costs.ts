@@ -46,6 +46,10 @@ export function costLimit(best: number): number {
   return Tier.close + RUN * (Math.floor((best & POINT_BITS) / RUN) + 1);
 }
 
+export function withOneMoreRun(cost: number): number {
+  return cost + RUN;
+}
+
 /** The worse tier, and the sum of the points. */
 export function addCosts(a: number, b: number): number {
   return ((a | b) & TIER_BITS) | (((a & POINT_BITS) + (b & POINT_BITS)) & POINT_BITS);

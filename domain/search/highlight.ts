@@ -1,4 +1,4 @@
-import { runPricer, Tier } from './costs';
+import { costLimit, runPricer, withOneMoreRun } from './costs';
 import { findMatches, nextRuns, type Run, type SoughtTerm } from './runs';
 import { buildCorpus, type Corpus } from './text/corpus';
 import { foldWords } from './text/fold';
@@ -9,8 +9,11 @@ type Range = [start: number, end: number];
 const CLUSTER =
   /เเ|[^](?:\u0e4d[\u0e48-\u0e4b]?\u0e32|\u0e31|[\u0e33-\u0e3a]|[\u0e47-\u0e4e]|[\u0300-\u036f]|[\u200b-\u200d])*/g;
 
-/** For each term, the run that explains it best: the one with the most terms, then the cheapest. */
-function bestRuns(corpus: Corpus, sought: SoughtTerm[], withGuesses: boolean): Run[] {
+/**
+ * For each term, the run that explains it best: the one with the most terms, then the cheapest. A run too loose to
+ * be part of any hit is left out, as the แม่ of a name when "Chiang Mai" is in the address.
+ */
+function bestRuns(corpus: Corpus, sought: SoughtTerm[], best: number): Run[] {
   const terms = sought.map(({ term }) => term);
   let runs: Run[] = [];
   const candidates = sought.flatMap(({ term, matchers }, lastTerm) => {
@@ -24,18 +27,19 @@ function bestRuns(corpus: Corpus, sought: SoughtTerm[], withGuesses: boolean): R
   const chosen: typeof candidates = [];
   for (const candidate of candidates) {
     const isNew = chosen.every(({ first, last }) => candidate.last < first || candidate.first > last);
-    if (isNew && (withGuesses || candidate.cost < Tier.guess)) chosen.push(candidate);
+    const isWhole = candidate.first === 0 && candidate.last === terms.length - 1;
+    if (isNew && (isWhole ? candidate.cost : withOneMoreRun(candidate.cost)) < costLimit(best)) chosen.push(candidate);
   }
   return chosen.map(({ run }) => run);
 }
 
 /** Finds the terms in one displayed text, by searching it as a corpus of its own. */
-export function highlightRanges(text: string, splits: SoughtTerm[][], withGuesses: boolean): Range[] {
+export function highlightRanges(text: string, splits: SoughtTerm[][], best: number): Range[] {
   const corpus = buildCorpus([text], []);
   const origins: number[] = [];
   foldWords(text, origins);
   const matched = new Uint8Array(text.length);
-  for (const { start, end } of splits.flatMap((sought) => bestRuns(corpus, sought, withGuesses))) {
+  for (const { start, end } of splits.flatMap((sought) => bestRuns(corpus, sought, best))) {
     matched.fill(1, origins[start], (origins[end - 1] ?? 0) + 1);
   }
 

@@ -46,7 +46,7 @@ export function buildStationIndex(stations: readonly Station[]): StationIndex {
         const station = stations[at];
         if (station) hits.push({ station, close: (scores.costs[at] ?? 0) >= closeFrom });
       });
-      return { hits, reading, highlight: (text) => highlightRanges(text, splits, scores.best >= Tier.guess) };
+      return { hits, reading, highlight: (text) => highlightRanges(text, splits, scores.best) };
     },
   };
 }

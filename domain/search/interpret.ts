@@ -2,6 +2,7 @@ import { CHEAPEST_SLIP, Tier } from './costs';
 import { otherLayoutReadings } from './query/keyboard';
 import { repairs } from './query/repairs';
 import { isTiny, typedTerms, withKnownForms, type Term } from './query/terms';
+import { startsDispensable } from './query/word-forms';
 import type { SoughtTerm } from './runs';
 import type { Scorer } from './scorer';
 import { mergeScores, type Scores } from './scores';
@@ -13,7 +14,7 @@ export interface Interpretation {
   splits: SoughtTerm[][];
   /** The query on the other keyboard layout, if that was searched. */
   reading?: string;
-  /** The last letter or two were left out. */
+  /** The word that was barely begun was left out. */
   shortened?: boolean;
 }
 
@@ -22,6 +23,10 @@ const SHORTEST_TRUSTED_WORD = 3;
 
 function isConvincing({ scores }: Interpretation): boolean {
   return scores.best < CHEAPEST_SLIP;
+}
+
+function isBarelyBegun(term: Term): boolean {
+  return !term.finished && (isTiny(term) || startsDispensable(term.letters));
 }
 
 function readPlainly(scorer: Scorer, typed: Term[]): Interpretation {
@@ -56,7 +61,7 @@ export function interpret(scorer: Scorer, corpus: Corpus, query: string): Interp
 
   const looser = readOnOtherLayout(scorer, corpus, query) ?? withRepairs(scorer, corpus, typed, plain);
   const last = typed.at(-1);
-  if (looser.scores.best < Tier.guess || !isTrusted || !last || last.finished || !isTiny(last)) return looser;
+  if (looser.scores.best < Tier.guess || !isTrusted || !last || !isBarelyBegun(last)) return looser;
 
   // The list would otherwise go blank for the first letters of each new word.
   const shorter = typed.slice(0, -1);

@@ -1,3 +1,4 @@
+import { fillerEnd } from '../query/word-forms';
 import type { Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
 import { forEachOccurrence } from '../text/occurrences';
@@ -87,13 +88,12 @@ export const LEFT_OUT: Matcher = {
 };
 
 /** Continues a match over a word that was not typed, as the ซอย of สุขุมวิท ซอย 71. */
-export function afterAnyOf(fillers: readonly string[], matcher: Matcher): Matcher {
+export function afterFiller(matcher: Matcher): Matcher {
   return {
-    key: `after ${fillers.join()} ${matcher.key}`,
+    key: `after filler ${matcher.key}`,
     findAt(corpus, start, report) {
-      fillers.forEach((filler) => {
-        if (corpus.letters.startsWith(filler, start)) matcher.findAt(corpus, start + filler.length, report);
-      });
+      const end = fillerEnd(corpus.letters, start);
+      if (end >= 0) matcher.findAt(corpus, end, report);
     },
   };
 }

@@ -7,6 +7,8 @@ import { Flaw, type Matcher } from './matcher';
 
 /** Below this, a word is one slip away from too much. A Latin one may still stand for a whole word. */
 const SHORTEST_PART = 5;
+/** From here, a slip in Thai is believed even with no space on either side. */
+const SHORTEST_INSIDE_WORD = 6;
 /** From here, half of the word is rare enough to look for in the whole corpus, and so across spaces. */
 const SHORTEST_ACROSS_WORDS = 9;
 
@@ -65,7 +67,8 @@ export function slip({ letters, script }: Word): Matcher {
     key: `slip ${letters}`,
     findAll(corpus, report) {
       const fromWordStart: Report = (start, end, flaws) => {
-        if (!isLatin || corpus.edges[start]) report(start, end, flaws);
+        const isUnspaced = !isLatin && (letters.length >= SHORTEST_INSIDE_WORD || corpus.edges[end]);
+        if (corpus.edges[start] || isUnspaced) report(start, end, flaws);
       };
       const vocabulary = isLatin ? corpus.latin : corpus.thai;
       const spread = (start: number, end: number): void => vocabulary.spread(start, end, Flaw.slip, fromWordStart);

@@ -58,7 +58,9 @@ export function thaiSound({ letters, marks }: Word): Matcher {
   return {
     key: `thai sound ${sounds}`,
     findAll({ thai }, report) {
-      forEachOccurrence(thai.sounds, sounds, (at) => thai.spread(at, at + sounds.length, Flaw.everydaySound, report));
+      forEachOccurrence(thai.sounds, sounds, (at) => {
+        if (!thai.letters.startsWith(letters, at)) thai.spread(at, at + sounds.length, Flaw.everydaySound, report);
+      });
     },
     findAt(corpus, start, report) {
       if (corpus.sounds.startsWith(sounds, start)) report(start, start + sounds.length, Flaw.everydaySound);

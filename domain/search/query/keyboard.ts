@@ -6,7 +6,7 @@ const LATIN = /[a-z]/i;
 const THAI = /[\u0e01-\u0e5b]/;
 /** A vowel sign or tone mark with no consonant to sit on, or two tone marks on one. */
 const UNWRITABLE_THAI = /(?:^|[ \u0e40-\u0e44])[\u0e30-\u0e3a\u0e45\u0e47-\u0e4e]|[\u0e47-\u0e4c]{2}/;
-const THREE_LETTERS = /[a-z]{3}|[\u0e01-\u0e4c]{3}/i;
+const THREE_LETTERS = /[a-z]{3}|[\u0e01-\u0e2e\u0e30-\u0e39\u0e40-\u0e44\u0e47-\u0e4c]{3}/i;
 
 function press(text: string, from: string, to: string): string {
   return Array.from(text, (character) => to[from.indexOf(character)] ?? character).join('');
@@ -27,7 +27,8 @@ export function otherLayoutReadings(query: string, makesSense: (chunk: string) =
   if (!LATIN.test(query) && !THAI.test(query)) return [];
   const whole = query.replace(/\S+/g, (chunk) => switchLayout(chunk, query));
   const partial = query.replace(/\S*[^\s\d]/g, (chunk) => (makesSense(chunk) ? chunk : switchLayout(chunk, query)));
+  const isNewWord = (chunk: string): boolean => THREE_LETTERS.test(chunk) && !query.includes(chunk);
   return [...new Set([whole, partial])].filter(
-    (reading) => reading !== query && THREE_LETTERS.test(reading) && !UNWRITABLE_THAI.test(reading),
+    (reading) => reading.split(' ').some(isNewWord) && !UNWRITABLE_THAI.test(reading),
   );
 }

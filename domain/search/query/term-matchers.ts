@@ -1,5 +1,5 @@
 import {
-  afterAnyOf,
+  afterFiller,
   anywhere,
   LEFT_OUT,
   numberStart,
@@ -12,7 +12,7 @@ import { endAfterSlip, slip } from '../matchers/slip';
 import { latinSound, thaiSound } from '../matchers/sound';
 import { Role } from '../text/alphabet';
 import { isTiny, type Term } from './terms';
-import { KNOWN_FORMS, NUMBER_FILLERS, otherForms, otherReignForms } from './word-forms';
+import { KNOWN_FORMS, otherForms, otherReignForms } from './word-forms';
 
 /** From this length, the start of a known form, or a slip in one, stands for it. */
 const SHORTEST_HINT = 5;
@@ -20,8 +20,7 @@ const SHORTEST_POSTCODE_START = 3;
 const LONGEST_BY_SOUND = 32;
 
 function numberMatchers({ letters, finished }: Term): Matcher[] {
-  const whole = wholeWord(letters, Flaw.none);
-  const matchers = [whole, afterAnyOf(NUMBER_FILLERS, whole)];
+  const matchers = [wholeWord(letters, Flaw.none), afterFiller(wholeWord(letters, Flaw.otherForm))];
   if (finished) return matchers;
   const start = numberStart(letters);
   return [...matchers, letters.length >= SHORTEST_POSTCODE_START ? start : onlyFollowing(start)];
@@ -57,7 +56,8 @@ function formMatchers(term: Term, wordBefore: string): Matcher[] {
 }
 
 function soundMatchers(term: Term): Matcher[] {
-  if (term.script === Role.thai) return term.doubtful && term.letters.length > 2 ? [thaiSound(term)] : [];
+  const shortest = term.doubtful ? LONGEST_FRAGMENT : LONGEST_FRAGMENT + 1;
+  if (term.script === Role.thai) return term.letters.length >= shortest ? [thaiSound(term)] : [];
   if (term.script !== Role.latin || term.letters.length > LONGEST_BY_SOUND) return [];
   const matcher = latinSound(term.letters, term.finished);
   const isSyllable = /[aeiouy]/.test(term.letters) && (term.finished || !isTiny(term));
@@ -66,11 +66,13 @@ function soundMatchers(term: Term): Matcher[] {
 
 /** Every way in which a term may be found, strictest first. */
 export function matchersFor(term: Term, before: Term | undefined): Matcher[] {
+  const isOnlyTerm = !before && !term.finished;
+  const maySlip = term.doubtful && !(isOnlyTerm && term.letters.length <= LONGEST_FRAGMENT);
   return [
-    ...literalMatchers(term, !before && !term.finished),
+    ...literalMatchers(term, isOnlyTerm),
     ...formMatchers(term, before?.letters ?? ''),
     ...soundMatchers(term),
-    ...(term.doubtful ? [slip(term)] : []),
+    ...(maySlip ? [slip(term)] : []),
     ...(term.optional ? [LEFT_OUT] : []),
   ];
 }

@@ -1,7 +1,7 @@
 import { LONGEST_FRAGMENT } from '../matchers/matcher';
 import { Role } from '../text/alphabet';
 import { foldLetters, foldWords, sliceWord, type Word } from '../text/fold';
-import { isKindWord, KNOWN_FORMS } from './word-forms';
+import { isDispensable, KNOWN_FORMS } from './word-forms';
 
 /** A word of the query, and what may be assumed about it. */
 export interface Term extends Word {
@@ -77,14 +77,12 @@ function joinInitials(terms: Term[]): Term[] {
   return terms;
 }
 
-/** A kind word may be missing only when a name is left to search for, and at most two in a row. */
+/** A dispensable word may be missing only when a name is left to search for, and at most two in a row. */
 function markOptional(terms: Term[]): Term[] {
-  const isKind = terms.map((term) => isKindWord(term.letters) && (term.finished || term.letters.length > 1));
-  const hasName = terms.some((term, at) => !isKind[at] && !isTiny(term) && term.script !== Role.digit);
+  const mayGo = terms.map((term) => isDispensable(term.letters) && (term.finished || term.letters.length > 1));
+  const hasName = terms.some((term, at) => !mayGo[at] && !isTiny(term) && term.script !== Role.digit);
   if (!hasName) return terms;
-  return terms.map((term, at) =>
-    isKind[at] && !(isKind[at - 1] && isKind[at - 2]) ? { ...term, optional: true } : term,
-  );
+  return terms.map((term, at) => (mayGo[at] && !(mayGo[at - 1] && mayGo[at - 2]) ? { ...term, optional: true } : term));
 }
 
 /** Makes each word that has other forms a term of its own: ซอยอารีย์ becomes ซอย and อารีย์. */

@@ -18,6 +18,9 @@ const KINDS = groups([
   'สาขา branch',
 ]);
 
+/** Words that riders put around the name of a place, and that few stations have. */
+const ASIDES = groups(['สถานี station ปั๊ม แถว ใกล้ near ประเทศไทย thailand']).flat();
+
 /** Short forms, and English words and brands that cannot be told from the sound of the Thai. */
 const SAME_MEANING = groups([
   'กรุงเทพมหานคร กรุงเทพ กทม bangkok bkk',
@@ -44,7 +47,15 @@ const SAME_MEANING = groups([
   'อาคาร building bldg',
   'อนุสาวรีย์ monument',
   'ปตท ptt',
+  'เชลล์ shell',
+  'คาลเท็กซ์ caltex',
   'เซ็นทรัล central',
+  'โลตัส lotus',
+  'แม็คโคร makro',
+  'โฮมโปร homepro',
+  'โรบินสัน robinson',
+  'มอลล์ mall',
+  'พลาซ่า plaza',
   'บีทีเอส bts',
   'เอ็มอาร์ที mrt',
 ]);
@@ -72,25 +83,30 @@ function byForm(all: string[][]): Map<string, string[]> {
 
 const OTHER_FORMS = byForm([...KINDS, ...SAME_MEANING]);
 const OTHER_REIGN_FORMS = byForm(REIGNS);
-const KIND_WORDS = new Set(KINDS.flat());
+const DISPENSABLE = [...KINDS.flat(), ...ASIDES];
 
-export const KNOWN_FORMS: readonly string[] = [...OTHER_FORMS.keys()];
-/** Words that may stand between a road and its number. */
-export const NUMBER_FILLERS: readonly string[] = groups(['ซอย ซ soi ที่ สาย sai']).flat();
+export const KNOWN_FORMS: readonly string[] = [...new Set([...OTHER_FORMS.keys(), ...ASIDES])];
 /** Words that are written with no space before the name of a place. */
 export const PLACE_PREFIXES: readonly string[] = groups(['ซอย ถนน ตำบล แขวง อำเภอ เขต จังหวัด เมือง สาขา']).flat();
 
-export function isKindWord(letters: string): boolean {
-  return KIND_WORDS.has(letters);
+export function isDispensable(letters: string): boolean {
+  return DISPENSABLE.includes(letters);
+}
+
+export function startsDispensable(letters: string): boolean {
+  return DISPENSABLE.some((word) => word.startsWith(letters));
 }
 
 /** Where the Thai kind word at an offset of a vocabulary ends, or -1. */
 export const kindWordEnd = stickyTest(() =>
-  [...KIND_WORDS]
+  KINDS.flat()
     .filter((word) => !/[a-z]/.test(word))
     .map((word) => (word.length > 1 ? word : `${word}(?=${BREAK})`))
     .join('|'),
 );
+
+/** Where a word ends that may stand between a road and its number, or -1. */
+export const fillerEnd = stickyTest(() => groups(['ซอย ซ soi ที่ สาย sai']).flat().join('|'));
 
 export function otherForms(letters: string): readonly string[] {
   return OTHER_FORMS.get(letters) ?? [];

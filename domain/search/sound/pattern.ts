@@ -106,10 +106,17 @@ function loneConsonant({ piece, before, after, style }: Place): string {
   return shared.length > 0 ? `(?:${written}|(?=${either(shared)}))` : written;
 }
 
+/** People write a consonant once where Thai has it on both sides of a syllable break: "suthisan" for สุทธิสาร. */
+function droppedTwin({ piece, before, after, style }: Place): string {
+  if (style === 'official' || !before?.vowel || !(piece.vowel || startsCluster(piece, after))) return '';
+  const twins = formsOf(ONSETS, piece.consonant, style).filter((form) => form.length === 1);
+  return twins.length > 0 ? `${either(twins)}?` : '';
+}
+
 function piecePatterns(word: string, style: Style): string[] {
   return latinPieces(word).map((piece, at, pieces) => {
     const place = { piece, before: pieces[at - 1], after: pieces[at + 1], afterNext: pieces[at + 2], style };
-    return piece.vowel ? syllable(place) : loneConsonant(place);
+    return droppedTwin(place) + (piece.vowel ? syllable(place) : loneConsonant(place));
   });
 }
 

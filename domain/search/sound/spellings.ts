@@ -56,7 +56,7 @@ export const ONSETS = table([
 ]);
 
 const K_ENDINGS = 'กร คร ก ค';
-const T_ENDINGS = 'รติ รท ตร ทร ชร ติ ตุ ทิ ทท สท สฏร จ ช ส ด ต ฏ ท';
+const T_ENDINGS = 'รติ ร(?=ต) รท ตร ทร ชร ติ ตุ ทิ ทท สท สฏร จ ช ส ด ต ฏ ท';
 const P_ENDINGS = 'บ ป พ ฟ';
 
 /** Consonants that close a syllable, with the unspoken letters of words such as สมุทร, ชาติ and พรหม. */

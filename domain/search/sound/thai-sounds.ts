@@ -12,7 +12,7 @@ for (const letters of ALIKE) for (const letter of letters) SOUND_OF[thaiCode(let
 const FIRST_LEADING_VOWEL = thaiCode('เ');
 const SILENCER = packThai('\u0e4c');
 /** Endings whose silencer covers two letters, as in โพธิ์, จันทร์ and ลักษณ์. */
-const TWO_SILENT = new RegExp(packThai('(?:.ิ|.ุ|[นสก][ทตฏ]ร|กส[นม])$'));
+const TWO_SILENT = new RegExp(packThai('(?:.ิ|.ุ|[นสก][ทตฏ]ร|นทน|กส[นม])$'));
 
 function silence(sounds: string, at: number): string {
   const count = TWO_SILENT.test(sounds.slice(Math.max(0, at - 2), at + 1)) ? 2 : 1;
