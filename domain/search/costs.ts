@@ -34,8 +34,10 @@ const BY_EAR = Flaw.officialSound | Flaw.everydaySound;
 const LOOSE = BY_EAR | Flaw.slip;
 const OFFICIAL_SOUND = Flaw.officialSound;
 
-/** No match with a slip costs less. */
-export const CHEAPEST_SLIP = Tier.close + RUN + SLIP;
+/** Exact, or all in one run with no slip: reading the query more loosely would find nothing likelier. */
+export function isConvincing(cost: number): boolean {
+  return cost < Tier.close || (cost < NOT_FOUND && (cost & POINT_BITS) < RUN + SLIP);
+}
 
 /**
  * The cost from which a station is not worth showing beside the best one: a close match in more runs than the

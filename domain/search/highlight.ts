@@ -18,7 +18,7 @@ function bestRuns(corpus: Corpus, sought: SoughtTerm[], best: number): Run[] {
   let runs: Run[] = [];
   const candidates = sought.flatMap(({ term, matchers }, lastTerm) => {
     const matches = matchers.map((matcher) => findMatches(corpus, matcher));
-    runs = nextRuns(corpus, terms.slice(0, lastTerm), runs, { term, matchers, matches }, () => 1);
+    runs = nextRuns(corpus, terms.slice(0, lastTerm), runs, { term, matchers, matches });
     const price = runPricer(corpus, lastTerm === terms.length - 1, () => false);
     return runs.map((run) => ({ run, first: run.firstTerm, last: lastTerm, cost: price(run) }));
   });

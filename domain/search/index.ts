@@ -3,15 +3,9 @@ import type { Station } from '../stations/station';
 import { Tier } from './costs';
 import { highlightRanges } from './highlight';
 import { interpret } from './interpret';
-import { createRanker } from './ranking';
+import { createRanker, type SearchHit } from './ranking';
 import { createScorer } from './scorer';
 import { indexFields } from './station-fields';
-
-export interface SearchHit {
-  station: Station;
-  /** Found by a slip or by sound, not as typed. */
-  close: boolean;
-}
 
 export interface SearchResult {
   /** Every match, best first. */
@@ -40,12 +34,7 @@ export function buildStationIndex(stations: readonly Station[]): StationIndex {
       scorer.beginSearch();
       const typed = query.trimStart().slice(0, LONGEST_QUERY);
       const { scores, splits, reading = null, shortened } = interpret(scorer, fields.corpus, typed);
-      const closeFrom = shortened ? Tier.exact : Tier.close;
-      const hits: SearchHit[] = [];
-      rank(scores, near).forEach((at) => {
-        const station = stations[at];
-        if (station) hits.push({ station, close: (scores.costs[at] ?? 0) >= closeFrom });
-      });
+      const hits = rank(scores, shortened ? Tier.exact : Tier.close, near);
       return { hits, reading, highlight: (text) => highlightRanges(text, splits, scores.best) };
     },
   };

@@ -1,4 +1,4 @@
-import { CHEAPEST_SLIP, Tier } from './costs';
+import { isConvincing, Tier } from './costs';
 import { otherLayoutReadings } from './query/keyboard';
 import { repairs } from './query/repairs';
 import { isTiny, typedTerms, withKnownForms, type Term } from './query/terms';
@@ -21,10 +21,6 @@ export interface Interpretation {
 /** Shorter words turn up by chance between the punctuation of Thai typed on the US layout. */
 const SHORTEST_TRUSTED_WORD = 3;
 
-function isConvincing({ scores }: Interpretation): boolean {
-  return scores.best < CHEAPEST_SLIP;
-}
-
 function isBarelyBegun(term: Term): boolean {
   return !term.finished && (isTiny(term) || startsDispensable(term.letters));
 }
@@ -38,13 +34,13 @@ function readOnOtherLayout(scorer: Scorer, corpus: Corpus, query: string): Inter
   const isKnownWord = (chunk: string): boolean => corpus.usesOf(chunk.toLowerCase()).length > 0;
   for (const reading of otherLayoutReadings(query, isKnownWord)) {
     const switched = readPlainly(scorer, typedTerms(reading));
-    if (isConvincing(switched)) return { ...switched, reading: reading.trim() };
+    if (isConvincing(switched.scores.best)) return { ...switched, reading: reading.trim() };
   }
   return null;
 }
 
 function withRepairs(scorer: Scorer, corpus: Corpus, typed: Term[], plain: Interpretation): Interpretation {
-  if (isConvincing(plain)) return plain;
+  if (isConvincing(plain.scores.best)) return plain;
   return repairs(typed, corpus).reduce((sofar, terms) => {
     const { scores, sought } = scorer.score(terms);
     if (scores.best >= Tier.guess) return sofar;
@@ -57,7 +53,7 @@ export function interpret(scorer: Scorer, corpus: Corpus, query: string): Interp
   const typed = typedTerms(query);
   const plain = readPlainly(scorer, typed);
   const isTrusted = typed.some((term) => term.letters.length >= SHORTEST_TRUSTED_WORD);
-  if (isTrusted && isConvincing(plain)) return plain;
+  if (isTrusted && isConvincing(plain.scores.best)) return plain;
 
   const looser = readOnOtherLayout(scorer, corpus, query) ?? withRepairs(scorer, corpus, typed, plain);
   const last = typed.at(-1);

@@ -21,15 +21,18 @@ export interface SoughtTerm {
   matches: Run[][];
 }
 
-/** What the terms so far cost in the station of a field, or MISSING. */
-export type CostSoFar = (field: number) => number;
-export const MISSING = 0;
+/** The stations in which a run may start. */
+export interface Candidates {
+  stationOf: readonly number[];
+  /** What the terms so far cost, by station; 0 for a station that is ruled out. */
+  costs: Int32Array;
+}
 
 export function findMatches(corpus: Corpus, matcher: Matcher): Run[] {
   const matches: Run[] = [];
   const { fieldAt } = corpus;
   matcher.findAll?.(corpus, (start, end, flaws) => {
-    matches.push({ field: fieldAt(start), start, end, flaws, firstTerm: 0, costBefore: 0 });
+    matches.push({ field: fieldAt[start] ?? 0, start, end, flaws, firstTerm: 0, costBefore: 0 });
   });
   return matches;
 }
@@ -53,6 +56,10 @@ function continueRuns(corpus: Corpus, runs: readonly Run[], matchers: Matcher[])
   return continued;
 }
 
+function among({ costs, stationOf }: Candidates, matches: readonly Run[]): Run[] {
+  return matches.filter((match) => costs[stationOf[match.field] ?? 0]);
+}
+
 /** True when a match need hold none of these terms. */
 export function areOptional(terms: readonly Term[]): boolean {
   return terms.every((term) => term.optional);
@@ -64,7 +71,7 @@ export function nextRuns(
   earlier: readonly Term[],
   runs: readonly Run[],
   { term, matchers, matches }: SoughtTerm,
-  costSoFar: CostSoFar,
+  candidates?: Candidates,
 ): Run[] {
   const next = continueRuns(corpus, runs, matchers);
   const opens = areOptional(earlier);
@@ -72,15 +79,10 @@ export function nextRuns(
 
   const added = (term.respaced ? Flaw.respaced : 0) | (opens && earlier.length > 0 ? Flaw.kindWordMissing : 0);
   const firstTerm = opens ? 0 : earlier.length;
-  const startRun = (match: Run): void => {
-    const cost = costSoFar(match.field);
-    if (cost === MISSING) return;
-    if (opens && !added) next.push(match);
-    else {
-      const { field, start, end, flaws } = match;
-      next.push({ field, start, end, flaws: flaws | added, firstTerm, costBefore: opens ? 0 : cost });
-    }
+  const startRun = ({ field, start, end, flaws }: Run): Run => {
+    const costBefore = opens ? 0 : (candidates?.costs[candidates.stationOf[field] ?? 0] ?? 0);
+    return { field, start, end, flaws: flaws | added, firstTerm, costBefore };
   };
-  matches.forEach((found) => found.forEach(startRun));
-  return next;
+  const allowed = candidates ? matches.map((found) => among(candidates, found)) : matches;
+  return next.concat(...(opens && !added ? allowed : allowed.map((found) => found.map(startRun))));
 }

@@ -3,7 +3,7 @@ import type { Matcher } from './matchers/matcher';
 import { matchersFor } from './query/term-matchers';
 import { anchorOf, type Term } from './query/terms';
 import { createRecentCache } from './recent-cache';
-import { areOptional, findMatches, MISSING, nextRuns, type CostSoFar, type Run, type SoughtTerm } from './runs';
+import { areOptional, findMatches, nextRuns, type Run, type SoughtTerm } from './runs';
 import { emptyScores, lowerCost, type Scores } from './scores';
 import type { StationFields } from './station-fields';
 
@@ -45,8 +45,7 @@ function stationsWith({ stationOf, stationCount }: StationFields, { matches }: S
 }
 
 export function createScorer(fields: StationFields): Scorer {
-  const { corpus, stationOf, stationCount } = fields;
-  const everyStation = new Int32Array(stationCount).fill(1);
+  const { corpus, stationOf } = fields;
   const searches = createRecentCache<{ matcher: Matcher; matches: Run[] }>();
   const steps = createRecentCache<Step>();
 
@@ -71,10 +70,8 @@ export function createScorer(fields: StationFields): Scorer {
       const isSkippable = areOptional([...earlier, term]);
       sought.push(next);
       step = steps.get((key += JSON.stringify([term, endsQuery])), () => {
-        const opening = (): Int32Array => (anchor ? stationsWith(fields, anchor) : everyStation);
-        const costs = areOptional(earlier) ? opening() : step.scores.costs;
-        const costSoFar: CostSoFar = (field) => costs[stationOf[field] ?? 0] ?? MISSING;
-        const runs = nextRuns(corpus, earlier, step.runs, next, costSoFar);
+        const costs = areOptional(earlier) ? anchor && stationsWith(fields, anchor) : step.scores.costs;
+        const runs = nextRuns(corpus, earlier, step.runs, next, costs && { costs, stationOf });
         return { runs, scores: priceRuns(fields, isSkippable ? [] : runs, endsQuery) };
       });
       if (step.runs.length === 0 && !isSkippable) break;

@@ -1,4 +1,5 @@
 import { fillerEnd } from '../query/word-forms';
+import { Role } from '../text/alphabet';
 import type { Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
 import { forEachOccurrence } from '../text/occurrences';
@@ -15,8 +16,10 @@ function scanningFor(letters: string, key: string, findAt: Matcher['findAt']): M
   };
 }
 
-function reportAsTyped({ marks }: Word, corpus: Corpus, report: Report): (start: number) => void {
-  return (start) => report(start, start + marks.length, corpus.marks.startsWith(marks, start) ? NO_FLAW : OTHER_MARKS);
+function reportAsTyped({ script, marks }: Word, corpus: Corpus, report: Report): (start: number) => void {
+  const { length } = marks;
+  if (script !== Role.thai) return (start) => report(start, start + length, NO_FLAW);
+  return (start) => report(start, start + length, corpus.marks.startsWith(marks, start) ? NO_FLAW : OTHER_MARKS);
 }
 
 /** The letters as typed, in any part of a word or across words. */

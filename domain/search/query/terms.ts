@@ -32,15 +32,22 @@ function isLiteralThai(term: Term): boolean {
   return term.script === Role.thai && !term.doubtful && !isTiny(term);
 }
 
+/** A fragment may continue a match where it would not start one, so it cannot rule a station out. */
+function rulesOut(term: Term): boolean {
+  return !term.optional && (term.letters.length > LONGEST_FRAGMENT || isLiteralThai(term));
+}
+
 /**
- * The longest of several terms that every match must hold. A fragment may continue a match where it would not
- * start one, so it cannot rule a station out.
+ * The longest term that every match must hold, unless the search starts with it anyway. The last term is taken only
+ * when no other will do, since each keystroke changes it.
  */
 export function anchorOf(terms: readonly Term[]): Term | undefined {
-  if (terms.length < 2) return undefined;
-  return terms
-    .filter((term) => !term.optional && (term.letters.length > LONGEST_FRAGMENT || isLiteralThai(term)))
-    .sort((a, b) => b.letters.length - a.letters.length)[0];
+  const [longest] = terms
+    .slice(0, -1)
+    .filter(rulesOut)
+    .sort((a, b) => b.letters.length - a.letters.length);
+  const anchor = longest ?? terms.find(rulesOut);
+  return anchor === terms[0] ? undefined : anchor;
 }
 
 /** The words of a query, as the user spaced them. */

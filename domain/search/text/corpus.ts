@@ -3,20 +3,20 @@ import { thaiSounds } from '../sound/thai-sounds';
 import { Role } from './alphabet';
 import { foldWords, type Word } from './fold';
 import { forEachOccurrence } from './occurrences';
-import { BREAK, sectionFinder } from './sections';
+import { BREAK, sectionsByOffset } from './sections';
 import { buildVocabulary, type Entry, type Vocabulary } from './vocabulary';
 
-/** Every field, folded and without spaces, end to end. The three strings and `edges` share their offsets. */
+/** Every field, folded and without spaces, end to end. The strings, `edges` and `fieldAt` share their offsets. */
 export interface Corpus {
   letters: string;
   marks: string;
   sounds: string;
   /** 1 where a word starts or ends. */
   edges: Uint8Array;
+  fieldAt: Int32Array;
   fieldStarts: number[];
   /** The names come before this offset, and the addresses from it on. */
   namesEnd: number;
-  fieldAt(offset: number): number;
   /** Where a whole word without tone marks is used. */
   usesOf(letters: string): readonly number[];
   thai: Vocabulary;
@@ -41,11 +41,10 @@ function readFields(fields: readonly string[], entries: Map<string, Entry>): Ent
   const chunks = new Map<string, Entry[]>();
   const sequence: Entry[] = [];
   const toEntry = (word: Word): Entry => enter(entries, word);
-  const append = (entry: Entry): number => sequence.push(entry);
   const readChunk = (chunk: string): void => {
     let words = chunks.get(chunk);
     if (!words) chunks.set(chunk, (words = foldWords(chunk).map(toEntry)));
-    words.forEach(append);
+    sequence.push(...words);
   };
   fields.forEach((field) => {
     if (field) field.slice(0, LONGEST_FIELD).split(' ').forEach(readChunk);
@@ -78,7 +77,7 @@ export function buildCorpus(names: readonly string[], addresses: readonly string
     edges,
     fieldStarts,
     namesEnd: fieldStarts[names.length] ?? 0,
-    fieldAt: sectionFinder(fieldStarts),
+    fieldAt: sectionsByOffset(fieldStarts),
     usesOf: (word) => entries.get(word)?.uses ?? [],
     thai: buildVocabulary(distinct.filter((entry) => entry.script === Role.thai)),
     latin: buildVocabulary(distinct.filter((entry) => entry.script === Role.latin)),

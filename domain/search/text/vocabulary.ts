@@ -1,5 +1,5 @@
 import type { Word } from './fold';
-import { BREAK, sectionFinder } from './sections';
+import { BREAK, sectionsByOffset } from './sections';
 
 export interface Entry extends Word {
   sounds: string;
@@ -24,13 +24,13 @@ export function buildVocabulary(entries: readonly Entry[]): Vocabulary {
   const starts = [BREAK.length];
   let length = BREAK.length;
   entries.forEach(({ letters }) => starts.push((length += letters.length + BREAK.length)));
-  const entryAt = sectionFinder(starts);
+  const entryAt = sectionsByOffset(starts);
 
   return {
     letters: BREAK + entries.map((entry) => entry.letters).join(BREAK) + BREAK,
     sounds: BREAK + entries.map((entry) => entry.sounds).join(BREAK) + BREAK,
     spread(start, end, flaws, report, limit = Infinity) {
-      const entry = entryAt(start);
+      const entry = entryAt[start] ?? 0;
       const wordStart = starts[entry] ?? 0;
       const uses = entries[entry]?.uses ?? [];
       for (let at = 0; at < uses.length; at++) {
@@ -40,7 +40,7 @@ export function buildVocabulary(entries: readonly Entry[]): Vocabulary {
       }
     },
     firstUse(offset) {
-      const entry = entryAt(offset);
+      const entry = entryAt[offset] ?? 0;
       return offset + (entries[entry]?.uses[0] ?? 0) - (starts[entry] ?? 0);
     },
   };
