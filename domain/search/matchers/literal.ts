@@ -8,14 +8,6 @@ import { Flaw, type Matcher } from './matcher';
 
 const { none: NO_FLAW, otherMarks: OTHER_MARKS } = Flaw;
 
-function scanningFor(letters: string, key: string, findAt: Matcher['findAt']): Matcher {
-  return {
-    key: `${key} ${letters}`,
-    findAll: (corpus, report) => forEachOccurrence(corpus.letters, letters, (at) => findAt(corpus, at, report)),
-    findAt,
-  };
-}
-
 function reportAsTyped({ script, marks }: Word, corpus: Corpus, report: Report): (start: number) => void {
   const { length } = marks;
   if (script !== Role.thai) return (start) => report(start, start + length, NO_FLAW);
@@ -67,21 +59,34 @@ export function wholeWord(letters: string, flaws: number): Matcher {
 
 /** The first digits of a longer number. */
 export function numberStart(digits: string): Matcher {
-  return scanningFor(digits, 'number', ({ letters, edges }, start, report) => {
+  const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
     const end = start + digits.length;
     if (!edges[start] || !letters.startsWith(digits, start)) return;
     if (edges.indexOf(1, start + 1) > end) report(start, end, Flaw.partOfNumber);
-  });
+  };
+  return {
+    key: `number ${digits}`,
+    findAll: (corpus, report) => forEachOccurrence(corpus.letters, digits, (start) => findAt(corpus, start, report)),
+    findAt,
+  };
 }
 
-/** Another form of the word typed. Two letters must stand alone, though they may have a dot between: ร.พ. */
+/** Another form of the word typed. Two letters must end a word, and start one unless they continue a match. */
 export function otherForm(form: string, flaws: number): Matcher {
   if (form.length === 1 || /^[a-z\d]/.test(form)) return wholeWord(form, flaws);
-  return scanningFor(form, `form ${flaws}`, ({ letters, edges }, start, report) => {
-    const end = start + form.length;
-    if (form.length === 2 && !(edges[start] && edges[end])) return;
-    if (letters.startsWith(form, start)) report(start, end, flaws);
-  });
+  const { length } = form;
+  return {
+    key: `form ${flaws} ${form}`,
+    findAll({ letters, edges }, report) {
+      forEachOccurrence(letters, form, (start) => {
+        if (length > 2 || (edges[start] && edges[start + length])) report(start, start + length, flaws);
+      });
+    },
+    findAt({ letters, edges }, start, report) {
+      if (!letters.startsWith(form, start)) return;
+      if (length > 2 || edges[start + length]) report(start, start + length, flaws);
+    },
+  };
 }
 
 /** Lets a match go on without a kind word. */

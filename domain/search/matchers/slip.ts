@@ -25,9 +25,9 @@ export function endAfterSlip(text: string, start: number, typed: string): number
   const at = start + same;
   const rest = typed.slice(same + 1);
   if (at < text.length && text[at] !== BREAK) {
+    if (text[at + 1] === typed[same] && text.startsWith(rest, at + 2)) return start + length + 1;
     const isSwap = text[at] === rest[0] && text[at + 1] === typed[same] && text.startsWith(rest.slice(1), at + 2);
     if (isSwap) return start + length;
-    if (text[at + 1] === typed[same] && text.startsWith(rest, at + 2)) return start + length + 1;
     if (text.startsWith(rest, at + 1)) return start + length;
   }
   return text.startsWith(rest, at) ? start + length - 1 : -1;

@@ -31,7 +31,8 @@ function literalMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
   const isFragment = term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT && !isOnlyTerm;
   if (!isFragment && !isTiny(term)) return [anywhere(term)];
   const whole = wholeWord(term.letters, Flaw.none);
-  if (term.letters.length > 1) return [startingWordOfName(term), whole];
+  if (term.letters.length > 1 || (term.doubtful && term.script === Role.latin))
+    return [startingWordOfName(term), whole];
   return term.finished ? [onlyFollowing(anywhere(term)), whole] : [startingWordOfName(term)];
 }
 
