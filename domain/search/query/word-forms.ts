@@ -26,6 +26,8 @@ const SAME_MEANING = groups([
   'กรุงเทพมหานคร กรุงเทพ กทม bangkok bkk',
   'นครราชสีมา โคราช korat khorat',
   'พระราม rama',
+  'ศรีนครินทร์ srinagarindra',
+  'วิทยุ wireless',
   'โรงพยาบาล รพ hospital',
   'โรงเรียน รร school',
   'โรงแรม รร hotel',
