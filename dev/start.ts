@@ -2,10 +2,19 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { MINUTE_MS } from '../domain/time';
+import { backendInProcess } from './backend/inProcess';
+import { printMessages } from './backend/outbox';
+import { keepBikesReporting } from './backOffice/bikes';
+import { repeat } from './backOffice/repeat';
+import { serveBackOffice } from './backOffice/server';
 import { keepStockMoving } from './backOffice/stock';
+import { drawArtwork } from './seed/artwork';
+import { writeCatalogue, writeStationBatteries } from './seed/fleet';
+import { SAMPLE_LOGIN, writeSampleRider } from './seed/sampleRider';
 import { inventStations, writeStations } from './seed/stations';
 import { readStationsFile } from './seed/stationsFile';
-import { APP_PORT, LOOPBACK } from './stack/addresses';
+import { APP_PORT, BACK_OFFICE_PORT, LOOPBACK } from './stack/addresses';
 import { localAdmin } from './stack/admin';
 import { checkEmulatorNeeds, startEmulators } from './stack/emulators';
 import { launch, requireFreePorts, SetupProblem, startService } from './stack/processes';
@@ -41,15 +50,29 @@ launch(async () => {
   const phoneHost = lan && lanAddress();
   const host = lan ? '0.0.0.0' : LOOPBACK;
   await checkEmulatorNeeds(host);
-  await requireFreePorts([APP_PORT], host);
+  await requireFreePorts([APP_PORT, BACK_OFFICE_PORT], host);
 
   console.log('Starting the emulators and bundling the app. The first time takes a minute or two…');
   const db = getFirestore(localAdmin());
-  await Promise.all([startEmulators(host).then(() => writeStations(db, stations)), startApp(lan)]);
+  async function startBackend(): Promise<void> {
+    await startEmulators(host);
+    await Promise.all([
+      writeStations(db, stations),
+      writeStationBatteries(db, stations),
+      writeCatalogue(db, `http://${phoneHost || 'localhost'}:${APP_PORT}`),
+    ]);
+    await writeSampleRider(stations);
+  }
+  drawArtwork();
+  await Promise.all([startBackend(), startApp(lan), serveBackOffice(db, stations, BACK_OFFICE_PORT)]);
   keepStockMoving(db, stations);
+  keepBikesReporting(db);
+  printMessages(db);
+  repeat(MINUTE_MS, backendInProcess(localAdmin()).backend.sweep);
 
   console.log(`\nPaiTor is running with ${stations.length} stations. Ctrl-C stops it.\n`);
   console.log(`  App          http://localhost:${APP_PORT}`);
-  if (phoneHost)
-    console.log(`  On a phone   http://${phoneHost}:${APP_PORT}, or exp://${phoneHost}:${APP_PORT} in Expo Go`);
+  console.log(`  Back office  http://localhost:${BACK_OFFICE_PORT}  (codes to scan, payments, text messages)`);
+  console.log(`  Sample rider ${SAMPLE_LOGIN.email}, password ${SAMPLE_LOGIN.password}`);
+  if (phoneHost) console.log(`  On a phone   http://${phoneHost}:${APP_PORT}, in a browser or a development build`);
 });

@@ -16,6 +16,19 @@ export function bangkokClock(epochMs: number): Dayjs {
   return dayjs.utc(epochMs + BANGKOK_OFFSET_MS);
 }
 
+export function bangkokDate(epochMs: number): string {
+  return bangkokClock(epochMs).format('YYYY-MM-DD');
+}
+
+export function bangkokMonth(epochMs: number): string {
+  return bangkokClock(epochMs).format('YYYY-MM');
+}
+
+/** The instant at which a day (YYYY-MM-DD) or a month (YYYY-MM) begins in Bangkok. */
+export function bangkokMidnight(date: string): number {
+  return dayjs.utc(date).valueOf() - BANGKOK_OFFSET_MS;
+}
+
 /** Monday is 0. */
 export function bangkokWeekday(epochMs: number): number {
   return (bangkokClock(epochMs).day() + 6) % 7;

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
+import { drawArtwork } from '../seed/artwork';
 import { LOOPBACK } from './addresses';
 import { enterLocalEnvironment } from './environment';
 import { run } from './processes';
@@ -18,6 +19,7 @@ async function installChromium(): Promise<void> {
 export async function prepareBrowserRun(): Promise<void> {
   enterLocalEnvironment();
   await installChromium();
+  drawArtwork();
   await run(['npx', 'expo', 'export', 'dev/app', '--platform', 'web'], { quiet: true });
   const server = createServer(sirv('dev/app/dist', { single: true, dotfiles: true, maxAge: 3600 }));
   await once(server.listen(0, LOOPBACK), 'listening');

@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import { stationName, type Station } from './station';
+import { placeName, type Station } from './station';
 
 const collators: Record<Language, Intl.Collator> = {
   th: new Intl.Collator('th', { numeric: true }),
@@ -9,5 +9,5 @@ const collators: Record<Language, Intl.Collator> = {
 /** Dictionary order of the names as shown: a leading Thai vowel sorts by its consonant, and 71 comes before 101. */
 export function byName(stations: readonly Station[], language: Language): Station[] {
   const { compare } = collators[language];
-  return [...stations].sort((a, b) => compare(stationName(a, language), stationName(b, language)));
+  return [...stations].sort((a, b) => compare(placeName(a, language), placeName(b, language)));
 }

@@ -9,6 +9,7 @@ export interface Station extends Point {
   address: string;
   addressEn?: string;
   hours: string;
+  qrCode?: string;
 }
 
 export interface Stock {
@@ -17,8 +18,8 @@ export interface Stock {
   updatedAt: number | null;
 }
 
-export function stationName(station: Pick<Station, 'name' | 'nameEn'>, language: Language): string {
-  return (language === 'en' && station.nameEn) || station.name;
+export function placeName(place: { name: string; nameEn?: string | null }, language: Language): string {
+  return (language === 'en' && place.nameEn) || place.name;
 }
 
 export function stationAddress(station: Station, language: Language): string {

@@ -4,7 +4,7 @@ import { distanceKm, rideMinutes } from '../../domain/geo';
 import { openingAt } from '../../domain/hours';
 import { areaOf } from '../../domain/stations/area';
 import { closesBeforeArrival, nearestUsable } from '../../domain/stations/availability';
-import { readStation } from '../../domain/stations/document';
+import { splitStock, stationSchema } from '../../domain/stations/document';
 import { byName } from '../../domain/stations/order';
 import { liveRows } from '../../src/screens/Stations/liveRows';
 import { away, SIAM, station } from '../support/places';
@@ -67,10 +67,10 @@ it('keeps live the hidden stations among the visible rows, and none below them',
 
 describe('a back-office document', () => {
   it.each([-1, 1.5, '3', undefined, NaN])('has unknown stock, not zero, when its count is %j', (chargedAvailable) => {
-    expect(readStation('a', { ...station('a'), chargedAvailable }).stock.charged).toBeNull();
+    expect(splitStock(stationSchema.parse(station('a', { chargedAvailable }))).stock.charged).toBeNull();
   });
 
   it.each([{ name: ' ' }, { lat: '13.7' }, { lat: 100.5, lng: 13.7 }])('is skipped with %j', (fault) => {
-    expect(readStation('a', station('a', fault))).toBeNull();
+    expect(stationSchema.safeParse(station('a', fault)).success).toBe(false);
   });
 });

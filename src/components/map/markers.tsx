@@ -1,7 +1,7 @@
 import { memo, use, type ReactNode } from 'react';
 import type { Point } from '../../../domain/geo';
 import { isOpenAt } from '../../../domain/hours';
-import { stationName, type Station } from '../../../domain/stations/station';
+import { placeName, type Station } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
 import type { StockSource } from '../../types/stations';
 import { describeCount } from '../stations/describe';
@@ -39,7 +39,7 @@ export const StationPin = memo(function StationPin({ station, stock, now, select
       lat={station.lat}
       lng={station.lng}
       layer={selected ? LAYERS.selected : LAYERS.pin}
-      label={[stationName(station, format.language), describeCount(charged, t), closed && t('stations.closed')]
+      label={[placeName(station, format.language), describeCount(charged, t), closed && t('stations.closed')]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onSelect(station)}

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SearchResult } from '../../../domain/search';
 import { areaOf } from '../../../domain/stations/area';
-import { stationAddress, stationName, type Station } from '../../../domain/stations/station';
+import { stationAddress, placeName, type Station } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
 import { colors, radii, space } from '../../styles/theme';
 import type { Surroundings } from '../../types/surroundings';
@@ -49,7 +49,7 @@ export const StationRow = memo(function StationRow({
 }: Props): ReactNode {
   const { t, format } = useText();
   const { charged, opening, km, doubtful } = useStationFacts(station, surroundings);
-  const name = stationName(station, format.language);
+  const name = placeName(station, format.language);
   const nameRanges = highlight(name);
   const area = areaOf(stationAddress(station, format.language));
   const below = secondLine(station, area, nameRanges.length > 0, highlight);

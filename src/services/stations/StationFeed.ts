@@ -11,7 +11,7 @@ import { LIVE_BUDGET, WatchList } from './WatchList';
 const RECOUNT_MS = 10 * MINUTE_MS;
 const RETRY_MS = 10_000;
 const SAVE_STOCK_MS = 5000;
-const PLACE_FIELDS = ['name', 'nameEn', 'address', 'addressEn', 'lat', 'lng', 'hours'] as const;
+const PLACE_FIELDS = ['name', 'nameEn', 'address', 'addressEn', 'lat', 'lng', 'hours', 'qrCode'] as const;
 
 /** The station list and its stock: the saved copy at once, then as much of it live as the read budget allows. */
 export class StationFeed {

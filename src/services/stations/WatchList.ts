@@ -1,5 +1,5 @@
 /** Stations listened to at once. With the count query and the rider's own documents, an opening stays under 250 reads. */
-export const LIVE_BUDGET = 220;
+export const LIVE_BUDGET = 200;
 // Firestore's limit for an "in" filter.
 const BATCH_SIZE = 30;
 // Typing and panning pass over many stations that are not worth a read.

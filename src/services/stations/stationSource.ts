@@ -11,8 +11,8 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
-import { readStation, type StationReport } from '../../../domain/stations/document';
-import { fromStored } from '../../../domain/stored';
+import { readRecord } from '../../../domain/records';
+import { splitStock, type StationDocument, type StationReport } from '../../../domain/stations/document';
 import { db } from '../../firebase/app';
 import type { StationDocuments, StationSource } from '../../types/stations';
 import { listenToQuery } from '../listen';
@@ -21,9 +21,8 @@ const PAGE_SIZE = 1000;
 const stations = collection(db, 'stations');
 
 function read(document: QueryDocumentSnapshot): StationReport | null {
-  const report = readStation(document.id, fromStored(document.data()));
-  if (!report) console.warn(`Skipped malformed ${document.ref.path}`);
-  return report;
+  const station = readRecord<StationDocument>(document);
+  return station && splitStock(station);
 }
 
 function listen(selection: Query, onDocuments: (documents: StationDocuments) => void): () => void {

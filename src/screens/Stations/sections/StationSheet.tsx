@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { closesBeforeArrival } from '../../../../domain/stations/availability';
-import { stationName, type Station } from '../../../../domain/stations/station';
+import { placeName, type Station } from '../../../../domain/stations/station';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Sheet, type SheetFrame } from '../../../components/Sheet';
@@ -37,7 +37,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
   const freshness = [age, doubtful && t('common.stale')].filter(Boolean).join(' · ');
 
   return (
-    <Sheet {...frame} title={stationName(station, format.language)} footer={<StationActions station={station} />}>
+    <Sheet {...frame} title={placeName(station, format.language)} footer={<StationActions station={station} />}>
       <Row>
         <View style={styles.summary}>
           <Text bold aria-live="polite">

@@ -1,0 +1,54 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { z } from 'zod';
+import { buildStationIndex } from '../../domain/search';
+import type { Station } from '../../domain/stations/station';
+import { FakeGateway, OUTCOMES } from '../backend/FakeGateway';
+import { LOOPBACK } from '../stack/addresses';
+import { makeLate, recharge, rideBike } from './bikes';
+import { renderPage } from './page';
+
+const STATIONS_SHOWN = 3;
+
+const amount = z.coerce.number().positive();
+const commandSchema = z.union([
+  z.object({ next: z.enum(OUTCOMES) }),
+  z.object({ paymentId: z.string(), finish: z.enum(['succeed', 'decline']) }),
+  z.object({ rentalId: z.string(), rideKm: amount }),
+  z.object({ rentalId: z.string(), lateDays: amount }),
+  z.object({ recharge: z.string() }),
+]);
+
+function obey(db: Firestore, command: z.output<typeof commandSchema>): Promise<void> {
+  if ('next' in command) return new FakeGateway(db).setNextOutcome(command.next);
+  if ('finish' in command) return new FakeGateway(db).finish(command.paymentId, command.finish);
+  if ('rideKm' in command) return rideBike(db, command.rentalId, command.rideKm);
+  if ('lateDays' in command) return makeLate(db, command.rentalId, command.lateDays);
+  return recharge(db, command.recharge);
+}
+
+export async function serveBackOffice(db: Firestore, stations: readonly Station[], port: number): Promise<Server> {
+  const index = buildStationIndex(stations);
+
+  async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
+    const { search, searchParams } = new URL(request.url ?? '/', 'http://localhost');
+    if (request.method === 'POST') {
+      await obey(db, commandSchema.parse(Object.fromEntries(new URLSearchParams(await text(request)))));
+      return response.writeHead(303, { location: `/${search}` }).end();
+    }
+    const query = searchParams.get('station') ?? '';
+    const found = query ? index.search(query, null).hits.map(({ station }) => station) : stations.slice(-1);
+    const page = await renderPage(db, query, found.slice(0, STATIONS_SHOWN));
+    return response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(page);
+  }
+
+  const server = createServer((request, response) =>
+    answer(request, response).catch((error: unknown) =>
+      response.writeHead(400, { 'content-type': 'text/plain' }).end(String(error)),
+    ),
+  );
+  await once(server.listen(port, LOOPBACK), 'listening');
+  return server;
+}

@@ -1,0 +1,28 @@
+import { remainderThb, timesThb } from '../money';
+import type { CancelReason, Rental } from '../records/rider';
+import { DAY_MS } from '../time';
+import { totalThb } from './terms';
+
+export interface ReturnCharges {
+  daysLate: number;
+  extraFeeThb: number;
+  refundThb: number;
+  beyondDepositThb: number;
+}
+
+export function returnCharges({ dueAt, lateFeePerDayThb, depositThb }: Rental, returnedAt: number): ReturnCharges {
+  const daysLate = Math.max(0, Math.ceil((returnedAt - dueAt) / DAY_MS));
+  const extraFeeThb = timesThb(lateFeePerDayThb, daysLate);
+  return {
+    daysLate,
+    extraFeeThb,
+    refundThb: remainderThb(depositThb, extraFeeThb),
+    beyondDepositThb: remainderThb(extraFeeThb, depositThb),
+  };
+}
+
+/** Once a paid rental has started, its price is kept, unless there was no bike for it. */
+export function cancellationRefundThb(rental: Rental, reason: CancelReason, now: number): number {
+  if (rental.state !== 'paid') return 0;
+  return reason === 'no_bike' || now < rental.startAt ? totalThb(rental) : rental.depositThb;
+}

@@ -1,0 +1,35 @@
+import { roadKm } from '../geo';
+import { isOpenAt } from '../hours';
+import type { Rental } from '../records/rider';
+import { MINUTE_MS } from '../time';
+
+export const CHARGED_PCT = 80;
+export const LOW_PCT = 20;
+export const SWAP_HOLD_MS = 5 * MINUTE_MS;
+// Both the range and the road are estimates.
+const COMFORTABLE_SHARE_OF_RANGE = 0.8;
+
+export function swapsLeft({ includedSwaps, swapsUsed }: Rental): number {
+  return Math.max(0, includedSwaps - swapsUsed);
+}
+
+export function nextSwapFeeThb(rental: Rental): number {
+  return swapsLeft(rental) > 0 ? 0 : rental.swapFeeThb;
+}
+
+/** Unreadable hours and unknown stock block nothing: the battery's own scan decides. */
+export function stationObstacle(
+  hours: string,
+  charged: number | null,
+  now: number,
+): 'station_closed' | 'station_empty' | null {
+  if (isOpenAt(hours, now) === false) return 'station_closed';
+  return charged === 0 ? 'station_empty' : null;
+}
+
+export type RangeWarning = 'beyond' | 'barely';
+
+export function rangeWarning(straightKm: number, rangeKm: number): RangeWarning | null {
+  if (roadKm(straightKm) > rangeKm) return 'beyond';
+  return roadKm(straightKm) > rangeKm * COMFORTABLE_SHARE_OF_RANGE ? 'barely' : null;
+}

@@ -1,0 +1,46 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import { onCall, onRequest, type Request } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { CALLABLE_INPUTS, type CallableName } from '../../domain/callables';
+import { REGION } from '../../domain/region';
+import { createBackend, type Backend } from './backend';
+import type { Adapters } from './context';
+
+function callerAddress({ headers }: Request): string {
+  // Google's front end appends the address that it saw. What comes before that is the caller's own claim.
+  const address =
+    String(headers['x-forwarded-for'] ?? '')
+      .split(',')
+      .at(-1) ?? '';
+  // One IPv6 subscriber has a whole /64.
+  return address.trim().split(':').slice(0, 4).join(':');
+}
+
+export function cloudFunctions(
+  adapters: (db: Firestore) => Adapters,
+  secrets: string[] = [],
+): Record<CallableName | 'paymentWebhook' | 'sweep', unknown> {
+  const app = initializeApp();
+  const db = getFirestore(app);
+  const options = { region: REGION, secrets };
+  let built: Backend | undefined;
+  // Secrets exist only once a function runs, not while it is deployed.
+  const backend = (): Backend =>
+    (built ??= createBackend({ ...adapters(db), db, auth: getAuth(app), clock: Date.now }));
+
+  const callables = (Object.keys(CALLABLE_INPUTS) as CallableName[]).map((name) => [
+    name,
+    onCall(options, ({ auth, data, rawRequest }) =>
+      backend().call(name, data, { uid: auth?.uid, address: callerAddress(rawRequest) }),
+    ),
+  ]);
+  return {
+    ...Object.fromEntries(callables),
+    paymentWebhook: onRequest(options, async ({ method, rawBody, headers }, response) => {
+      response.sendStatus(method === 'POST' && rawBody ? await backend().webhook(rawBody, headers) : 400);
+    }),
+    sweep: onSchedule({ ...options, schedule: 'every 1 minutes', timeoutSeconds: 180 }, () => backend().sweep()),
+  };
+}

@@ -1,0 +1,25 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import { toSatang } from '../../../domain/money';
+import type { Context } from '../context';
+import { readNow } from '../store/readNow';
+import { recheck } from './pay';
+import { settle } from './settle';
+
+const LARGEST_BODY_BYTES = 100_000;
+
+/** Resolves to the HTTP status. */
+export async function receiveWebhook(context: Context, rawBody: Buffer, headers: IncomingHttpHeaders): Promise<number> {
+  if (!context.gateway) return 503;
+  if (rawBody.length > LARGEST_BODY_BYTES) return 413;
+  const event = context.gateway.readWebhook(rawBody, headers);
+  if (!event) return 401;
+  const payment = await readNow(context, 'payments', event.paymentId);
+  if (!payment) return 404;
+  if (event.result.status === 'succeeded' && event.result.amountSatang !== toSatang(payment.amountThb)) {
+    console.error(`A webhook gave the wrong amount for payments/${payment.id}`);
+    await recheck(context, payment);
+    return 422;
+  }
+  await settle(context, payment.id, event.result);
+  return 200;
+}

@@ -1,0 +1,99 @@
+import { randomInt } from 'node:crypto';
+import type { Input } from '../../../domain/callables';
+import { Refusal } from '../../../domain/reasons';
+import type { Rental } from '../../../domain/records/rider';
+import { termsOf } from '../../../domain/rentals/terms';
+import { dueAfter, PAYMENT_WINDOW_MS, startOf } from '../../../domain/rentals/timing';
+import { riderAction } from '../accounts/riderAction';
+import type { Call } from '../context';
+import { requireGateway } from '../payments/askGateway';
+import { attemptInFlight } from '../payments/attempts';
+import { attemptFor, charge } from '../payments/pay';
+import { allowance } from '../store/limits';
+import { readNow } from '../store/readNow';
+import type { Work } from '../store/Work';
+import { cancel, openRentalOf } from './lifecycle';
+
+// Without the letters and digits that look alike.
+const CODE_ALPHABET = 'ACDEFGHJKLMNPQRTUVWXY34679';
+const CODE_LENGTH = 8;
+const MOST_DAILY_PLANS = 3;
+
+const NOT_YET_RIDDEN = {
+  returnPointId: null,
+  vehicleId: null,
+  plate: null,
+  batteryId: null,
+  pickedUpAt: null,
+  returnedAt: null,
+  odoStartKm: null,
+  odoEndKm: null,
+  swapsUsed: 0,
+  pendingSwapId: null,
+  extraFeeThb: 0,
+  owedThb: 0,
+  paymentId: null,
+  extraPaymentId: null,
+  cancelReason: null,
+  co2Pending: false,
+};
+
+async function draftRental(work: Work, userId: string, input: Input<'createRental'>): Promise<Rental> {
+  const startAt = startOf(input.startAt, work.now);
+  if (startAt === null) throw new Refusal('bad_start');
+  const [plan, pickupPoint] = await Promise.all([
+    work.get('plans', input.planId),
+    work.get('pickupPoints', input.pickupPointId),
+  ]);
+  if (!plan || !pickupPoint) throw new Refusal('not_offered');
+  const [model, brand, dailyPlans] = await Promise.all([
+    work.get('models', plan.modelId),
+    work.get('brands', pickupPoint.brandId),
+    work.find('plans', (plans) =>
+      plans.where('modelId', '==', plan.modelId).where('kind', '==', 'daily').limit(MOST_DAILY_PLANS),
+    ),
+  ]);
+  if (!brand?.active || model?.brandId !== brand.id) throw new Refusal('not_offered');
+  return {
+    ...termsOf(plan, dailyPlans),
+    ...NOT_YET_RIDDEN,
+    id: work.newId('rentals'),
+    userId,
+    state: 'pending_payment',
+    planId: plan.id,
+    modelId: model.id,
+    modelName: model.name,
+    photoUrl: model.photoUrl,
+    pickupPointId: pickupPoint.id,
+    pickupPoint,
+    pickupCode: Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(''),
+    startAt,
+    dueAt: dueAfter(startAt, plan.days),
+    paymentDeadline: work.now + PAYMENT_WINDOW_MS,
+    reviewFlags: [],
+    createdAt: work.now,
+  };
+}
+
+export async function createRental(call: Call, input: Input<'createRental'>): Promise<Rental> {
+  requireGateway(call);
+  const booked = await riderAction(call, input, 'rentals', async (work, account) => {
+    // A bike that this transaction frees is in no query yet, so the new rental tries it first.
+    const vehicleId = (await work.get('rentals', account.openRentalId))?.vehicleId ?? null;
+    const open = await openRentalOf(work, account);
+    if (open && open.state !== 'pending_payment') throw new Refusal('one_rental');
+    if (open && (await attemptInFlight(work, open.paymentId))) return open;
+    if (open) await cancel(work, open, 'replaced');
+    if (account.owedThb > 0) throw new Refusal('money_owed');
+
+    const spendBooking = await allowance(work, 'bookings', account.id);
+    const rental = work.put('rentals', { ...(await draftRental(work, account.id, input)), vehicleId });
+    await attemptFor(work, account, { ...input, purpose: 'rental', targetId: rental.id });
+    work.change('accounts', account, { openRentalId: rental.id });
+    spendBooking();
+    return rental;
+  });
+  const payment = await readNow(call, 'payments', booked.paymentId);
+  if (payment) await charge(call, payment);
+  return (await readNow(call, 'rentals', booked.id)) ?? booked;
+}

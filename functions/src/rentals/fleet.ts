@@ -1,0 +1,53 @@
+import { randomInt } from 'node:crypto';
+import type { Vehicle } from '../../../domain/records/back-office';
+import type { Rental } from '../../../domain/records/rider';
+import type { Work } from '../store/Work';
+
+const CANDIDATES = 10;
+
+export async function releaseBike(work: Work, rental: Rental): Promise<void> {
+  const bike = await work.get('vehicles', rental.vehicleId);
+  if (bike?.reservedFor === rental.id) {
+    work.change('vehicles', bike, {
+      reservedFor: null,
+      status: bike.status === 'reserved' ? 'available' : bike.status,
+    });
+  }
+  work.change('rentals', rental, { vehicleId: null, plate: null });
+}
+
+async function reserve(work: Work, rental: Rental, vehicleId: string | null): Promise<Vehicle | null> {
+  const bike = await work.get('vehicles', vehicleId);
+  if (bike?.modelId !== rental.modelId || bike.pickupPointId !== rental.pickupPointId) return null;
+  const isFree = bike.status === 'available' && bike.reservedFor === null;
+  const isOwn = ['available', 'reserved'].includes(bike.status) && bike.reservedFor === rental.id;
+  if (!isFree && !isOwn) return null;
+  work.change('vehicles', bike, { status: 'reserved', reservedFor: rental.id });
+  work.change('rentals', rental, { vehicleId: bike.id, plate: bike.plate });
+  return bike;
+}
+
+/** Keeps the rental's bike if it can still have it, or else reserves another. Null when none is left. */
+export async function secureBike(work: Work, rental: Rental): Promise<Vehicle | null> {
+  const kept = await reserve(work, rental, rental.vehicleId);
+  if (kept) return kept;
+  await releaseBike(work, rental);
+  let page = work.db
+    .collection('vehicles')
+    .where('modelId', '==', rental.modelId)
+    .where('pickupPointId', '==', rental.pickupPointId)
+    .where('status', '==', 'available')
+    .select()
+    .limit(CANDIDATES);
+  for (;;) {
+    // Outside the transaction and from a random place, so that riders who book at once seldom lock the same bike.
+    const { docs } = await page.get();
+    const first = randomInt(docs.length || 1);
+    for (const { id } of [...docs.slice(first), ...docs.slice(0, first)]) {
+      const bike = await reserve(work, rental, id);
+      if (bike) return bike;
+    }
+    if (docs.length < CANDIDATES) return null;
+    page = page.startAfter(docs.at(-1));
+  }
+}

@@ -1,0 +1,89 @@
+import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { readRecord } from '../../../domain/records';
+import { Refusal } from '../../../domain/reasons';
+import { toStored } from '../../../domain/stored';
+import type { Context } from '../context';
+import type { CollectionName, Collections } from './collections';
+
+const MOST_ATTEMPTS = 8;
+
+/**
+ * One transaction. Firestore wants every read before the first write, so this keeps one object for each
+ * document, changes it in place, and writes at the end. Rules can then call each other in any order.
+ */
+export class Work {
+  private readonly records = new Map<string, Promise<unknown>>();
+  private readonly changes = new Map<string, object>();
+
+  constructor(
+    readonly db: Firestore,
+    private readonly transaction: Transaction,
+    readonly now: number,
+  ) {}
+
+  async get<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name] | null> {
+    if (id === null) return null;
+    const path = `${collection}/${id}`;
+    if (!this.records.has(path)) this.records.set(path, this.transaction.get(this.db.doc(path)).then(readRecord));
+    return (await this.records.get(path)) as Collections[Name] | null;
+  }
+
+  async need<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name]> {
+    const record = await this.get(collection, id);
+    if (!record) throw new Refusal('not_found');
+    return record;
+  }
+
+  /** Reads outside the transaction, so that it locks nothing. `get` a result before changing it. */
+  async find<Name extends CollectionName>(
+    collection: Name,
+    narrow: (all: Query) => Query,
+  ): Promise<Collections[Name][]> {
+    const { docs } = await narrow(this.db.collection(collection)).get();
+    return docs.flatMap((document) => readRecord<Collections[Name]>(document) ?? []);
+  }
+
+  newId(collection: CollectionName): string {
+    return this.db.collection(collection).doc().id;
+  }
+
+  put<Name extends CollectionName>(collection: Name, record: Collections[Name]): Collections[Name] {
+    this.records.set(`${collection}/${record.id}`, Promise.resolve(record));
+    this.changes.set(`${collection}/${record.id}`, record);
+    return record;
+  }
+
+  change<Name extends CollectionName>(
+    collection: Name,
+    record: Collections[Name],
+    fields: Partial<Collections[Name]>,
+  ): void {
+    if (Object.entries(fields).every(([name, value]) => record[name as keyof typeof record] === value)) return;
+    const path = `${collection}/${record.id}`;
+    Object.assign(record, fields);
+    this.changes.set(path, { ...this.changes.get(path), ...fields });
+  }
+
+  write(): void {
+    for (const [path, fields] of this.changes)
+      this.transaction.set(this.db.doc(path), toStored(fields), { merge: true });
+  }
+}
+
+/** A refusal that is thrown writes nothing. One that is returned is thrown after the changes are committed. */
+export async function transact<Result>(
+  { db, clock }: Context,
+  body: (work: Work) => Promise<Result | Refusal>,
+): Promise<Result> {
+  const outcome = await db.runTransaction(
+    async (transaction) => {
+      const work = new Work(db, transaction, clock());
+      const result = await body(work);
+      work.write();
+      return result;
+    },
+    { maxAttempts: MOST_ATTEMPTS },
+  );
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

@@ -1,0 +1,13 @@
+import { readRecord } from '../../../domain/records';
+import { idSchema } from '../../../domain/stored';
+import type { Context } from '../context';
+import type { CollectionName, Collections } from './collections';
+
+/** Reads one record outside any transaction. */
+export async function readNow<Name extends CollectionName>(
+  { db }: Context,
+  collection: Name,
+  id: string | null,
+): Promise<Collections[Name] | null> {
+  return idSchema.safeParse(id).success ? readRecord(await db.doc(`${collection}/${id}`).get()) : null;
+}

@@ -1,0 +1,90 @@
+import type { Query } from 'firebase-admin/firestore';
+import { readRecord } from '../../../domain/records';
+import { removeSignIn } from '../accounts/deleteAccount';
+import type { Context } from '../context';
+import { recheck } from '../payments/pay';
+import { sendRefund } from '../payments/refunds';
+import { recordCo2 } from '../rentals/co2';
+import { catchUp, secureBikeOrCancel } from '../rentals/lifecycle';
+import type { CollectionName, Collections } from '../store/collections';
+import { transact, type Work } from '../store/Work';
+import { catchUpSwap } from '../swaps/holds';
+
+const PAGE_SIZE = 50;
+
+/** Handles one page, and resolves to whether there may be more. */
+type Job = () => Promise<boolean>;
+
+async function replaceWithdrawnBike(work: Work, { reservedFor }: Collections['vehicles']): Promise<void> {
+  const rental = await work.get('rentals', reservedFor);
+  if (rental?.state === 'paid') await secureBikeOrCancel(work, rental);
+}
+
+export function sweepJobs(context: Context): Job[] {
+  const now = new Date(context.clock());
+
+  function job<Name extends CollectionName>(
+    collection: Name,
+    due: (all: Query) => Query,
+    handle: (record: Collections[Name]) => Promise<unknown>,
+  ): Job {
+    let page = due(context.db.collection(collection)).limit(PAGE_SIZE);
+    return async () => {
+      const { docs } = await page.get();
+      const records = docs.flatMap((document) => readRecord<Collections[Name]>(document) ?? []);
+      await Promise.all(
+        records.map((record) =>
+          handle(record).catch((error: unknown) =>
+            console.error(`The sweep skipped ${collection}/${record.id}: ${error}`),
+          ),
+        ),
+      );
+      if (docs.length < PAGE_SIZE) return false;
+      page = page.startAfter(docs.at(-1));
+      return true;
+    };
+  }
+
+  /** Reads each record again in its own transaction, so that two sweeps can overlap. */
+  function transacted<Name extends CollectionName>(
+    collection: Name,
+    due: (all: Query) => Query,
+    apply: (work: Work, record: Collections[Name]) => Promise<unknown>,
+  ): Job {
+    return job(collection, due, ({ id }) =>
+      transact(context, async (work) => apply(work, await work.need(collection, id))),
+    );
+  }
+
+  return [
+    transacted(
+      'vehicles',
+      (all) => all.where('status', 'in', ['maintenance', 'available']).where('reservedFor', '>', ''),
+      replaceWithdrawnBike,
+    ),
+    transacted(
+      'rentals',
+      (all) => all.where('state', '==', 'pending_payment').where('paymentDeadline', '<=', now),
+      catchUp,
+    ),
+    transacted('rentals', (all) => all.where('state', 'in', ['paid', 'active']).where('dueAt', '<=', now), catchUp),
+    transacted('swaps', (all) => all.where('state', '==', 'pending_payment').where('deadline', '<=', now), catchUpSwap),
+    transacted('rentals', (all) => all.where('co2Pending', '==', true), recordCo2),
+    job(
+      'accounts',
+      (all) => all.where('closing', '==', true),
+      ({ id }) => removeSignIn(context, id),
+    ),
+    job(
+      'payments',
+      (all) => all.where('checkAt', '<=', now),
+      (payment) => recheck(context, payment),
+    ),
+    // Last, so that it sends the refunds that the others have just caused.
+    job(
+      'refunds',
+      (all) => all.where('status', '==', 'pending'),
+      (refund) => sendRefund(context, refund),
+    ),
+  ];
+}

@@ -1,0 +1,171 @@
+import { describe, expect, it, vi } from 'vitest';
+import { signedWebhook } from '../../dev/backend/FakeGateway';
+import { writeAll } from '../../dev/seed/writeAll';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { inFreshWorld, world } from '../support/world';
+
+let rider;
+inFreshWorld((first) => (rider = first));
+
+const PAID = { status: 'succeeded', providerRef: 'ref', amountSatang: 125_000 };
+const DECLINED = { status: 'failed', providerRef: 'ref', reason: 'declined' };
+const post = (paymentId, result) => world.backend.webhook(...signedWebhook(paymentId, result));
+const loseWebhooks = () => (world.gateway.deliver = async () => undefined);
+
+function timeOutAfter(method) {
+  const real = world.gateway[method].bind(world.gateway);
+  vi.spyOn(world.gateway, method).mockImplementationOnce((...args) =>
+    real(...args).then(() => Promise.reject(new Error('time-out'))),
+  );
+}
+
+describe('a webhook', () => {
+  it.each([
+    ['repeated', [PAID, PAID, PAID]],
+    ['reordered after a success', [PAID, DECLINED, { status: 'pending', providerRef: 'ref' }]],
+    ['reordered after a decline', [DECLINED, PAID]],
+  ])('that is %s leaves the rental paid, with a bike', async (_, results) => {
+    const { paymentId } = await world.bookWith('hang', rider);
+    for (const result of results) expect(await post(paymentId, result)).toBe(200);
+    expect(await world.all('rentals')).toMatchObject([{ state: 'paid', vehicleId: expect.any(String) }]);
+    expect(await world.all('refunds')).toEqual([]);
+  });
+
+  it('that is unsigned, altered, oversized, for no payment or for the wrong amount pays for nothing', async () => {
+    const { paymentId } = await world.bookWith('hang', rider);
+    const [body, headers] = signedWebhook(paymentId, PAID);
+    expect(await world.backend.webhook(body, {})).toBe(401);
+    expect(await world.backend.webhook(Buffer.from(`${body} `), headers)).toBe(401);
+    expect(await world.backend.webhook(Buffer.alloc(100_001), headers)).toBe(413);
+    expect(await post('no/such', PAID)).toBe(404);
+    expect(await post(paymentId, { ...PAID, amountSatang: 100 })).toBe(422);
+    expect(await world.statuses('payments')).toEqual(['pending']);
+  });
+
+  it('that comes after the deadline is refunded whole, even before a sweep has cancelled the rental', async () => {
+    const { paymentId } = await world.bookWith('hang', rider);
+    world.now += 15 * MINUTE_MS;
+    await world.gateway.finish(paymentId, 'succeed');
+    await world.sweepAfter(0);
+    expect(await world.all('payments')).toMatchObject([{ status: 'refunded', unusedReason: 'too_late' }]);
+    expect(await world.netThb()).toBe(0);
+  });
+
+  it('that is lost is made up for by the sweep, even long after the attempt expired', async () => {
+    const { paymentId } = await world.bookWith('hang', rider);
+    await world.sweepAfter(HOUR_MS);
+    loseWebhooks();
+    await world.gateway.finish(paymentId, 'succeed');
+    await world.sweepAfter(DAY_MS);
+    expect(await world.statuses('payments')).toEqual(['refunded']);
+  });
+});
+
+it('refunds what was really taken when the gateway took the wrong amount', async () => {
+  const { paymentId } = await world.bookWith('hang', rider);
+  await world.edit(`devLedger/${paymentId}`, { askedSatang: 99_950 });
+  await world.gateway.finish(paymentId, 'succeed');
+  await world.sweepAfter(0);
+  expect(await world.all('rentals')).toMatchObject([{ state: 'pending_payment', vehicleId: null }]);
+  expect(await world.all('refunds')).toMatchObject([{ amountThb: 999.5, reason: 'wrong_amount', status: 'succeeded' }]);
+});
+
+it('refunds a declined attempt that succeeds after its retry did', async () => {
+  const { id, paymentId } = await world.bookWith('decline', rider);
+  await rider.pay('rental', id, 1250);
+  await world.gateway.finish(paymentId, 'succeed');
+  await world.sweepAfter(0);
+  expect(await world.statuses('payments')).toEqual(['refunded', 'succeeded']);
+  expect(await world.netThb()).toBe(1250);
+});
+
+it('cancels and refunds a late success when another rider has the last bike', async () => {
+  await world.keepOneBike();
+  const { id, paymentId } = await world.bookWith('decline', rider);
+  await (await world.rider('other')).book();
+  await world.gateway.finish(paymentId, 'succeed');
+  expect(await world.read(`rentals/${id}`)).toMatchObject({ state: 'cancelled', cancelReason: 'no_bike' });
+  expect(await world.all('refunds')).toMatchObject([{ userId: 'first', amountThb: 1250 }]);
+});
+
+it('keeps a payment pending when the gateway times out after charging, until a recheck finds it', async () => {
+  loseWebhooks();
+  timeOutAfter('start');
+  const { paymentId } = await rider.book();
+  expect(await world.statuses('payments')).toEqual(['pending']);
+  expect((await rider.send('recheckPayment', { paymentId })).status).toBe('succeeded');
+  expect(await world.netThb()).toBe(1250);
+});
+
+it.each([
+  ['a replay', () => rider.book(undefined, { requestId: 'request-1' })],
+  ['the sweep', () => world.sweepAfter(MINUTE_MS)],
+])('finishes by %s a payment that crashed between commit and gateway', async (_, resume) => {
+  vi.spyOn(world.gateway, 'start').mockRejectedValueOnce(new Error('crash'));
+  await rider.book(undefined, { requestId: 'request-1' });
+  expect(await world.all('devLedger')).toEqual([]);
+  await resume();
+  expect(await world.statuses('rentals')).toEqual(['paid']);
+  expect(await world.netThb()).toBe(1250);
+});
+
+it('expires a hanging fee payment after 15 minutes, so that the rider can try again', async () => {
+  const rental = await rider.startRiding();
+  world.now += 6 * DAY_MS;
+  await rider.giveBack(rental);
+  await world.gateway.setNextOutcome('hang');
+  const { id } = await rider.pay('extra', rental.id, 250);
+  expect((await rider.pay('extra', rental.id, 250)).id).toBe(id);
+  await world.sweepAfter(15 * MINUTE_MS);
+  expect(await world.read(`payments/${id}`)).toMatchObject({ status: 'failed', failureReason: 'expired' });
+  expect((await rider.pay('extra', rental.id, 250)).status).toBe('succeeded');
+});
+
+it('passes on only an https payment page', async () => {
+  vi.spyOn(world.gateway, 'start').mockResolvedValue({
+    status: 'pending',
+    providerRef: 'ref',
+    pageUrl: 'javascript:pay()',
+  });
+  await rider.book();
+  expect(await world.all('payments')).toMatchObject([{ providerRef: 'ref', pageUrl: null }]);
+});
+
+describe('a refund', () => {
+  it('that fails twice is sent until it succeeds', async () => {
+    await rider.giveBack(await rider.startRiding());
+    vi.spyOn(world.gateway, 'refund').mockRejectedValueOnce(new Error('down')).mockResolvedValueOnce(DECLINED);
+    for (const netThb of [1250, 1250, 250, 250]) {
+      await world.sweepAfter(MINUTE_MS);
+      expect(await world.netThb()).toBe(netThb);
+    }
+  });
+
+  it('whose answer was lost is not paid again after the gateway forgets its key', async () => {
+    await rider.giveBack(await rider.startRiding());
+    timeOutAfter('refund');
+    await world.sweepAfter(0);
+    await world.sweepAfter(2 * DAY_MS);
+    expect(await world.statuses('refunds')).toEqual(['succeeded']);
+    expect(await world.netThb()).toBe(250);
+  });
+});
+
+it('sweeps on past more than a page of records that fail', async () => {
+  const { id } = await rider.book();
+  await writeAll(
+    world.db,
+    'rentals',
+    Array.from({ length: 55 }, (_, index) => ({
+      id: `broken${index}`,
+      state: 'paid',
+      dueAt: new Date(0),
+      depositThb: 1,
+      paymentId: 'lost',
+      userId: `nobody${index}`,
+    })),
+  );
+  await world.sweepAfter(DAY_MS);
+  expect((await world.read(`rentals/${id}`)).state).toBe('cancelled');
+  expect(console.error).toHaveBeenCalledTimes(55);
+});

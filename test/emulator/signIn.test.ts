@@ -1,0 +1,91 @@
+import { describe, expect, it, vi } from 'vitest';
+import { latestMessages } from '../../dev/backend/outbox';
+import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { inFreshWorld, world } from '../support/world';
+
+inFreshWorld();
+
+const call = (name, input, address = 'here') => world.backend.call(name, { language: 'en', ...input }, { address });
+const check = async (attempt) => (await call('checkSignInCode', attempt)).reason ?? 'ok';
+const wrong = (attempt, by = 1) => ({ ...attempt, code: String((Number(attempt.code) + by) % 1e6).padStart(6, '0') });
+
+async function askForCode(phone = '0812345678') {
+  const { record } = await call('sendSignInCode', { phone });
+  return { ...record, phone, code: /\d{6}/.exec((await latestMessages(world.db))[0].text)[0] };
+}
+
+describe('a sign-in code', () => {
+  it('signs in one user however the number is typed, never the rider who merely lists it in a profile', async () => {
+    const uids = new Set();
+    for (const phone of ['081-234-5678', '+66 81 234 5678', '๐๘๑๒๓๔๕๖๗๘']) {
+      const { token } = (await call('checkSignInCode', await askForCode(phone))).record;
+      uids.add(JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid);
+    }
+    expect([...uids]).toEqual([(await world.auth.getUserByPhoneNumber('+66812345678')).uid]);
+    expect(uids).not.toContain('first');
+  });
+
+  it('works once, for its own number, and is stored only as a hash', async () => {
+    const attempt = await askForCode();
+    expect(Object.values((await world.all('challenges'))[0])).not.toEqual(
+      expect.arrayContaining([expect.stringMatching(`^(${attempt.code}|${attempt.challengeId})$`)]),
+    );
+    expect(await check({ ...attempt, phone: '0899999999' })).toBe('wrong_code');
+    expect((await Promise.all([check(attempt), check(attempt)])).sort()).toEqual(['code_expired', 'ok']);
+  });
+
+  it('expires after five minutes', async () => {
+    const [first, second] = [await askForCode(), await askForCode()];
+    world.now += 5 * MINUTE_MS - 1;
+    expect(await check(first)).toBe('ok');
+    world.now += 1;
+    expect(await check(second)).toBe('code_expired');
+  });
+
+  it('allows five guesses even when they arrive at once, and a stranger’s guesses spend only their own', async () => {
+    const [own, strangers] = [await askForCode(), await askForCode()];
+    const results = await Promise.all(Array.from({ length: 7 }, (_, index) => check(wrong(strangers, index + 1))));
+    expect(results.sort()).toEqual([...Array(2).fill('code_expired'), ...Array(5).fill('wrong_code')]);
+    expect(await check(strangers)).toBe('code_expired');
+    expect(await check(own)).toBe('ok');
+  });
+});
+
+describe.each([
+  ['sendSignInCode', { phone: '0812345678' }, 'sms'],
+  ['sendPasswordReset', { email: 'nobody@example.com' }, 'mail'],
+])('%s', (name, input, sender) => {
+  it('sends three times in 30 minutes and ten in a day', async () => {
+    const sent = [];
+    for (const wait of [0, 30 * MINUTE_MS, 30 * MINUTE_MS, 30 * MINUTE_MS, 30 * MINUTE_MS, DAY_MS]) {
+      world.now += wait;
+      let count = 0;
+      while ((await call(name, input)).reason !== 'too_many_tries' && count < 9) count++;
+      sent.push(count);
+    }
+    expect(sent).toEqual([3, 3, 3, 1, 0, 3]);
+  });
+
+  it('is refused with no sender', async () => {
+    world.context[sender] = undefined;
+    expect(await call(name, input)).toEqual({ reason: `${sender}_unavailable` });
+  });
+});
+
+it('caps the sends from one address', async () => {
+  for (let count = 10; count < 70; count++)
+    expect(await call('sendSignInCode', { phone: `08123456${count}` })).toHaveProperty('record');
+  expect(await call('sendSignInCode', { phone: '0899999999' })).toEqual({ reason: 'too_many_tries' });
+  expect(await call('sendSignInCode', { phone: '0899999999' }, 'elsewhere')).toHaveProperty('record');
+});
+
+it('mails a reset link to a known address, and answers the same for an unknown one or a failed send', async () => {
+  await world.auth.createUser({ email: 'known@example.com', password: 'forgotten' });
+  const reset = (email) => call('sendPasswordReset', { email });
+  const answers = [await reset(' Known@Example.com '), await reset('unknown@example.com')];
+  vi.spyOn(world.context.mail, 'send').mockRejectedValue(new Error('down'));
+  expect([...answers, await reset('known@example.com')]).toEqual(Array(3).fill({ record: null }));
+  expect(await latestMessages(world.db)).toMatchObject([
+    { to: 'known@example.com', text: expect.stringContaining('oobCode=') },
+  ]);
+});
