@@ -8,7 +8,7 @@ import type { Scorer } from './scorer';
 import { mergeScores, type Scores } from './scores';
 import type { Corpus } from './text/corpus';
 
-export interface Interpretation {
+interface Interpretation {
   scores: Scores;
   /** Each way of splitting the query into terms that went into the scores. */
   splits: SoughtTerm[][];

@@ -1,5 +1,5 @@
 /** Keeps what was used in this round or the one before, so it follows the typing and never grows. */
-export interface RecentCache<Value> {
+interface RecentCache<Value> {
   get(key: string, compute: () => Value): Value;
   nextRound(): void;
 }

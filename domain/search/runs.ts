@@ -22,7 +22,7 @@ export interface SoughtTerm {
 }
 
 /** The stations in which a run may start. */
-export interface Candidates {
+interface Candidates {
   stationOf: readonly number[];
   /** What the terms so far cost, by station; 0 for a station that is ruled out. */
   costs: Int32Array;

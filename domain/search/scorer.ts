@@ -8,7 +8,7 @@ import { emptyScores, lowerCost, type Scores } from './scores';
 import type { StationFields } from './station-fields';
 
 /** What the cheapest way to find all the terms costs in each station. */
-export interface Scored {
+interface Scored {
   scores: Scores;
   sought: SoughtTerm[];
 }
