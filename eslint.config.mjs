@@ -44,7 +44,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules), {
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.png$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|wasm)$'] }],
     }),
   },
   {

@@ -51,3 +51,7 @@ export function readRecord<Stored>(snapshot: Snapshot): Stored | null {
   console.warn(`Skipped ${snapshot.ref.path}: malformed ${checked.error.issues.map(({ path }) => path).join(', ')}`);
   return null;
 }
+
+export function readRecords<Stored>(snapshots: Snapshot[]): Stored[] {
+  return snapshots.flatMap((snapshot) => readRecord<Stored>(snapshot) ?? []);
+}

@@ -4,10 +4,14 @@ import type { Rental } from '../records/rider';
 import { MINUTE_MS } from '../time';
 
 export const CHARGED_PCT = 80;
-export const LOW_PCT = 20;
+const LOW_PCT = 20;
 export const SWAP_HOLD_MS = 5 * MINUTE_MS;
 // Both the range and the road are estimates.
 const COMFORTABLE_SHARE_OF_RANGE = 0.8;
+
+export function isLow({ chargePct }: { chargePct: number }): boolean {
+  return chargePct < LOW_PCT;
+}
 
 export function swapsLeft({ includedSwaps, swapsUsed }: Rental): number {
   return Math.max(0, includedSwaps - swapsUsed);

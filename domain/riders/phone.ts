@@ -6,7 +6,7 @@ import { tidyTyped } from '../typed-text';
 export const phoneSchema = z
   .string()
   .max(40, 'phone')
-  .transform((typed) => {
+  .transform((typed): string => {
     const text = tidyTyped(typed).replace(/^\(\+(\d+)\)/, '+$1');
     // Visitors dial 00 for abroad, which in Thailand is the start of a longer prefix.
     const readings = [text.replace(/^00/, '+'), text].map((form) =>
@@ -15,6 +15,11 @@ export const phoneSchema = z
     return readings.find((phone) => phone?.isValid())?.number ?? '';
   })
   .refine((phone) => phone !== '', 'phone');
+
+export function displayPhone(international: string): string {
+  const phone = parsePhoneNumberFromString(international);
+  return phone?.format(phone.country === 'TH' ? 'NATIONAL' : 'INTERNATIONAL') ?? international;
+}
 
 export const SIGN_IN_CODE_DIGITS = 6;
 

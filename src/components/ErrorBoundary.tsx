@@ -1,21 +1,26 @@
 import { Component, type ReactNode } from 'react';
 import { useText } from '../i18n/useText';
 import { EmptyState } from './EmptyState';
+import { Header } from './Header';
+import { Screen } from './Screen';
 
 interface Props {
   children: ReactNode;
   onError?(): void;
+  onBack?(): void;
 }
 
-function Recovery({ onRetry }: { onRetry(): void }): ReactNode {
+function Recovery({ onRetry, onBack }: { onRetry(): void; onBack?(): void }): ReactNode {
   const { t } = useText();
   return (
-    <EmptyState
-      icon="construct-outline"
-      title={t('common.crashed')}
-      hint={t('common.crashedHint')}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-    />
+    <Screen header={<Header onBack={onBack} />}>
+      <EmptyState
+        icon="construct-outline"
+        title={t('common.crashed')}
+        hint={t('common.crashedHint')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </Screen>
   );
 }
 
@@ -31,6 +36,10 @@ export class ErrorBoundary extends Component<Props, { failed: boolean }> {
   }
 
   render(): ReactNode {
-    return this.state.failed ? <Recovery onRetry={() => this.setState({ failed: false })} /> : this.props.children;
+    return this.state.failed ? (
+      <Recovery onBack={this.props.onBack} onRetry={() => this.setState({ failed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }

@@ -9,7 +9,7 @@ interface Props<Value extends string> {
   options: readonly Value[];
   value: Value;
   nameOf(value: Value): string;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segments<Value extends string>({ label, options, value, nameOf, onChange }: Props<Value>): ReactNode {

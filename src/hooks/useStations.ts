@@ -8,6 +8,7 @@ import { stationFeed } from '../services/stationService';
 import type { Surroundings } from '../types/surroundings';
 import { useNow } from './useNow';
 import { useObservable } from './useObservable';
+import { useBattery } from './useRecords';
 
 /** Null, and deaf to changes, while it is not needed. */
 export function useStockedIds(needed: boolean): ReadonlySet<string> | null {
@@ -41,5 +42,6 @@ export function useSurroundings(position: Point | null): Surroundings {
   const now = useNow();
   const isOnline = useObservable(online);
   const live = !useObservable(stationFeed.failing) && isOnline;
-  return useMemo(() => ({ stock: stationFeed.stock, position, now, live }), [position, now, live]);
+  const rangeKm = useBattery().value?.estRangeKm ?? null;
+  return useMemo(() => ({ stock: stationFeed.stock, position, rangeKm, now, live }), [position, rangeKm, now, live]);
 }

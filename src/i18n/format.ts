@@ -3,6 +3,7 @@ import 'dayjs/locale/th';
 import buddhistEra from 'dayjs/plugin/buddhistEra';
 import type { TFunction } from 'i18next';
 import type { Language } from '../../domain/language';
+import { withThousands } from '../../domain/money';
 import { bangkokClock, DAY_MS, MINUTE_MS } from '../../domain/time';
 
 dayjs.extend(buddhistEra);
@@ -13,12 +14,18 @@ export interface Format {
   language: Language;
   time(epochMs: number): string;
   date(epochMs: number): string;
+  /** As a rider would type it. */
+  numericDate(epochMs: number): string;
+  month(epochMs: number): string;
+  shortMonth(epochMs: number): string;
   dateTime(epochMs: number): string;
   /** The time, with its weekday unless that is today. */
   upcoming(epochMs: number, now: number): string;
   /** Monday is 0. */
   weekday(day: number): string;
+  shortWeekday(day: number): string;
   age(epochMs: number, now: number): string;
+  kg(value: number): string;
   duration(minutes: number): string;
   distance(km: number): string;
 }
@@ -38,10 +45,15 @@ export function createFormat(language: Language, t: TFunction): Format {
     language,
     time: as('HH:mm'),
     date: as(`D MMM ${year}`),
+    numericDate: as(`DD/MM/${year}`),
+    month: as(`MMMM ${year}`),
+    shortMonth: as('MMM'),
     dateTime,
     upcoming: (epochMs, now) =>
       as(bangkokClock(epochMs).date() === bangkokClock(now).date() ? 'HH:mm' : 'ddd HH:mm')(epochMs),
     weekday: (day) => as('dddd')(A_MONDAY + day * DAY_MS),
+    shortWeekday: (day) => as('dd')(A_MONDAY + day * DAY_MS),
+    kg: (value) => t('savings.kg', { value: withThousands(value, 3) }),
     age(epochMs, now) {
       const minutes = Math.floor((now - epochMs) / MINUTE_MS);
       if (minutes < 1) return t('common.justNow');
@@ -52,7 +64,7 @@ export function createFormat(language: Language, t: TFunction): Format {
       const metres = Math.round(km * 100) * 10;
       return metres < 1000
         ? t('common.metres', { value: metres })
-        : t('common.km', { value: km.toFixed(km < 99.95 ? 1 : 0) });
+        : t('common.km', { value: withThousands(km, km < 99.95 ? 1 : 0) });
     },
   };
 }

@@ -9,7 +9,11 @@ import { colors, radii, shadows, space } from '../styles/theme';
 import type { TabRoutes } from '../types/routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home-outline',
+  Rent: 'key-outline',
   Stations: 'location-outline',
+  History: 'time-outline',
+  Profile: 'person-outline',
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -25,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={route.key}
             role="tab"
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
             style={styles.tab}
           >
             <Icon name={ICONS[name]} color={color} />

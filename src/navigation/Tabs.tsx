@@ -1,20 +1,46 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from '../components/ErrorBoundary';
+import { usePaymentRecheck } from '../hooks/usePaymentRecheck';
+import { usePreferenceSync } from '../hooks/usePreferenceSync';
+import { useHistory } from '../hooks/useRecords';
+import { useReminders } from '../hooks/useReminders';
+import { HistoryScreen } from '../screens/History';
+import { HomeScreen } from '../screens/Home';
+import { ProfileScreen } from '../screens/Profile';
+import { BrandsScreen } from '../screens/Rent/BrandsScreen';
 import { StationsScreen } from '../screens/Stations';
 import type { TabRoutes } from '../types/routes';
+import { guardScreen } from './guardScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** What goes on whichever screen is open. */
+function Background(): null {
+  usePreferenceSync();
+  usePaymentRecheck();
+  useReminders();
+  // Keeps their saved copies current for when the signal goes.
+  useHistory('rentals');
+  useHistory('swaps');
+  return null;
+}
+
 export function Tabs(): ReactNode {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-    >
-      <Tab.Screen name="Stations" component={StationsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={guardScreen}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Rent" component={BrandsScreen} />
+        <Tab.Screen name="Stations" component={StationsScreen} />
+        <Tab.Screen name="History" component={HistoryScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+      <Background />
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { LANGUAGES, type Language } from '../../domain/language';
 import { Segments } from '../components/Segments';
 import { useUiDispatch } from '../hooks/useStore';
 import { useText } from '../i18n/useText';
-import { languageChosen } from '../store/slices/settingsSlice';
+import { preferenceChosen } from '../store/slices/settingsSlice';
 
 // Each in its own language, so that a rider can always find theirs.
 const NAMES: Record<Language, string> = { th: 'ไทย', en: 'English' };
@@ -17,7 +17,7 @@ export function LanguageSwitch(): ReactNode {
       options={LANGUAGES}
       value={format.language}
       nameOf={(language) => NAMES[language]}
-      onChange={(language) => dispatch(languageChosen(language))}
+      onChange={(language) => dispatch(preferenceChosen({ language }))}
     />
   );
 }

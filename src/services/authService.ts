@@ -1,7 +1,14 @@
 import { FirebaseError } from 'firebase/app';
-import { createUserWithEmailAndPassword, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
+import type { Input } from '../../domain/callables';
 import { Refusal, type Reason } from '../../domain/reasons';
 import { auth } from '../firebase/app';
+import { call } from './callService';
 import { requireConnection } from './connectionService';
 
 const AUTH_REASONS: Record<string, Reason> = {
@@ -31,6 +38,15 @@ export function signUpWithEmail(email: string, password: string): Promise<void> 
 
 export function signInWithEmail(email: string, password: string): Promise<void> {
   return withReasons(() => signInWithEmailAndPassword(auth, email, password));
+}
+
+export async function signInWithCode(attempt: Input<'checkSignInCode'>): Promise<void> {
+  const { token } = await call('checkSignInCode', attempt);
+  await withReasons(() => signInWithCustomToken(auth, token));
+}
+
+export function signedInPhone(): string | undefined {
+  return auth.currentUser?.phoneNumber ?? undefined;
 }
 
 export function signOutRider(): Promise<void> {

@@ -18,11 +18,16 @@ const judge = (): void => reachable.set(connected.get() && cutOffListeners.size 
 configure({ reachabilityShouldRun: () => false });
 addEventListener(({ isConnected }) => {
   const cameBack = isConnected === true && !connected.get();
-  // Left alone, Firestore reconnects up to a minute late.
-  if (cameBack) void disableNetwork(db).then(() => enableNetwork(db));
+  if (cameBack) void reconnect();
   connected.set(isConnected !== false);
   judge();
 });
+
+/** Left alone, Firestore reconnects up to a minute late. */
+export async function reconnect(): Promise<void> {
+  await disableNetwork(db);
+  await enableNetwork(db);
+}
 
 export function reportCutOff(listener: unknown, isCutOff: boolean): void {
   if (isCutOff) cutOffListeners.add(listener);

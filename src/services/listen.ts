@@ -38,7 +38,7 @@ function listen<Snapshot extends QuerySnapshot | DocumentSnapshot>(
     }
     retryMs = FIRST_RETRY_MS;
     reportCutOff(open, false);
-    handlers.onServer(snapshot);
+    if (!snapshot.metadata.hasPendingWrites) handlers.onServer(snapshot);
   }
 
   function giveNotice(): void {

@@ -1,4 +1,5 @@
 import { onAuthStateChanged } from 'firebase/auth';
+import { Refusal } from '../../domain/reasons';
 import { auth } from '../firebase/app';
 import { loadCopy, removeCopies, saveCopy } from '../storage/savedCopy';
 import { observable, type Observable } from './observable';
@@ -10,6 +11,12 @@ const current = observable<string | null | undefined>(undefined);
 
 /** The signed-in rider's uid; null when signed out, undefined until that is known. */
 export const riderId: Observable<string | null | undefined> = current;
+
+export function requireRider(): string {
+  const uid = current.get();
+  if (!uid) throw new Refusal('not_signed_in');
+  return uid;
+}
 
 /** Names a saved copy that belongs to one rider and is removed when they leave. */
 export function riderCopy(uid: string, subject: string): string {

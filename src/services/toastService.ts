@@ -2,7 +2,7 @@ import Toast from 'react-native-toast-message';
 import type { Reason } from '../../domain/reasons';
 import { i18n } from '../i18n';
 
-export function showToast(type: 'success' | 'error', message: string): void {
+export function showToast(type: 'success' | 'info' | 'error', message: string): void {
   Toast.show({ type, text1: message });
 }
 

@@ -4,10 +4,11 @@ import { i18n } from '../i18n';
 import { riderId } from '../services/sessionService';
 import { uiStateStorage } from '../storage/uiState';
 import { riderLeft } from './riderLeft';
+import { draftSlice } from './slices/draftSlice';
 import { finderSlice } from './slices/finderSlice';
 import { settingsSlice } from './slices/settingsSlice';
 
-const reducer = combineSlices(settingsSlice, finderSlice);
+const reducer = combineSlices(settingsSlice, finderSlice, draftSlice);
 
 export const store = configureStore({
   reducer: persistReducer<ReturnType<typeof reducer>>(uiStateStorage, reducer),
@@ -15,7 +16,7 @@ export const store = configureStore({
 });
 
 store.subscribe(() => {
-  const { language } = store.getState().settings;
+  const { language } = store.getState().settings.preferences;
   if (language !== i18n.language) void i18n.changeLanguage(language);
 });
 

@@ -1,14 +1,34 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { PaymentPurpose } from '../../domain/records/rider';
 
 export type TabRoutes = {
+  Home: undefined;
+  Rent: undefined;
   Stations: { stationId?: string } | undefined;
+  History: undefined;
+  Profile: undefined;
 };
 
 export type StackRoutes = {
   Welcome: undefined;
+  Connecting: undefined;
+  ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Models: { brandId: string };
+  ModelDetail: { modelId: string };
+  /** Without a target, it is the checkout of the saved draft. */
+  Checkout: { purpose: PaymentPurpose; targetId?: string };
+  RentalDetail: { rentalId: string; justPaid?: boolean };
+  Pickup: { rentalId: string };
+  Return: { rentalId: string };
+  Swap: { stationId: string };
+  SwapDetail: { swapId: string };
+  PaymentDetail: { paymentId: string };
+  Battery: undefined;
+  Co2Report: undefined;
+  EditDetails: undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

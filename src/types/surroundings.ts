@@ -5,6 +5,8 @@ import type { StockSource } from './stations';
 export interface Surroundings {
   stock: StockSource;
   position: Point | null;
+  /** What is left in the battery, during a rental. */
+  rangeKm: number | null;
   now: number;
   /** False while the counts come from the saved copy. */
   live: boolean;

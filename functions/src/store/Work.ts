@@ -1,5 +1,5 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import { readRecord } from '../../../domain/records';
+import { readRecord, readRecords } from '../../../domain/records';
 import { Refusal } from '../../../domain/reasons';
 import { toStored } from '../../../domain/stored';
 import type { Context } from '../context';
@@ -39,8 +39,7 @@ export class Work {
     collection: Name,
     narrow: (all: Query) => Query,
   ): Promise<Collections[Name][]> {
-    const { docs } = await narrow(this.db.collection(collection)).get();
-    return docs.flatMap((document) => readRecord<Collections[Name]>(document) ?? []);
+    return readRecords((await narrow(this.db.collection(collection)).get()).docs);
   }
 
   newId(collection: CollectionName): string {

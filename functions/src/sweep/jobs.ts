@@ -1,5 +1,5 @@
 import type { Query } from 'firebase-admin/firestore';
-import { readRecord } from '../../../domain/records';
+import { readRecords } from '../../../domain/records';
 import { removeSignIn } from '../accounts/deleteAccount';
 import type { Context } from '../context';
 import { recheck } from '../payments/pay';
@@ -31,7 +31,7 @@ export function sweepJobs(context: Context): Job[] {
     let page = due(context.db.collection(collection)).limit(PAGE_SIZE);
     return async () => {
       const { docs } = await page.get();
-      const records = docs.flatMap((document) => readRecord<Collections[Name]>(document) ?? []);
+      const records = readRecords<Collections[Name]>(docs);
       await Promise.all(
         records.map((record) =>
           handle(record).catch((error: unknown) =>

@@ -8,7 +8,7 @@ import { colors, radii, space } from '../../styles/theme';
 import type { Surroundings } from '../../types/surroundings';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
-import { describeTrip, OPENING_COLORS } from './describe';
+import { describeTrip, OPENING_COLORS, RANGE_TONES } from './describe';
 import { Highlighted } from './Highlighted';
 import { StockTile } from './StockTile';
 import { useStationFacts } from './useStationFacts';
@@ -48,7 +48,7 @@ export const StationRow = memo(function StationRow({
   onPress,
 }: Props): ReactNode {
   const { t, format } = useText();
-  const { charged, opening, km, doubtful } = useStationFacts(station, surroundings);
+  const { charged, opening, km, range, doubtful } = useStationFacts(station, surroundings);
   const name = placeName(station, format.language);
   const nameRanges = highlight(name);
   const area = areaOf(stationAddress(station, format.language));
@@ -67,6 +67,11 @@ export const StationRow = memo(function StationRow({
           </Text>
           {km !== null && ` · ${describeTrip(km, t, format)}`}
         </Text>
+        {range && (
+          <Text bold size="caption" color={RANGE_TONES[range]}>
+            {t(`stations.range.${range}`)}
+          </Text>
+        )}
         {closeMatch && (
           <Text size="caption" color="secondary">
             {t('stations.closeMatch')}

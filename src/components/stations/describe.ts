@@ -10,6 +10,8 @@ export const OPENING_COLORS: Record<Opening['state'], ColorName> = {
   unknown: 'secondary',
 };
 
+export const RANGE_TONES = { beyond: 'error', barely: 'warning' } as const;
+
 export function describeCount(charged: number | null, t: TFunction): string {
   if (charged === null) return t('stations.stockUnknown');
   return charged === 0 ? t('stations.noneCharged') : t('stations.charged', { count: charged });

@@ -1,11 +1,35 @@
 import type { Language } from '../../../domain/language';
+import { booking } from './booking';
 import { common } from './common';
+import { history } from './history';
 import { invalid } from './invalid';
+import { payments } from './payments';
+import { profile } from './profile';
 import { reasons } from './reasons';
+import { reminders } from './reminders';
+import { rental } from './rental';
+import { savings } from './savings';
+import { scanner } from './scanner';
 import { stations } from './stations';
+import { swaps } from './swaps';
 import { welcome } from './welcome';
 
-const subjects = { common, invalid, reasons, stations, welcome };
+const subjects = {
+  booking,
+  common,
+  history,
+  invalid,
+  payments,
+  profile,
+  reasons,
+  reminders,
+  rental,
+  savings,
+  scanner,
+  stations,
+  swaps,
+  welcome,
+};
 
 export type Text = { [Subject in keyof typeof subjects]: (typeof subjects)[Subject]['en'] };
 

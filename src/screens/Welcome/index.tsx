@@ -1,19 +1,22 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { Mark } from '../../components/Mark';
 import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useText } from '../../i18n/useText';
-import { space } from '../../styles/theme';
+import { sizes, space } from '../../styles/theme';
 import { LanguageSwitch } from '../LanguageSwitch';
 import { EmailForm } from './sections/EmailForm';
+import { PhoneSignIn } from './sections/PhoneSignIn';
 
-const TALL_PHONE = 700;
+const WAYS = ['phone', 'email'] as const;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useText();
-  const isTall = useWindowDimensions().height >= TALL_PHONE;
+  const [way, setWay] = useState<(typeof WAYS)[number]>('phone');
+  const isTall = useWindowDimensions().height >= sizes.tallPhone;
   return (
     <Screen header={<Header trailing={<LanguageSwitch />} />}>
       <View style={[styles.hero, isTall && styles.roomy]}>
@@ -25,12 +28,27 @@ export function WelcomeScreen(): ReactNode {
           {t('welcome.pitch')}
         </Text>
       </View>
-      <EmailForm />
+      <Segments
+        label={t('welcome.way')}
+        options={WAYS}
+        value={way}
+        nameOf={(option) => t(`welcome.ways.${option}`)}
+        onChange={setWay}
+      />
+      {/* Both stay mounted, so that a look at the other loses nothing typed. */}
+      <View style={way === 'phone' ? styles.form : styles.away}>
+        <PhoneSignIn />
+      </View>
+      <View style={way === 'email' ? styles.form : styles.away}>
+        <EmailForm />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: space.wideGap },
+  away: { display: 'none' },
   hero: { alignItems: 'center' },
   roomy: { gap: space.gap, paddingVertical: space.card },
 });

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { EMULATOR_PORTS } from '../../../dev/stack/addresses';
 import { SIAM } from '../../support/places';
+import { unindexedQueries } from './firestoreTraffic';
 
 // What the browser and Firestore print when a request is refused or the network is cut, as tests do on purpose.
 const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore backend/;
@@ -14,6 +15,7 @@ export const test = base.extend({
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) faults.push(message.text());
       });
+      context.on('request', (request) => faults.push(...unindexedQueries(request)));
       await run();
       expect(faults).toEqual([]);
     },
@@ -35,6 +37,9 @@ export async function restartWithoutBackend(page, path) {
 export const restoreBackend = (page) => page.context().unroute(BACKEND);
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const option = (page, name) => page.getByRole('radio', { name });
+export const card = (page, name) => page.getByRole('button', { name }).first();
 export const tab = (page, name) => page.getByRole('tab', { name });
 /** Screens lower in the stack stay in the page, hidden from view and from screen readers. */
 export const text = (scope, content) =>

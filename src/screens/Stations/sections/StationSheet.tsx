@@ -5,7 +5,13 @@ import { placeName, type Station } from '../../../../domain/stations/station';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Sheet, type SheetFrame } from '../../../components/Sheet';
-import { describeCount, describeOpening, describeTrip, OPENING_COLORS } from '../../../components/stations/describe';
+import {
+  describeCount,
+  describeOpening,
+  describeTrip,
+  OPENING_COLORS,
+  RANGE_TONES,
+} from '../../../components/stations/describe';
 import { StockTile } from '../../../components/stations/StockTile';
 import { useStationFacts } from '../../../components/stations/useStationFacts';
 import { Text } from '../../../components/Text';
@@ -28,7 +34,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
   const { t, format } = useText();
   const { now } = surroundings;
   const facts = useStationFacts(station, surroundings);
-  const { charged, updatedAt, opening, km, doubtful } = facts;
+  const { charged, updatedAt, opening, km, range, doubtful } = facts;
   useLiveStock([station]);
 
   const closed = opening.state === 'closed';
@@ -37,7 +43,11 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
   const freshness = [age, doubtful && t('common.stale')].filter(Boolean).join(' · ');
 
   return (
-    <Sheet {...frame} title={placeName(station, format.language)} footer={<StationActions station={station} />}>
+    <Sheet
+      {...frame}
+      title={placeName(station, format.language)}
+      footer={<StationActions station={station} charged={charged} now={now} />}
+    >
       <Row>
         <View style={styles.summary}>
           <Text bold aria-live="polite">
@@ -59,6 +69,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
         </View>
         <StockTile charged={charged} closed={closed} />
       </Row>
+      {range && <Notice tone={RANGE_TONES[range]} icon="battery-dead-outline" message={t(`stations.range.${range}`)} />}
       {closesFirst && <Notice tone="warning" message={t('stations.closesFirst')} />}
       {(closed || closesFirst || charged === 0) && (
         <Alternatives station={station} surroundings={surroundings} onChoose={onChoose} />

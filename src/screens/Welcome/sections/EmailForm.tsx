@@ -8,9 +8,11 @@ import { IconButton } from '../../../components/IconButton';
 import { useAction } from '../../../hooks/useAction';
 import { useText } from '../../../i18n/useText';
 import { signInWithEmail, signUpWithEmail } from '../../../services/authService';
+import { call } from '../../../services/callService';
+import { showToast } from '../../../services/toastService';
 
 export function EmailForm(): ReactNode {
-  const { t } = useText();
+  const { t, format } = useText();
   const [isNew, setIsNew] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const { busy, run } = useAction();
@@ -21,6 +23,13 @@ export function EmailForm(): ReactNode {
   const submit = form.handleSubmit(({ email, password }) =>
     run(() => (isNew ? signUpWithEmail : signInWithEmail)(email, password)),
   );
+
+  const resetting = useAction();
+  async function resetPassword(): Promise<void> {
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    await call('sendPasswordReset', { email: form.getValues('email'), language: format.language });
+    showToast('success', t('welcome.resetSent'));
+  }
 
   return (
     <>
@@ -59,6 +68,14 @@ export function EmailForm(): ReactNode {
         label={t(isNew ? 'welcome.toSignIn' : 'welcome.toSignUp')}
         onPress={() => setIsNew(!isNew)}
       />
+      {!isNew && (
+        <Button
+          kind="link"
+          label={t('welcome.forgot')}
+          busy={resetting.busy}
+          onPress={() => resetting.run(resetPassword)}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,31 @@
+import type { TFunction } from 'i18next';
+import type { Payment, RentalState, Swap } from '../../../domain/records/rider';
+import type { Tone } from '../../styles/theme';
+import type { BadgeProps } from '../Badge';
+
+const TONES: Record<RentalState | Swap['state'] | Payment['status'], Tone> = {
+  pending_payment: 'warning',
+  pending: 'warning',
+  paid: 'info',
+  refunded: 'info',
+  active: 'good',
+  completed: 'good',
+  succeeded: 'good',
+  overdue: 'error',
+  failed: 'error',
+  returned: 'neutral',
+  cancelled: 'neutral',
+};
+
+export const rentalBadge = (state: RentalState, t: TFunction): BadgeProps => ({
+  tone: TONES[state],
+  label: t(`rental.states.${state}`),
+});
+export const swapBadge = ({ state }: Swap, t: TFunction): BadgeProps => ({
+  tone: TONES[state],
+  label: t(`swaps.states.${state}`),
+});
+export const paymentBadge = ({ status }: Payment, t: TFunction): BadgeProps => ({
+  tone: TONES[status],
+  label: t(`payments.statuses.${status}`),
+});

@@ -1,0 +1,2 @@
+/** Phones have their own decoder. */
+export const prepareDecoder = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent } from 'react';
+import { call } from '../services/callService';
+import { onResume } from '../services/connectionService';
+import { useHistory } from './useRecords';
+
+// A payment that has only just begun needs no second question.
+const SETTLE_MS = 3000;
+
+/** Asks about pending payments when the app opens, and whenever it comes back from a bank's app or a dead spot. */
+export function usePaymentRecheck(): void {
+  const pending = useHistory('payments').value?.items.filter(({ status }) => status === 'pending') ?? [];
+  const recheck = useEffectEvent(() =>
+    Promise.allSettled(pending.map(({ id }) => call('recheckPayment', { paymentId: id }))),
+  );
+  const newestId = pending[0]?.id;
+  useEffect(() => {
+    if (!newestId) return undefined;
+    const timer = setTimeout(() => recheck(), SETTLE_MS);
+    const stop = onResume(() => recheck());
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [newestId]);
+}

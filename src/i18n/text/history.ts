@@ -1,0 +1,26 @@
+import { defineText } from '../defineText';
+
+export const history = defineText(
+  {
+    kinds: { rentals: 'Rentals', swaps: 'Swaps', payments: 'Payments' },
+    empty: {
+      rentals: 'No rentals yet',
+      swaps: 'No swaps yet',
+      payments: 'No payments yet',
+      co2Records: 'No carbon credits yet',
+    },
+    emptyHint: 'They will show here once you start riding.',
+    more: 'Show older',
+  },
+  {
+    kinds: { rentals: 'การเช่า', swaps: 'สลับแบต', payments: 'ชำระเงิน' },
+    empty: {
+      rentals: 'ยังไม่มีประวัติการเช่า',
+      swaps: 'ยังไม่มีประวัติการสลับแบต',
+      payments: 'ยังไม่มีประวัติการชำระเงิน',
+      co2Records: 'ยังไม่มีคาร์บอนเครดิต',
+    },
+    emptyHint: 'รายการจะแสดงที่นี่เมื่อคุณเริ่มใช้บริการ',
+    more: 'ดูรายการก่อนหน้า',
+  },
+);

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useProfile } from '../hooks/useRecords';
+import { PendingPage } from './Page';
+import { SignOutLink } from './SignOutLink';
+
+/** Shown until it is known whether the rider has a profile. */
+export function ConnectingScreen(): ReactNode {
+  const { failed } = useProfile();
+  return <PendingPage root failed={failed} trailing={failed && <SignOutLink />} />;
+}

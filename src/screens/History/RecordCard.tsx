@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { formatThb } from '../../../domain/money';
+import type { Payment, Rental, Swap } from '../../../domain/records/rider';
+import { placeName } from '../../../domain/stations/station';
+import type { BadgeProps } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { paymentBadge, rentalBadge, swapBadge } from '../../components/records/badges';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { TitleRow } from '../../components/TitleRow';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../i18n/useText';
+
+interface Summary {
+  title: string;
+  badge: BadgeProps;
+  detail: string;
+  amountThb: number;
+  open(): void;
+}
+
+function useSummary(record: Rental | Swap | Payment): Summary {
+  const { t, format } = useText();
+  const go = useGo();
+  if ('purpose' in record) {
+    return {
+      title: t(`payments.purposes.${record.purpose}`),
+      badge: paymentBadge(record, t),
+      detail:
+        record.refundedThb > 0
+          ? t('payments.refunded', { amount: formatThb(record.refundedThb) })
+          : t(`payments.methods.${record.method}`),
+      amountThb: record.amountThb,
+      open: () => go.to('PaymentDetail', { paymentId: record.id }),
+    };
+  }
+  if ('station' in record) {
+    return {
+      title: placeName(record.station, format.language),
+      badge: swapBadge(record, t),
+      detail: `${record.oldPct ?? '?'}% → ${record.newPct}%`,
+      amountThb: record.feeThb,
+      open: () => go.to('SwapDetail', { swapId: record.id }),
+    };
+  }
+  return {
+    title: record.modelName,
+    badge: rentalBadge(record.state, t),
+    detail: t(`booking.kind.${record.planKind}`),
+    amountThb: record.priceThb,
+    open: () => go.to('RentalDetail', { rentalId: record.id }),
+  };
+}
+
+export function RecordCard({ record }: { record: Rental | Swap | Payment }): ReactNode {
+  const { format } = useText();
+  const { title, badge, detail, amountThb, open } = useSummary(record);
+  return (
+    <Card compact onPress={open}>
+      <TitleRow title={title} badge={badge} />
+      <Row>
+        <Text fill size="small" color="secondary">{`${format.dateTime(record.createdAt)}\n${detail}`}</Text>
+        <Text bold color="action" maxFontSizeMultiplier={1.3}>
+          {formatThb(amountThb)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
+import { MenuRow } from '../../../components/MenuRow';
+import { StationRow } from '../../../components/stations/StationRow';
+import { useGo } from '../../../hooks/useGo';
+import { useNearestUsable, useSurroundings } from '../../../hooks/useStations';
+import { useWhereabouts } from '../../../hooks/useWhereabouts';
+import { useText } from '../../../i18n/useText';
+import { space } from '../../../styles/theme';
+
+export function NearestStation(): ReactNode {
+  const { t } = useText();
+  const go = useGo();
+  // Stations asks for the permission, where its use is plain to see.
+  const surroundings = useSurroundings(useWhereabouts('never').position);
+  const [station] = useNearestUsable(surroundings.position, surroundings.now, 1);
+  if (!station) {
+    return (
+      <Card compact>
+        <MenuRow
+          icon="map-outline"
+          title={t('stations.browse')}
+          hint={t('stations.browseHint')}
+          onPress={() => go.toTab('Stations')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View style={styles.section}>
+      <Heading>{t('stations.nearest')}</Heading>
+      <StationRow station={station} surroundings={surroundings} onPress={({ id }) => go.toStation(id)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.gap, marginBottom: -space.gap } });

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Header } from '../components/Header';
+import { Notice } from '../components/Notice';
+import { Pending } from '../components/Pending';
+import { Screen, type ScreenProps } from '../components/Screen';
+import { useGo } from '../hooks/useGo';
+import { useObservable } from '../hooks/useObservable';
+import { useText } from '../i18n/useText';
+import { online, reconnect } from '../services/connectionService';
+
+interface Props extends Omit<ScreenProps, 'header'> {
+  title?: string;
+  /** A tab or a first screen, with nothing to go back to. */
+  root?: boolean;
+  trailing?: ReactNode;
+}
+
+/** A screen under its header and, when there is no connection, the offline notice. */
+export function Page({ title, root, trailing, ...screen }: Props): ReactNode {
+  const { t } = useText();
+  const go = useGo();
+  const header = (
+    <>
+      <Header title={title} onBack={root ? undefined : go.back} trailing={trailing} />
+      {!useObservable(online) && (
+        <Notice tone="neutral" icon="cloud-offline-outline" message={t('common.offline')} style={styles.strip} />
+      )}
+    </>
+  );
+  return <Screen header={header} {...screen} />;
+}
+
+export function PendingPage({ failed, ...page }: Omit<Props, 'children'> & { failed: boolean }): ReactNode {
+  return (
+    <Page {...page}>
+      <Pending failed={failed} onRetry={reconnect} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { borderRadius: 0 } });

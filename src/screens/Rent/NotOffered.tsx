@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../i18n/useText';
+import type { Live } from '../../types/live';
+import { Page, PendingPage } from '../Page';
+
+/** Stands in for a screen whose part of the catalogue is still loading, or has been withdrawn. */
+export function NotOffered({ catalogue }: { catalogue: Live<unknown> }): ReactNode {
+  const { t } = useText();
+  const go = useGo();
+  if (!catalogue.value) return <PendingPage title={t('booking.rent')} failed={catalogue.failed} />;
+  return (
+    <Page title={t('booking.rent')}>
+      <EmptyState
+        icon="storefront-outline"
+        title={t('booking.gone')}
+        hint={t('reasons.not_offered')}
+        action={{ label: t('booking.seeBrands'), onPress: () => go.toTab('Rent') }}
+      />
+    </Page>
+  );
+}

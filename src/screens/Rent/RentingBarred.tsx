@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Notice } from '../../components/Notice';
+import { useGo } from '../../hooks/useGo';
+import { useAccount, useOpenRental } from '../../hooks/useRecords';
+import { useText } from '../../i18n/useText';
+
+interface Bar {
+  reason: 'one_rental' | 'money_owed';
+  rentalId: string;
+}
+
+/** Tells the rider early what the server would refuse at Checkout. */
+export function useRentingBar(): Bar | null {
+  const open = useOpenRental().value;
+  const owedRentalId = useAccount().value?.owedRentalId;
+  if (open && open.state !== 'pending_payment') return { reason: 'one_rental', rentalId: open.id };
+  return owedRentalId ? { reason: 'money_owed', rentalId: owedRentalId } : null;
+}
+
+export function RentingBarred({ reason, rentalId }: Bar): ReactNode {
+  const { t } = useText();
+  const go = useGo();
+  return (
+    <Notice
+      tone="warning"
+      message={t(`reasons.${reason}`)}
+      action={{ label: t('rental.view'), onPress: () => go.to('RentalDetail', { rentalId }) }}
+    />
+  );
+}

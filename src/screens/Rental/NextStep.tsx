@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { formatThb } from '../../../domain/money';
+import type { Rental, RentalState } from '../../../domain/records/rider';
+import { totalThb } from '../../../domain/rentals/terms';
+import { Button } from '../../components/Button';
+import { ButtonPair } from '../../components/ButtonPair';
+import { useGo } from '../../hooks/useGo';
+import { useText } from '../../i18n/useText';
+
+export function NextStep({ rental, state }: { rental: Rental; state: RentalState }): ReactNode {
+  const { t } = useText();
+  const go = useGo();
+  const { id: rentalId, owedThb } = rental;
+
+  if (state === 'pending_payment' || owedThb > 0) {
+    const purpose = owedThb > 0 ? 'extra' : 'rental';
+    return (
+      <Button
+        label={t('payments.pay', { amount: formatThb(owedThb || totalThb(rental)) })}
+        onPress={() => go.to('Checkout', { purpose, targetId: rentalId })}
+      />
+    );
+  }
+  if (state === 'paid')
+    return (
+      <Button icon="scan-outline" label={t('rental.confirmPickup')} onPress={() => go.to('Pickup', { rentalId })} />
+    );
+  if (state === 'returned' || state === 'cancelled')
+    return <Button kind="secondary" label={t('booking.rent')} onPress={() => go.toTab('Rent')} />;
+  return (
+    <ButtonPair>
+      <Button
+        kind={state === 'overdue' ? 'primary' : 'secondary'}
+        label={t('rental.return')}
+        onPress={() => go.to('Return', { rentalId })}
+      />
+      <Button
+        kind={state === 'overdue' ? 'secondary' : 'primary'}
+        label={t('swaps.findStation')}
+        onPress={go.toChargedStations}
+      />
+    </ButtonPair>
+  );
+}

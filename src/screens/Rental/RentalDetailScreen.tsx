@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { formatThb } from '../../../domain/money';
+import { canCancel, stateAt } from '../../../domain/rentals/timing';
+import { Card } from '../../components/Card';
+import { Outcome } from '../../components/Outcome';
+import { QrCode } from '../../components/QrCode';
+import { Receipt } from '../../components/Receipt';
+import { paymentLines, priceLines } from '../../components/records/describe';
+import { Refunds } from '../../components/records/Refunds';
+import { ReturnCharges } from '../../components/records/ReturnCharges';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useRecord, useRefunds } from '../../hooks/useRecords';
+import { useText } from '../../i18n/useText';
+import type { StackProps } from '../../types/routes';
+import { Page, PendingPage } from '../Page';
+import { CancelRentalButton } from './CancelRentalButton';
+import { NextStep } from './NextStep';
+import { RentalFacts } from './RentalFacts';
+import { RentalNotice } from './RentalNotice';
+
+export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): ReactNode {
+  const { t, format } = useText();
+  const { rentalId, justPaid } = route.params;
+  const { value: rental, failed } = useRecord('rentals', rentalId);
+  const payment = useRecord('payments', rental?.paymentId).value;
+  const refunds = useRefunds(rentalId);
+  // The clock ticks by the minute, so it can trail a rental that has just been made.
+  const now = Math.max(useNow(), rental?.createdAt ?? 0);
+  if (!rental) return <PendingPage title={t('rental.title')} failed={failed} />;
+
+  const state = stateAt(rental, now);
+  return (
+    <Page key={state} title={t('rental.title')} footer={<NextStep rental={rental} state={state} />}>
+      {justPaid && state !== 'cancelled' && <Outcome kind="good" title={t('payments.succeeded')} />}
+      <RentalNotice rental={rental} now={now} />
+      {state === 'paid' && (
+        <Card compact>
+          <QrCode value={rental.pickupCode} label={t('rental.pickupQr')} />
+          <Text bold centered selectable size="title">
+            {rental.pickupCode}
+          </Text>
+          <Text centered size="small" color="secondary">
+            {t('rental.pickupQrHint')}
+          </Text>
+        </Card>
+      )}
+      {rental.returnedAt !== null && (
+        <ReturnCharges title={t('rental.charges')} rental={rental} at={rental.returnedAt} />
+      )}
+      <Refunds refunds={refunds} />
+      <RentalFacts rental={rental} state={state} />
+      {payment && ['succeeded', 'refunded'].includes(payment.status) && (
+        <Card title={t('payments.receipt')}>
+          <Receipt
+            lines={[...paymentLines(payment, t, format), ...priceLines(rental, t)]}
+            total={[t('rental.paid'), formatThb(payment.amountThb)]}
+          />
+        </Card>
+      )}
+      {canCancel({ ...rental, state }, now) && <CancelRentalButton rental={rental} />}
+    </Page>
+  );
+}

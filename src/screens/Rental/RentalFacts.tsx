@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import type { Rental, RentalState } from '../../../domain/records/rider';
+import { riddenKm } from '../../../domain/rentals/savings';
+import { swapsLeft } from '../../../domain/rentals/swaps';
+import { isRiding } from '../../../domain/rentals/timing';
+import { placeName } from '../../../domain/stations/station';
+import { Card } from '../../components/Card';
+import { Receipt } from '../../components/Receipt';
+import { rentalBadge } from '../../components/records/badges';
+import { StepTracker } from '../../components/StepTracker';
+import { TitleRow } from '../../components/TitleRow';
+import { useText } from '../../i18n/useText';
+import { DirectionsButton } from '../DirectionsButton';
+
+const STEP_REACHED: Partial<Record<RentalState, number>> = { paid: 0, active: 1, overdue: 1, returned: 2 };
+
+export function RentalFacts({ rental, state }: { rental: Rental; state: RentalState }): ReactNode {
+  const { t, format } = useText();
+  const { pickedUpAt, returnedAt } = rental;
+  const [reached, km] = [STEP_REACHED[state], riddenKm(rental)];
+  return (
+    <Card>
+      <TitleRow size="title" title={rental.modelName} badge={rentalBadge(state, t)} />
+      {reached !== undefined && (
+        <StepTracker
+          reached={reached}
+          steps={[
+            ['card-outline', t('rental.paid')],
+            ['flash-outline', t('rental.states.active')],
+            ['flag-outline', t('rental.states.returned')],
+          ]}
+        />
+      )}
+      <Receipt
+        lines={[
+          [t('rental.plate'), rental.plate],
+          [t('booking.point'), placeName(rental.pickupPoint, format.language)],
+          [t('stations.hours'), state === 'paid' && rental.pickupPoint.hours],
+          [t('booking.start'), format.dateTime(rental.startAt)],
+          [t('rental.pickedUp'), pickedUpAt !== null && format.dateTime(pickedUpAt)],
+          [t('rental.due'), format.dateTime(rental.dueAt)],
+          [t('rental.states.returned'), returnedAt !== null && format.dateTime(returnedAt)],
+          [t('history.kinds.swaps'), isRiding(rental) && t('swaps.left', { count: swapsLeft(rental) })],
+          [t('rental.ridden'), km !== null && format.distance(km)],
+        ]}
+      />
+      {state === 'paid' && <DirectionsButton kind="secondary" to={rental.pickupPoint} />}
+    </Card>
+  );
+}

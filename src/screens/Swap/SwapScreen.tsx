@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { sameCode } from '../../../domain/codes';
+import { formatThb } from '../../../domain/money';
+import { Refusal } from '../../../domain/reasons';
+import { swapsLeft } from '../../../domain/rentals/swaps';
+import { placeName } from '../../../domain/stations/station';
+import { Notice } from '../../components/Notice';
+import { Scanner } from '../../components/scanner/Scanner';
+import { useAction } from '../../hooks/useAction';
+import { useGo } from '../../hooks/useGo';
+import { useObservable } from '../../hooks/useObservable';
+import { useOpenRental } from '../../hooks/useRecords';
+import { useLiveStock } from '../../hooks/useStations';
+import { useText } from '../../i18n/useText';
+import { sendAction } from '../../services/callService';
+import { requireConnection } from '../../services/connectionService';
+import { stationFeed } from '../../services/stationService';
+import type { StackProps } from '../../types/routes';
+import { Page } from '../Page';
+
+export function SwapScreen({ route, navigation }: StackProps<'Swap'>): ReactNode {
+  const { t, format } = useText();
+  const go = useGo();
+  const { busy, run } = useAction();
+  const { stationId } = route.params;
+  const rental = useOpenRental().value;
+  const station = useObservable(stationFeed.stations)?.find(({ id }) => id === stationId);
+  useLiveStock(station ? [station] : []);
+  const [stationCode, setStationCode] = useState<string | null>(null);
+
+  async function take(code: string): Promise<void> {
+    requireConnection();
+    if (stationCode === null) {
+      // The server checks this too. Here it spares the rider a wasted second scan.
+      if (!sameCode(code, station?.qrCode)) throw new Refusal('wrong_station');
+      return setStationCode(code);
+    }
+    const swap = await sendAction('swapBattery', { stationId, stationCode, batteryCode: code });
+    if (swap.state === 'pending_payment') navigation.replace('Checkout', { purpose: 'swap_fee', targetId: swap.id });
+    else go.finishAt('SwapDetail', { swapId: swap.id });
+  }
+
+  const free = rental ? swapsLeft(rental) : 0;
+  return (
+    <Page title={station ? placeName(station, format.language) : t('swaps.title')}>
+      {rental && (
+        <Notice
+          tone={free > 0 ? 'good' : 'warning'}
+          message={
+            free > 0 ? t('swaps.left', { count: free }) : t('swaps.costs', { fee: formatThb(rental.swapFeeThb) })
+          }
+        />
+      )}
+      <Scanner
+        instruction={t(stationCode === null ? 'swaps.scanStation' : 'swaps.scanBattery')}
+        codeName={t(stationCode === null ? 'swaps.stationCode' : 'swaps.batteryCode')}
+        busy={busy}
+        ignores={(code) => sameCode(code, stationCode)}
+        onCode={(code) => run(() => take(code))}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Reminders } from '../types/reminders';
+
+/** Browsers cannot schedule notifications. */
+export const reminders: Reminders | null = null;

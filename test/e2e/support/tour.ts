@@ -1,0 +1,123 @@
+import { makeLate, rideBike } from '../../../dev/backOffice/bikes';
+import { db, local, stored, sweepIn } from './backend';
+import { chip, row, search, sheet } from './finder';
+import { card, option, sees } from './fixtures';
+import { inspect } from './inspect';
+import { stepsIn } from './steps';
+
+/** Goes from Welcome through every screen, with no restart, and inspects each one. */
+export async function tour(page, folder, setting) {
+  const app = stepsIn(page, setting.language);
+  const { t, press, openTab } = app;
+  let count = 10;
+  async function stop(name, landmark) {
+    await sees(page, landmark);
+    await inspect(page, `${folder}/${count++}-${name}.png`, setting);
+  }
+  const back = () => press('common.back');
+
+  await stop('welcome', t('welcome.sendCode'));
+  await app.fill('profile.phone', setting.details.phone);
+  await press('welcome.sendCode');
+  await stop('code', t('welcome.resend'));
+  await option(page, t('welcome.ways.email')).click();
+  await stop('email', t('welcome.forgot'));
+  await app.signUp();
+  await app.saveDetails({ idNumber: '1234567890123' });
+  await stop('setup', t('invalid.thaiIdChecksum'));
+  await app.saveDetails(setting.details);
+  await stop('home-new', t('booking.invitation'));
+  await openTab('History');
+  await stop('history-empty', t('history.empty.rentals'));
+
+  await openTab('Rent');
+  await stop('brands', 'Lom Motors');
+  await card(page, 'Lom Motors').click();
+  await stop('models', 'Lom City');
+  await card(page, 'Lom City').click();
+  await stop('model', t('booking.continue'));
+  await option(page, t('booking.kind.monthly')).click();
+  await option(page, t('booking.when.later')).click();
+  await page.getByRole('heading', { name: t('booking.hour'), exact: true }).scrollIntoViewIfNeeded();
+  await stop('start', t('booking.hour'));
+  await option(page, t('booking.when.now')).click();
+  await press('booking.continue');
+  await stop('checkout', t('payments.terms'));
+  await local.gateway.setNextOutcome('decline');
+  await press('payments.pay', { amount: '4,750.00 THB' });
+  await stop('declined', t('payments.failed'));
+  await local.gateway.setNextOutcome('hang');
+  await page.route('**/startPayment', (route) => route.abort(), { times: 1 });
+  await press('payments.retry', { amount: '4,750.00 THB' });
+  await stop('signal-lost', t('payments.unsure'));
+  await press('payments.check');
+  await stop('waiting', t('payments.qrHint'));
+  const [rental] = await stored('rentals');
+  await local.gateway.finish(rental.paymentId, 'succeed');
+  await stop('paid', t('payments.succeeded'));
+  await back();
+  await stop('home-paid', t('rental.pickupQr'));
+  await press('rental.confirmPickup');
+  await stop('pickup', t('scanner.noCamera'));
+  await app.typeCode('rental.bikeCode', rental.plate);
+  await stop('riding', t('rental.pickedUp'));
+  await back();
+
+  await rideBike(db, rental.id, 740);
+  await stop('home-riding', t('swaps.low'));
+  await card(page, '12%').click();
+  await db.doc(`batteries/BAT-${rental.vehicleId}`).update({ updatedAt: new Date(Date.now() - 3_600_000) });
+  await stop('battery', t('common.stale'));
+  await press('swaps.findStation');
+  await stop('map', t('stations.list'));
+  await press('stations.list');
+  await stop('list', /Rangsit|รังสิต/);
+  await search(page).fill('silom');
+  await stop('hidden', t('stations.clearFilters'));
+  await chip(page, t('stations.hasCharged')).click();
+  await row(page, /Silom|สีลม/).click();
+  await stop('sheet-empty', t('reasons.station_empty'));
+  await row(sheet(page), /Siam|สยาม/).click();
+  await stop('sheet', t('stations.charged_other', { count: 4 }));
+  await press('swaps.swap');
+  await app.typeCode('swaps.stationCode', 'ST-HUB');
+  await stop('swap', t('swaps.scanBattery'));
+  await app.typeCode('swaps.batteryCode', 'BAT-HUB-1');
+  await stop('swap-fee', t('payments.method'));
+  await press('payments.pay', { amount: '35.00 THB' });
+  await stop('swapped', t('swaps.outcomes.completed'));
+  await press('common.toHome');
+
+  await makeLate(db, rental.id, 2);
+  await stop('home-overdue', t('rental.states.overdue'));
+  await press('rental.return');
+  await stop('return', t('rental.chargesNow'));
+  await press('rental.scanToReturn');
+  await app.typeCode('rental.bikeCode', rental.plate);
+  await stop('returned', t('rental.charges'));
+  await sweepIn(0);
+  await back();
+  await card(page, t('savings.thisMonth')).click();
+  await stop('co2', t('savings.total'));
+  await back();
+  await openTab('History');
+  await option(page, t('history.kinds.swaps')).click();
+  await stop('history-swaps', t('swaps.states.completed'));
+  await option(page, t('history.kinds.payments')).click();
+  await stop('history-payments', t('payments.statuses.failed'));
+  await card(page, t('payments.refunded', { amount: '500.00 THB' })).click();
+  await stop('payment', t('payments.refunds'));
+  await back();
+
+  await openTab('Profile');
+  await stop('profile', t('profile.editHint'));
+  await card(page, t('profile.edit')).click();
+  await stop('details', t('profile.change'));
+  await back();
+  await card(page, t('profile.delete')).click();
+  await stop('delete', t('profile.deleteTitle'));
+  await press('common.notNow');
+  await openTab('Home');
+  await page.context().setOffline(true);
+  await stop('offline', t('common.offline'));
+}
