@@ -1,9 +1,12 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import english from './assets/locales/en.json';
 import { version } from './package.json';
+import { colors } from './src/styles/colors';
 
 const IDENTIFIER = 'app.paitor.rider';
-const BRAND_COLOR = '#0E7490';
+const BRAND_COLOR = colors.action;
 
 const FIREBASE_SETTINGS = {
   apiKey: 'EXPO_PUBLIC_FIREBASE_API_KEY',

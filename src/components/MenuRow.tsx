@@ -5,6 +5,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
+// The web has a colour of its own for a switch that is on.
+const THUMB = { thumbColor: colors.card, activeThumbColor: colors.action };
+
 interface Words {
   title: string;
   hint: string;
@@ -62,7 +65,7 @@ export function SwitchRow({
         aria-label={words.title}
         value={value}
         onValueChange={onChange}
-        thumbColor={colors.card}
+        {...THUMB}
         trackColor={{ false: colors.secondary, true: colors.accent }}
       />
     </View>

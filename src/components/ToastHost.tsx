@@ -2,12 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, shadows, sizes, space, type Tone } from '../styles/theme';
+import { colors, shadows, space, type Tone } from '../styles/theme';
 import { Notice } from './Notice';
+import { Touch } from './Touch';
+import { useReducedMotion } from './useReducedMotion';
+
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 function inTone(tone: Tone): ToastConfig[string] {
-  return function ToastNotice({ text1, isVisible }) {
-    return isVisible && <Notice tone={tone} message={text1 ?? ''} style={styles.toast} />;
+  return function ToastNotice({ text1, isVisible, hide }) {
+    return (
+      isVisible && (
+        <Touch onPress={() => hide()} style={styles.place}>
+          <Notice tone={tone} message={text1 ?? ''} style={styles.toast} />
+        </Touch>
+      )
+    );
   };
 }
 
@@ -15,13 +25,15 @@ const config: ToastConfig = { success: inTone('good'), info: inTone('info'), err
 
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
-  // Below the header, so that it never covers the back arrow.
-  return <Toast config={config} topOffset={top + sizes.header + space.tight} visibilityTime={5000} />;
+  const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
+  return (
+    <Toast config={config} animationConfig={animationConfig} topOffset={top + space.tight} visibilityTime={5000} />
+  );
 }
 
 const styles = StyleSheet.create({
+  place: { width: '94%' },
   toast: {
-    width: '92%',
     paddingVertical: space.wideGap,
     borderWidth: 1,
     borderColor: colors.border,

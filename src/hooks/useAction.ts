@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { reasonOf, type Reason } from '../../domain/reasons';
-import { showRefusal } from '../services/toastService';
+import { hideToast, showRefusal } from '../services/toastService';
 
 interface Action {
   busy: boolean;
@@ -17,6 +17,7 @@ export function useAction(onRefusal: (reason: Reason) => void = showRefusal): Ac
       if (running.current) return;
       running.current = true;
       setBusy(true);
+      hideToast();
       await work().catch((error: unknown) => onRefusal(reasonOf(error)));
       running.current = false;
       setBusy(false);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { filtersSet } from '../store/slices/finderSlice';
+import { chargeWanted } from '../store/slices/finderSlice';
 import type { StackRoutes, TabRoutes } from '../types/routes';
 import { useUiDispatch } from './useStore';
 
@@ -28,7 +28,7 @@ export function useGo(): Go {
       toTab: (screen) => toTabs({ screen }),
       toStation: (stationId) => toTabs({ screen: 'Stations', params: { stationId } }),
       toChargedStations() {
-        dispatch(filtersSet({ charged: true }));
+        dispatch(chargeWanted());
         toTabs({ screen: 'Stations' });
       },
       finishAt(name, params) {

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { remindersFor } from '../../domain/rentals/reminders';
 import { isLow } from '../../domain/rentals/swaps';
 import { useText } from '../i18n/useText';
+import { onForeground } from '../services/connectionService';
 import { reminders } from '../services/reminderService';
 import { useGo } from './useGo';
 import { useBattery, useOpenRental } from './useRecords';
@@ -17,15 +18,19 @@ export function useReminders(): void {
 
   useEffect(() => {
     if (rental === undefined) return;
-    if (!rental || !wanted) return reminders?.schedule([]);
-    reminders?.schedule(
-      remindersFor(rental, Date.now()).map(({ kind, at, about }) => ({
-        at,
-        title: t(`reminders.${kind}.title`),
-        body: t(`reminders.${kind}.body`, { model: rental.modelName, time: format.dateTime(about) }),
-        opens: { screen: 'RentalDetail', rentalId: rental.id },
-      })),
-    );
+    if (!rental || !wanted) return reminders?.withdraw();
+    const schedule = (): void =>
+      reminders?.schedule(
+        remindersFor(rental, Date.now()).map(({ kind, at, about }) => ({
+          at,
+          title: t(`reminders.${kind}.title`),
+          body: t(`reminders.${kind}.body`, { model: rental.modelName, time: format.dateTime(about) }),
+          opens: { screen: 'RentalDetail', rentalId: rental.id },
+        })),
+      );
+    schedule();
+    // The rider may have allowed them in Settings meanwhile.
+    return onForeground(schedule);
   }, [rental, wanted, t, format]);
 
   const lowBatteryId = wanted && battery && isLow(battery) ? battery.id : null;
@@ -36,7 +41,7 @@ export function useReminders(): void {
       opens: { screen: 'Battery' },
     }),
   );
-  useEffect(() => void (lowBatteryId && warn()), [lowBatteryId]);
+  useEffect(() => (lowBatteryId ? warn() : undefined), [lowBatteryId]);
 
   useEffect(
     () =>

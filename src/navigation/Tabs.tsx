@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { usePaymentRecheck } from '../hooks/usePaymentRecheck';
 import { usePreferenceSync } from '../hooks/usePreferenceSync';
 import { useHistory } from '../hooks/useRecords';
@@ -12,6 +13,9 @@ import { StationsScreen } from '../screens/Stations';
 import type { TabRoutes } from '../types/routes';
 import { guardScreen } from './guardScreen';
 import { TabBar } from './TabBar';
+
+// Phones have this on already. In a browser it takes hidden tabs out of the keyboard's way.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

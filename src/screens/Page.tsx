@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Notice } from '../components/Notice';
 import { Pending } from '../components/Pending';
@@ -32,9 +33,15 @@ export function Page({ title, root, trailing, ...screen }: Props): ReactNode {
 }
 
 export function PendingPage({ failed, ...page }: Omit<Props, 'children'> & { failed: boolean }): ReactNode {
+  const { t } = useText();
+  const isMissing = useObservable(online) && failed && !page.root;
   return (
     <Page {...page}>
-      <Pending failed={failed} onRetry={reconnect} />
+      {isMissing ? (
+        <EmptyState icon="search-outline" title={t('common.loadFailed')} hint={t('reasons.not_found')} />
+      ) : (
+        <Pending failed={failed} onRetry={reconnect} />
+      )}
     </Page>
   );
 }

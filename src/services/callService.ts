@@ -5,7 +5,7 @@ import { leavesDoubt, reasonOf, Refusal } from '../../domain/reasons';
 import { PAYMENT_WINDOW_MS } from '../../domain/rentals/timing';
 import { functions } from '../firebase/app';
 import { loadCopy, removeCopies, saveCopy } from '../storage/savedCopy';
-import { requireConnection } from './connectionService';
+import { online, reconnect, requireConnection } from './connectionService';
 import { requireRider, riderCopy } from './sessionService';
 
 const PATIENCE_MS = 25_000;
@@ -23,6 +23,8 @@ export async function call<Name extends CallableName>(name: Name, input: Input<N
   const send = httpsCallable<Input<Name>, Answer<Name>>(functions, name, { timeout: PATIENCE_MS });
   // After a network failure or a time-out, the request may still have run.
   const { data } = await send(input).catch(() => Promise.reject(new Refusal('no_answer')));
+  // The server is back, so the screens need not wait for Firestore to notice.
+  if (!online.get()) void reconnect();
   if ('reason' in data) throw new Refusal(data.reason);
   return data.record;
 }

@@ -23,6 +23,11 @@ export function queryFeed<Stored>(query: Query): Feed<Stored[]> {
     listenToQuery(query, { onServer: ({ docs }) => onValue(readRecords(docs)), onUnavailable });
 }
 
+export function unavailableFeed(_: unknown, onUnavailable: () => void): () => void {
+  onUnavailable();
+  return () => undefined;
+}
+
 export function mapFeed<From, To>(feed: Feed<From>, convert: (value: From) => To): Feed<To> {
   return (onValue, onUnavailable) => feed((value) => onValue(convert(value)), onUnavailable);
 }

@@ -34,8 +34,9 @@ async function findPosition(ask: 'never' | 'once' | 'again'): Promise<void> {
   if ((ask === 'once' && status === 'undetermined') || (ask === 'again' && status !== 'granted')) {
     ({ status } = await Location.requestForegroundPermissionsAsync());
   }
-  if (status !== 'granted') return report('denied', null);
+  // While location is switched off, iOS also says that every app is denied.
   if (!(await Location.hasServicesEnabledAsync())) return report('off', null);
+  if (status !== 'granted') return report('denied', null);
   if (['denied', 'off'].includes(current.get().status)) report('locating', null);
   if (!current.get().position) reportFix(await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }));
   reportFix(await Location.getCurrentPositionAsync(FRESH_FIX));

@@ -12,9 +12,10 @@ import { Refusal } from '../../domain/reasons';
 import type { Records } from '../../domain/records';
 import type { Battery } from '../../domain/records/back-office';
 import { newAccount, type Account, type Refund, type Rental } from '../../domain/records/rider';
+import { idSchema } from '../../domain/stored';
 import { db } from '../firebase/app';
 import { reconnect, requireConnection } from './connectionService';
-import { documentFeed, liveSource, mapFeed, queryFeed, whole, type LiveSource } from './live';
+import { documentFeed, liveSource, mapFeed, queryFeed, unavailableFeed, whole, type LiveSource } from './live';
 
 export type RecordKind = 'rentals' | 'swaps' | 'payments';
 export type CataloguePart = 'brands' | 'models' | 'plans' | 'pickupPoints';
@@ -62,7 +63,10 @@ export function recordSource<Kind extends RecordKind>(
   kind: Kind,
   id: string,
 ): LiveSource<Records[Kind] | null> {
-  return liveSource(uid, `${kind}/${id}`, { feed: () => documentFeed<Records[Kind]>(`${kind}/${id}`) });
+  return liveSource(uid, `${kind}/${id}`, {
+    // The id may come from a link.
+    feed: () => (idSchema.safeParse(id).success ? documentFeed<Records[Kind]>(`${kind}/${id}`) : unavailableFeed),
+  });
 }
 
 export function refundsSource(uid: string, rentalId: string): LiveSource<Refund[]> {

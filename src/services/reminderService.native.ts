@@ -21,7 +21,9 @@ function enqueue(work: () => Promise<unknown>): void {
   queue = queue.then(work).catch((error: unknown) => console.warn('Reminders failed', error));
 }
 
-async function requestPermission(): Promise<boolean> {
+let hasAsked = false;
+
+async function isAllowed(ask: 'once' | 'again'): Promise<boolean> {
   // Android shows its question only once there is a channel.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(channelId, {
@@ -29,8 +31,11 @@ async function requestPermission(): Promise<boolean> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  return status === 'undetermined' ? (await Notifications.requestPermissionsAsync()).granted : granted;
+  // Android 13 calls the status denied even before the first question.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || (hasAsked && ask === 'once')) return granted;
+  hasAsked = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 function post({ title, body, opens }: Message, trigger: Notifications.NotificationTriggerInput): Promise<string> {
@@ -38,16 +43,27 @@ function post({ title, body, opens }: Message, trigger: Notifications.Notificati
 }
 
 export const reminders: Reminders | null = {
-  requestPermission,
+  requestPermission: () => isAllowed('again'),
   schedule: (messages) =>
     enqueue(async () => {
       await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
-      if (messages.length === 0 || !(await requestPermission())) return;
-      for (const message of messages)
+      if (messages.length === 0 || !(await isAllowed('once'))) return;
+      // A time may pass while the rider reads the question.
+      for (const message of messages.filter(({ at }) => at > Date.now()))
         await post(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: message.at, channelId });
     }),
-  show: (message) => enqueue(async () => (await requestPermission()) && post(message, { channelId })),
+  withdraw: () =>
+    enqueue(async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    }),
+  show(message) {
+    let shownId: string | undefined;
+    enqueue(async () => {
+      if (await isAllowed('once')) shownId = await post(message, { channelId });
+    });
+    return () => enqueue(async () => shownId && Notifications.dismissNotificationAsync(shownId));
+  },
   onOpened(open) {
     function follow(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
@@ -61,4 +77,4 @@ export const reminders: Reminders | null = {
   },
 };
 
-riderId.subscribe(() => riderId.get() === null && reminders?.schedule([]));
+riderId.subscribe(() => riderId.get() === null && reminders?.withdraw());

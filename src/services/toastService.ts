@@ -6,6 +6,10 @@ export function showToast(type: 'success' | 'info' | 'error', message: string): 
   Toast.show({ type, text1: message });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showRefusal(reason: Reason): void {
   showToast('error', i18n.t(`reasons.${reason}`));
 }

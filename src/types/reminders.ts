@@ -7,8 +7,11 @@ export interface Message {
 export interface Reminders {
   /** Asks the rider if it still may. */
   requestPermission(): Promise<boolean>;
-  /** Withdraws all others. */
+  /** Replaces those that have not rung yet. */
   schedule(messages: (Message & { at: number })[]): void;
-  show(message: Message): void;
+  /** Also takes away those that have rung. */
+  withdraw(): void;
+  /** Shows it until the result is called. */
+  show(message: Message): () => void;
   onOpened(open: (target: Message['opens']) => void): () => void;
 }

@@ -20,7 +20,7 @@ export type StackRoutes = {
   ModelDetail: { modelId: string };
   /** Without a target, it is the checkout of the saved draft. */
   Checkout: { purpose: PaymentPurpose; targetId?: string };
-  RentalDetail: { rentalId: string; justPaid?: boolean };
+  RentalDetail: { rentalId: string; just?: 'paid' | 'pickedUp' | 'returned' };
   Pickup: { rentalId: string };
   Return: { rentalId: string };
   Swap: { stationId: string };

@@ -24,12 +24,12 @@ function canvasCamera() {
 
 test('a newcomer does a whole ride alone, scanning the back office’s codes with the camera', async ({
   page,
-  context,
+  browser,
 }) => {
   await resetBackend();
   const server = await serveBackOffice(db, SWAP_STATIONS, 0);
   server.unref();
-  const office = await context.newPage();
+  const office = await browser.newPage();
   const inOffice = async (name) => {
     await office.goto(`http://127.0.0.1:${server.address().port}/?station=siam`);
     if (name) await Promise.all([office.waitForEvent('load'), button(office, name).click()]);
@@ -52,7 +52,7 @@ test('a newcomer does a whole ride alone, scanning the back office’s codes wit
   await inOffice('Pay it');
   await button(page, 'Confirm pickup').click();
   await scan('1กข');
-  await sees(page, 'The bike is yours.');
+  await sees(page, 'The bike is yours');
   await button(page, 'Back').click();
 
   for (const command of ['Ride 40 km', 'Ride 40 km']) await inOffice(command);

@@ -7,6 +7,7 @@ export const MAX_ZOOM = 18;
 const STREET_ZOOM = 15;
 const DISTRICT_ZOOM = 14;
 const FIT_MARGIN = 56;
+const LOCATION_NOTICE_HEIGHT = 48;
 const FAR_FROM_NETWORK_KM = 50;
 const NEAREST_SHOWN = 4;
 const BEST_RESULTS_SHOWN = 12;
@@ -61,7 +62,9 @@ function openingCamera({ stations, position, frame }: Scene): Camera {
   const nearby = position ? stations.filter((station) => distanceKm(position, station) <= FAR_FROM_NETWORK_KM) : [];
   if (position && nearby.length > 0)
     return fitCamera([position, ...nearestFirst(nearby, position).slice(0, NEAREST_SHOWN)], frame);
-  return fitCamera(stations.length > 0 ? stations : THAILAND, frame);
+  // The view stays centred, so clearing the notice at the top takes its height twice.
+  const top = frame.top + (position ? 0 : 2 * LOCATION_NOTICE_HEIGHT);
+  return fitCamera(stations.length > 0 ? stations : THAILAND, { ...frame, top });
 }
 
 function aimedCamera(scene: Scene): Camera | null {

@@ -62,8 +62,11 @@ export function Viewfinder({ codeName, busy, ignores, onCode }: Props): ReactNod
   });
 
   if (access === 'unavailable' || access === 'blocked') {
+    // Android asks a second time, and a camera that another app held may be free by now.
     const action =
-      access === 'blocked' ? { label: t('scanner.settings'), onPress: () => Linking.openSettings() } : undefined;
+      access === 'blocked'
+        ? { label: t('scanner.settings'), onPress: () => Linking.openSettings() }
+        : { label: t('common.retry'), onPress: () => setAccess('asking') };
     return <Notice tone="neutral" icon="camera-outline" message={t('scanner.noCamera')} action={action} />;
   }
   return (

@@ -14,7 +14,7 @@ export const payments = defineText(
     lateTerm: 'A late return costs {{fee}} for each day started. We take it from the deposit, and you pay any rest.',
     payBy: 'Pay by {{time}} to keep it.',
     pay: 'Pay {{amount}}',
-    retry: 'Retry {{amount}}',
+    retry: 'Retry · {{amount}}',
     waiting: 'Waiting for your payment',
     waitingHint: 'You can leave this screen. You won’t be charged twice.',
     qrHint: 'Take a screenshot of this code and scan it in your bank’s app.',
@@ -28,7 +28,6 @@ export const payments = defineText(
     stillWaiting: 'The payment hasn’t arrived yet.',
     resumed: 'Your earlier booking is still being paid for, so here it is.',
     failed: 'Payment failed',
-    succeeded: 'Payment successful',
     lapsed: 'This can no longer be paid',
     failures: {
       declined: 'Your bank declined it. Try again, or use another method.',
@@ -81,7 +80,6 @@ export const payments = defineText(
     stillWaiting: 'ยังไม่ได้รับยอดชำระ',
     resumed: 'การจองก่อนหน้ายังรอชำระอยู่ จึงแสดงรายการเดิม',
     failed: 'ชำระเงินไม่สำเร็จ',
-    succeeded: 'ชำระเงินสำเร็จ',
     lapsed: 'รายการนี้ชำระไม่ได้แล้ว',
     failures: {
       declined: 'ธนาคารปฏิเสธรายการ ลองใหม่หรือเปลี่ยนวิธีชำระ',
@@ -92,7 +90,7 @@ export const payments = defineText(
     unused: {
       too_late: 'ยอดชำระเข้ามาหลังการจองสิ้นสุด เราจึงคืนเงินให้เต็มจำนวน',
       paid_twice: 'รายการนี้ชำระซ้ำ เราจึงคืนเงินให้เต็มจำนวน',
-      unavailable: 'ของหมดก่อนยอดชำระเข้ามา เราจึงคืนเงินให้เต็มจำนวน',
+      unavailable: 'รถหรือแบตที่จองไม่ว่างแล้ว เราจึงคืนเงินให้เต็มจำนวน',
       wrong_amount: 'ยอดที่ตัดไม่ถูกต้อง เราจึงคืนเงินให้เต็มจำนวน',
     },
     purposes: { rental: 'ค่าเช่าและมัดจำ', extra: 'ค่าปรับคืนช้า', swap_fee: 'ค่าสลับแบต' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Motion } from '../../components/Motion';
+import { useOpenRental } from '../../hooks/useRecords';
 import { LowBatteryBanner } from '../Battery/LowBatteryBanner';
 import { Page } from '../Page';
 import { Co2Tile } from './sections/Co2Tile';
@@ -7,8 +8,10 @@ import { NearestStation } from './sections/NearestStation';
 import { RentalCard } from './sections/RentalCard';
 
 export function HomeScreen(): ReactNode {
+  // A new stage of the rental starts at the top, where its next step is.
+  const stage = useOpenRental().value?.state;
   return (
-    <Page root>
+    <Page key={stage} root>
       <LowBatteryBanner />
       <Motion effect="fadeUp">
         <RentalCard />

@@ -18,7 +18,7 @@ export function PickupScreen({ route }: StackProps<'Pickup'>): ReactNode {
       <RentalNotice rental={rental} now={now} />
       <BikeScanner
         rental={rental}
-        doneMessage={t('rental.pickupDone')}
+        outcome="pickedUp"
         send={(code) => sendAction('confirmPickup', { rentalId: rental.id, code })}
       />
     </Page>

@@ -19,9 +19,11 @@ import { NextStep } from './NextStep';
 import { RentalFacts } from './RentalFacts';
 import { RentalNotice } from './RentalNotice';
 
+const STILL_NEWS_IN = { paid: ['paid', 'returned'], pickedUp: ['active'], returned: ['returned'] };
+
 export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): ReactNode {
   const { t, format } = useText();
-  const { rentalId, justPaid } = route.params;
+  const { rentalId, just } = route.params;
   const { value: rental, failed } = useRecord('rentals', rentalId);
   const payment = useRecord('payments', rental?.paymentId).value;
   const refunds = useRefunds(rentalId);
@@ -32,7 +34,7 @@ export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): React
   const state = stateAt(rental, now);
   return (
     <Page key={state} title={t('rental.title')} footer={<NextStep rental={rental} state={state} />}>
-      {justPaid && state !== 'cancelled' && <Outcome kind="good" title={t('payments.succeeded')} />}
+      {just && STILL_NEWS_IN[just]?.includes(state) && <Outcome kind="good" title={t(`rental.just.${just}`)} />}
       <RentalNotice rental={rental} now={now} />
       {state === 'paid' && (
         <Card compact>

@@ -38,7 +38,7 @@ function ReturnSteps({ rental }: { rental: Rental }): ReactNode {
         />
         <BikeScanner
           rental={rental}
-          doneMessage={t('rental.returnDone')}
+          outcome="returned"
           send={(code) => sendAction('returnRental', { rentalId: rental.id, returnPointId: point.id, code })}
         />
       </Page>

@@ -8,9 +8,11 @@ interface FinderState {
   filters: Filters;
   view: 'map' | 'list';
   recentSearches: string[];
+  /** Each rise sends the finder back to the rider and the nearest stations. */
+  restarts: number;
 }
 
-const initialState: FinderState = { filters: NO_FILTERS, view: 'map', recentSearches: [] };
+const initialState: FinderState = { filters: NO_FILTERS, view: 'map', recentSearches: [], restarts: 0 };
 
 export const finderSlice = createSlice({
   name: 'finder',
@@ -18,6 +20,10 @@ export const finderSlice = createSlice({
   reducers: {
     filtersSet(state, { payload }: PayloadAction<Partial<Filters>>) {
       Object.assign(state.filters, payload);
+    },
+    chargeWanted(state) {
+      state.filters.charged = true;
+      state.restarts++;
     },
     viewChosen(state, { payload }: PayloadAction<FinderState['view']>) {
       state.view = payload;
@@ -33,4 +39,4 @@ export const finderSlice = createSlice({
   extraReducers: (builder) => builder.addCase(riderLeft, () => initialState),
 });
 
-export const { filtersSet, viewChosen, searchUsed, recentSearchesCleared } = finderSlice.actions;
+export const { filtersSet, chargeWanted, viewChosen, searchUsed, recentSearchesCleared } = finderSlice.actions;

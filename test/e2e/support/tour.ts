@@ -54,7 +54,7 @@ export async function tour(page, folder, setting) {
   await stop('waiting', t('payments.qrHint'));
   const [rental] = await stored('rentals');
   await local.gateway.finish(rental.paymentId, 'succeed');
-  await stop('paid', t('payments.succeeded'));
+  await stop('paid', t('rental.just.paid'));
   await back();
   await stop('home-paid', t('rental.pickupQr'));
   await press('rental.confirmPickup');

@@ -27,7 +27,7 @@ export function RecordCheckout({ purpose, targetId }: { purpose: PaymentPurpose;
   const showResult = useEffectEvent(() =>
     isSwap
       ? go.finishAt('SwapDetail', { swapId: targetId })
-      : go.finishAt('RentalDetail', { rentalId: targetId, justPaid: true }),
+      : go.finishAt('RentalDetail', { rentalId: targetId, just: 'paid' }),
   );
   useEffect(() => void (owed?.paid && showResult()), [owed?.paid]);
 

@@ -41,9 +41,9 @@ export function RentalCard(): ReactNode {
   return (
     <Card>
       <Touch onPress={() => go.to('RentalDetail', { rentalId })} style={styles.link}>
-        <Picture square uri={rental.photoUrl} height={88} />
+        <Picture square uri={rental.photoUrl} height={80} />
         <View style={[styles.fill, styles.model]}>
-          <Text bold size="title">
+          <Text bold size="title" numberOfLines={2}>
             {rental.modelName}
           </Text>
           <Badge {...rentalBadge(state, t)} />

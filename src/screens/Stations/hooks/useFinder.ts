@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useReducer } from 'react';
+import { useCallback, useEffect, useReducer, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { useLatestCallback } from '../../../components/useLatestCallback';
+import { useUiState } from '../../../hooks/useStore';
 import type { TabProps } from '../../../types/routes';
 import { canGoBack, finderReducer, initialFinder, type FinderEvent, type FinderState } from '../finderState';
 import { useLinkedStation } from './useLinkedStation';
@@ -13,6 +14,12 @@ export function useFinder(screen: TabProps<'Stations'>): [FinderState, (event: F
     dispatch(event);
   });
   useLinkedStation(screen, state.selectedId, send);
+
+  const restarts = useUiState(({ finder }) => finder.restarts);
+  const [restartsAtMount] = useState(restarts);
+  useEffect(() => {
+    if (restarts !== restartsAtMount) send({ type: 'linked', id: undefined });
+  }, [restarts, restartsAtMount, send]);
 
   const catchesBack = canGoBack(state);
   useFocusEffect(
