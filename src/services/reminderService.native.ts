@@ -38,8 +38,12 @@ async function isAllowed(ask: 'once' | 'again'): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-function post({ title, body, opens }: Message, trigger: Notifications.NotificationTriggerInput): Promise<string> {
-  return Notifications.scheduleNotificationAsync({ content: { title, body, data: opens }, trigger });
+function post(
+  { title, body, opens }: Message,
+  trigger: Notifications.NotificationTriggerInput,
+  identifier?: string,
+): Promise<string> {
+  return Notifications.scheduleNotificationAsync({ identifier, content: { title, body, data: opens }, trigger });
 }
 
 export const reminders: Reminders | null = {
@@ -58,11 +62,10 @@ export const reminders: Reminders | null = {
       await Notifications.dismissAllNotificationsAsync();
     }),
   show(message) {
-    let shownId: string | undefined;
-    enqueue(async () => {
-      if (await isAllowed('once')) shownId = await post(message, { channelId });
-    });
-    return () => enqueue(async () => shownId && Notifications.dismissNotificationAsync(shownId));
+    // A fixed name, so that it replaces the one shown before a restart.
+    const identifier = message.opens.screen;
+    enqueue(async () => (await isAllowed('once')) && post(message, { channelId }, identifier));
+    return () => enqueue(() => Notifications.dismissNotificationAsync(identifier));
   },
   onOpened(open) {
     function follow(response: Notifications.NotificationResponse | null): void {
