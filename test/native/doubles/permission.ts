@@ -1,0 +1,16 @@
+import { Platform } from 'react-native';
+
+/** After this many refusals, the system no longer shows its question. */
+export const MOST_REFUSALS = Platform.OS === 'android' ? 2 : 1;
+
+export function readPermission({ granted, refusals }) {
+  if (granted) return { status: 'granted', granted, canAskAgain: true };
+  return { status: refusals > 0 ? 'denied' : 'undetermined', granted, canAskAgain: refusals < MOST_REFUSALS };
+}
+
+export function askRider(permission) {
+  if (permission.granted || permission.refusals >= MOST_REFUSALS) return;
+  permission.questions++;
+  if (permission.riderAllows) permission.granted = true;
+  else permission.refusals++;
+}

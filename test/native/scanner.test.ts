@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { MOST_REFUSALS } from './doubles/permission';
+import { phone, server } from './doubles/world';
+import { happen, isAndroid, launch, setAppState, tap, type } from './support/app';
+import { addRide, addSwap } from './support/records';
+
+const camera = () => screen.getByTestId('camera');
+const openSwap = () => launch('swap-at/siam');
+const SWAP_SENT = [['swapBattery', expect.objectContaining({ stationCode: 'ST-siam', batteryCode: 'BAT-2' })]];
+
+/** Several frames arrive before the app can draw again. */
+function holdUp(data) {
+  const { onBarcodeScanned } = camera().props;
+  return happen(() => [1, 2, 3].forEach(() => onBarcodeScanned({ type: 'qr', data })));
+}
+
+beforeEach(() => {
+  addRide();
+  addSwap();
+  server.callable.mockResolvedValue({ record: { id: 'done', state: 'completed' } });
+});
+
+test('the station’s code, still in view, is not read as the battery’s', async () => {
+  await openSwap();
+  await holdUp('ST-siam');
+  expect(screen.getByText(/Step 2 of 2/)).toBeOnTheScreen();
+  await holdUp('ST-siam');
+  await holdUp('BAT-2');
+  expect(server.callable.mock.calls).toEqual(SWAP_SENT);
+  expect(screen.getByText('Battery swapped')).toBeOnTheScreen();
+});
+
+test('a refused code that stays in view is sent once, until the rider scans again', async () => {
+  server.callable.mockResolvedValue({ reason: 'station_empty' });
+  await openSwap();
+  await holdUp('ST-siam');
+  await holdUp('BAT-2');
+  await holdUp('BAT-2');
+  expect(server.callable).toHaveBeenCalledTimes(1);
+  await tap('Scan again');
+  await holdUp('BAT-2');
+  expect(server.callable).toHaveBeenCalledTimes(2);
+});
+
+test('the torch stays on from one step to the next, until it is turned off', async () => {
+  await openSwap();
+  await tap('Turn the torch on');
+  await holdUp('ST-siam');
+  expect(camera()).toHaveProp('enableTorch', true);
+  await tap('Turn the torch off');
+  expect(camera()).toHaveProp('enableTorch', false);
+});
+
+test('a rider who denies the camera swaps by typing both codes', async () => {
+  phone.camera.permission.riderAllows = false;
+  await openSwap();
+  expect(screen.queryByTestId('camera')).toBeNull();
+  expect(screen.getByText(/type the code that is printed/)).toBeOnTheScreen();
+  await type('Station code', 'ST-siam');
+  await tap('Confirm');
+  await type('Battery code', 'BAT-2');
+  await tap('Confirm');
+  expect(server.callable.mock.calls).toEqual(SWAP_SENT);
+  expect(phone.camera.permission.questions).toBe(1);
+});
+
+test('a camera denied for good leads to Settings, and starts on the way back', async () => {
+  phone.camera.permission.refusals = MOST_REFUSALS;
+  await openSwap();
+  await tap(/Open settings/);
+  expect(phone.openSettings).toHaveBeenCalledTimes(1);
+  phone.camera.permission.granted = true;
+  await setAppState('active');
+  expect(camera()).toBeOnTheScreen();
+});
+
+test('a camera that fails to start can be tried again', async () => {
+  await openSwap();
+  await happen(() => fireEvent(camera(), 'mountError', { message: 'In use' }));
+  await tap(/The camera isn’t available.*Try again/);
+  expect(camera()).toBeOnTheScreen();
+});
+
+if (isAndroid) {
+  test('after one refusal, the rider can have the question again', async () => {
+    phone.camera.permission.riderAllows = false;
+    await openSwap();
+    phone.camera.permission.riderAllows = true;
+    await tap(/Try again/);
+    expect(camera()).toBeOnTheScreen();
+  });
+}
