@@ -17,3 +17,9 @@ export function enterLocalEnvironment(): void {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
   });
 }
+
+/** Settings for a production build that is only inspected, never run. */
+export function enterReleaseEnvironment(): void {
+  enterLocalEnvironment();
+  Object.assign(process.env, { EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-check', EXPO_NO_DOTENV: '1' });
+}

@@ -6,6 +6,9 @@ import { firestoreStations } from './stations/stationSource';
 
 export const stationFeed = new StationFeed(firestoreStations);
 
-riderId.subscribe(() => (riderId.get() ? void stationFeed.start() : stationFeed.stop()));
+const followSignIn = (): void => (riderId.get() ? void stationFeed.start() : stationFeed.stop());
+
+followSignIn();
+riderId.subscribe(followSignIn);
 whereabouts.subscribe(() => stationFeed.riderMoved(whereabouts.get().position));
 onResume(() => void stationFeed.check());

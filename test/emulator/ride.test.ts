@@ -1,4 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { countOperations } from '../../bench/count-operations';
+import { writeCopies } from '../../bench/load';
+import { writeBikes } from '../../dev/seed/fleet';
 import { rideBike } from '../../dev/backOffice/bikes';
 import { FACTORS } from '../../dev/seed/catalogue';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
@@ -6,6 +9,17 @@ import { inFreshWorld, MONDAY_NOON, world } from '../support/world';
 
 let rider;
 inFreshWorld((first) => (rider = first));
+
+it('reads no more documents for a ride with a bigger fleet and a longer history', async () => {
+  const costs = [];
+  for (const size of [20, 200]) {
+    await writeBikes(world.db, Array(size).fill({ modelId: 'lom-city', pickupPointId: 'lom-bangkok' }));
+    await writeCopies(world, size, () => ({ userId: rider.uid }));
+    costs.push((await countOperations(async () => rider.giveBack(await rider.startRiding()))).reads);
+  }
+  expect(costs[0]).toBeGreaterThan(20);
+  expect(costs[1]).toBe(costs[0]);
+});
 
 describe('pickup', () => {
   it('takes only the reserved bike, by its code or its plate as people type it', async () => {

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Input } from '../../../domain/callables';
 import { Refusal } from '../../../domain/reasons';
-import type { Rental } from '../../../domain/records/rider';
+import type { Payment, Rental } from '../../../domain/records/rider';
 import { termsOf } from '../../../domain/rentals/terms';
 import { dueAfter, PAYMENT_WINDOW_MS, startOf } from '../../../domain/rentals/timing';
 import { riderAction } from '../accounts/riderAction';
@@ -77,6 +77,7 @@ async function draftRental(work: Work, userId: string, input: Input<'createRenta
 
 export async function createRental(call: Call, input: Input<'createRental'>): Promise<Rental> {
   requireGateway(call);
+  let attempt: Payment | undefined;
   const booked = await riderAction(call, input, 'rentals', async (work, account) => {
     // A bike that this transaction frees is in no query yet, so the new rental tries it first.
     const vehicleId = (await work.get('rentals', account.openRentalId))?.vehicleId ?? null;
@@ -86,14 +87,19 @@ export async function createRental(call: Call, input: Input<'createRental'>): Pr
     if (open) await cancel(work, open, 'replaced');
     if (account.owedThb > 0) throw new Refusal('money_owed');
 
-    const spendBooking = await allowance(work, 'bookings', account.id);
-    const rental = work.put('rentals', { ...(await draftRental(work, account.id, input)), vehicleId });
-    await attemptFor(work, account, { ...input, purpose: 'rental', targetId: rental.id });
+    const [draft, spendBooking] = await Promise.all([
+      draftRental(work, account.id, input),
+      allowance(work, 'bookings', account.id),
+      // Needed further on: reading it now saves a round trip.
+      work.get('users', account.id),
+    ]);
+    const rental = work.put('rentals', { ...draft, vehicleId });
+    attempt = await attemptFor(work, account, { ...input, purpose: 'rental', targetId: rental.id });
     work.change('accounts', account, { openRentalId: rental.id });
     spendBooking();
     return rental;
   });
-  const payment = await readNow(call, 'payments', booked.paymentId);
-  if (payment) await charge(call, payment);
+  const payment = attempt?.id === booked.paymentId ? attempt : await readNow(call, 'payments', booked.paymentId);
+  if (!payment || (await charge(call, payment)).status === payment.status) return booked;
   return (await readNow(call, 'rentals', booked.id)) ?? booked;
 }
