@@ -27,5 +27,10 @@ const project = (platform) => {
   };
 };
 
-// With a cold cache, the first test also waits for the whole app to be compiled.
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('android'), project('ios')],
+  // Jest would use one worker on two cores, and more than two would each compile the same files.
+  maxWorkers: 2,
+  // With a cold cache, the first test also waits for the whole app to be compiled.
+  testTimeout: 120_000,
+};
