@@ -78,6 +78,10 @@ export interface Payment extends Owned {
   checkAt: number | null;
 }
 
+export function wasTaken({ status }: Payment): boolean {
+  return status === 'succeeded' || status === 'refunded';
+}
+
 export interface Refund extends Owned {
   paymentId: string;
   rentalId: string;

@@ -51,6 +51,16 @@ describe('a webhook', () => {
     expect(await world.netThb()).toBe(0);
   });
 
+  it('that repeats an old decline does not end the watch for a success that was never announced', async () => {
+    const { paymentId } = await world.bookWith('decline', rider);
+    loseWebhooks();
+    await world.gateway.finish(paymentId, 'succeed');
+    world.now += HOUR_MS;
+    await post(paymentId, DECLINED);
+    await world.sweepAfter(0);
+    expect(await world.netThb()).toBe(0);
+  });
+
   it('that is lost is made up for by the sweep, even long after the attempt expired', async () => {
     const { paymentId } = await world.bookWith('hang', rider);
     await world.sweepAfter(HOUR_MS);

@@ -1,7 +1,7 @@
 import type { Input } from '../../../domain/callables';
 import { sameThb, toSatang } from '../../../domain/money';
 import { Refusal } from '../../../domain/reasons';
-import type { Account, Payment } from '../../../domain/records/rider';
+import { wasTaken, type Account, type Payment } from '../../../domain/records/rider';
 import { callerAccount, ownRecord, riderAction } from '../accounts/riderAction';
 import type { Call, Context } from '../context';
 import { transact, type Work } from '../store/Work';
@@ -42,7 +42,7 @@ export async function charge(context: Context, payment: Payment): Promise<Paymen
 
 /** Also finishes a start that crashed before it reached the gateway. */
 export async function recheck(context: Context, payment: Payment): Promise<Payment> {
-  if (payment.checkAt === null) return payment;
+  if (wasTaken(payment)) return payment;
   const answer = await askGateway(context, (gateway) => gateway.status(payment.id));
   const neverSent = answer?.status === 'unknown' && awaitsStart(payment, context.clock());
   return neverSent ? charge(context, payment) : settle(context, payment.id, answer);

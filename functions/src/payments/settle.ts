@@ -1,5 +1,5 @@
 import { toSatang, toThb } from '../../../domain/money';
-import type { Payment } from '../../../domain/records/rider';
+import { wasTaken, type Payment } from '../../../domain/records/rider';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
 import type { Context } from '../context';
 import type { GatewayStatus } from '../interfaces/PaymentGateway';
@@ -47,14 +47,20 @@ function nextCheckAt(payment: Payment, answer: GatewayStatus | null, now: number
 }
 
 /** The one place where a payment's outcome is recorded. Success overrides failure, never the reverse. */
-export function settle(context: Context, paymentId: string, answer: GatewayStatus | null): Promise<Payment> {
+export function settle(
+  context: Context,
+  paymentId: string,
+  answer: GatewayStatus | null,
+  source: 'asked' | 'webhook' = 'asked',
+): Promise<Payment> {
   return transact(context, async (work) => {
     const payment = await work.need('payments', paymentId);
-    if (['succeeded', 'refunded'].includes(payment.status)) return payment;
+    if (wasTaken(payment)) return payment;
     if (answer && answer.status !== 'unknown') work.change('payments', payment, { providerRef: answer.providerRef });
     if (answer?.status === 'succeeded') await succeed(work, payment, answer.amountSatang);
     if (payment.status === 'pending') await followPending(work, payment, answer);
-    if (payment.status === 'failed')
+    // A webhook may be old news, so it never ends the watch.
+    if (payment.status === 'failed' && source === 'asked')
       work.change('payments', payment, { checkAt: nextCheckAt(payment, answer, work.now) });
     return payment;
   });

@@ -20,6 +20,6 @@ export async function receiveWebhook(context: Context, rawBody: Buffer, headers:
     await recheck(context, payment);
     return 422;
   }
-  await settle(context, payment.id, event.result);
+  await settle(context, payment.id, event.result, 'webhook');
   return 200;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatThb } from '../../../domain/money';
+import { wasTaken } from '../../../domain/records/rider';
 import { canCancel, stateAt } from '../../../domain/rentals/timing';
 import { Card } from '../../components/Card';
 import { Outcome } from '../../components/Outcome';
@@ -52,7 +53,7 @@ export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): React
       )}
       <Refunds refunds={refunds} />
       <RentalFacts rental={rental} state={state} />
-      {payment && ['succeeded', 'refunded'].includes(payment.status) && (
+      {payment && wasTaken(payment) && (
         <Card title={t('payments.receipt')}>
           <Receipt
             lines={[...paymentLines(payment, t, format), ...priceLines(rental, t)]}
