@@ -50,16 +50,19 @@ export class BaseMap extends GridLayer {
 
   protected createTile({ x, y, z: zoom }: Coords): HTMLElement {
     const tile = document.createElement('canvas');
-    tile.width = tile.height = WORLD_SIZE * devicePixelRatio;
-    const pen = tile.getContext('2d');
-    if (pen) {
+    // The pins do not wait for tiles, as on a real map.
+    requestAnimationFrame(() => setTimeout(draw));
+    const draw = (): void => {
+      tile.width = tile.height = WORLD_SIZE * devicePixelRatio;
+      const pen = tile.getContext('2d');
+      if (!pen) return;
       pen.scale(devicePixelRatio, devicePixelRatio);
       pen.lineJoin = pen.lineCap = 'round';
       const corner = { x: x * WORLD_SIZE, y: y * WORLD_SIZE };
       drawShapes(pen, corner, zoom);
       if (zoom >= GRID_FROM_ZOOM) drawGrid(pen);
       drawLabels(pen, corner, zoom, this.language);
-    }
+    };
     return tile;
   }
 }

@@ -1,5 +1,5 @@
 import Supercluster from 'supercluster';
-import { isInside, nearestFirst, type Point } from '../../../domain/geo';
+import { isInside, nearestFirst, type Bounds, type Point } from '../../../domain/geo';
 import type { Station } from '../../../domain/stations/station';
 import { fitCamera, MAX_ZOOM, visibleBounds, type Camera, type Frame } from './camera';
 import { extentOf, toPixel, WORLD_SIZE } from './projection';
@@ -8,6 +8,7 @@ import { extentOf, toPixel, WORLD_SIZE } from './projection';
 const MOST_GROUPS = 148;
 const RADIUS = 52;
 const OFFSCREEN_MARGIN = 48;
+const PATCH_MARGIN = 800;
 const MOST_HIDDEN_IN_CLUSTERS = 40;
 
 /** One station is drawn as a pin, and more as a cluster. */
@@ -19,23 +20,39 @@ export interface Group extends Point {
 
 export type Grouping = (camera: Camera, frame: Frame) => Group[];
 
-/** Indexes a zoom level when it is first seen. A rider sees few of them before the search or a filter changes. */
-export function groupStations(stations: readonly Station[]): Grouping {
-  const levels = new Map<number, Supercluster<Station>>();
-  const index = (zoom: number): Supercluster<Station> =>
-    new Supercluster<Station>({ minZoom: zoom, maxZoom: zoom, radius: RADIUS, extent: WORLD_SIZE }).load(
-      stations.map((station) => ({
+interface Patch {
+  zoom: number;
+  bounds: Bounds;
+  level: Supercluster<Station>;
+}
+
+function indexPatch(stations: readonly Station[], zoom: number, bounds: Bounds): Patch {
+  const level = new Supercluster<Station>({ minZoom: zoom, maxZoom: zoom, radius: RADIUS, extent: WORLD_SIZE }).load(
+    stations
+      .filter((station) => isInside(station, bounds))
+      .map((station) => ({
         type: 'Feature',
         properties: station,
         geometry: { type: 'Point', coordinates: [station.lng, station.lat] },
       })),
-    );
+  );
+  return { zoom, bounds, level };
+}
 
+/** Indexes one zoom level, a few screens wide. A rider sees little more before the search or a filter changes. */
+export function groupStations(stations: readonly Station[]): Grouping {
+  let patch: Patch | undefined;
   return (camera, frame) => {
     const zoom = Math.min(MAX_ZOOM, Math.floor(camera.zoom + 0.01));
-    const level = levels.get(zoom) ?? index(zoom);
-    levels.set(zoom, level);
     const { west, south, east, north } = visibleBounds(camera, frame, OFFSCREEN_MARGIN);
+    if (
+      patch?.zoom !== zoom ||
+      !isInside({ lat: south, lng: west }, patch.bounds) ||
+      !isInside({ lat: north, lng: east }, patch.bounds)
+    ) {
+      patch = indexPatch(stations, zoom, visibleBounds(camera, frame, PATCH_MARGIN));
+    }
+    const { level } = patch;
     const groups = level.getClusters([west, south, east, north], zoom).map(({ geometry, properties }): Group => {
       if (!('cluster' in properties)) {
         return { key: properties.id, lat: properties.lat, lng: properties.lng, size: 1, members: () => [properties] };
