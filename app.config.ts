@@ -53,6 +53,7 @@ export default function appConfig(): ExpoConfig {
     },
     web: { favicon: './assets/favicon.png' },
     plugins: [
+      './scripts/without-push.ts',
       ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
       ['expo-localization', { supportedLocales: ['th', 'en'] }],
       ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],

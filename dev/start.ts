@@ -74,5 +74,6 @@ launch(async () => {
   console.log(`  App          http://localhost:${APP_PORT}`);
   console.log(`  Back office  http://localhost:${BACK_OFFICE_PORT}  (codes to scan, payments, text messages)`);
   console.log(`  Sample rider ${SAMPLE_LOGIN.email}, password ${SAMPLE_LOGIN.password}`);
-  if (phoneHost) console.log(`  On a phone   http://${phoneHost}:${APP_PORT}, in a browser or a development build`);
+  if (phoneHost)
+    console.log(`  On a phone   http://${phoneHost}:${APP_PORT}, or exp://${phoneHost}:${APP_PORT} in Expo Go`);
 });

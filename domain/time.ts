@@ -1,15 +1,15 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 
-[utc, timezone].forEach((plugin) => dayjs.extend(plugin));
+dayjs.extend(utc);
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// Thailand has no daylight saving, so one reading serves every date. Only the static dayjs.tz is right in Hermes.
-const BANGKOK_OFFSET_MS = dayjs.tz('2025-01-15 12:00', 'Asia/Bangkok').utcOffset() * MINUTE_MS;
+// Thailand has no daylight saving. dayjs's timezone plugin would misread the offset in Hermes on iOS, whose
+// formatToParts splits "GMT+7" (facebook/hermes#1601), so the plugin only checks this value in a test.
+const BANGKOK_OFFSET_MS = 7 * HOUR_MS;
 
 /** Bangkok's wall clock at an instant, for reading fields and formatting. Its own epoch value is shifted. */
 export function bangkokClock(epochMs: number): Dayjs {

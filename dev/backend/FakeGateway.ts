@@ -20,7 +20,7 @@ interface LedgerEntry {
   keySeenMs: number;
 }
 
-export type Webhook = [rawBody: Buffer<ArrayBuffer>, headers: Record<string, string>];
+type Webhook = [rawBody: Buffer<ArrayBuffer>, headers: Record<string, string>];
 
 const sign = (body: Buffer): string => createHmac('sha256', 'fake gateway secret').update(body).digest('hex');
 

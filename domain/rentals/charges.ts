@@ -3,7 +3,7 @@ import type { CancelReason, Rental } from '../records/rider';
 import { DAY_MS } from '../time';
 import { totalThb } from './terms';
 
-export interface ReturnCharges {
+interface ReturnCharges {
   daysLate: number;
   extraFeeThb: number;
   refundThb: number;

@@ -4,7 +4,7 @@ import { isRiding, pickupOpensAt } from './timing';
 
 const DUE_SOON_MS = 2 * HOUR_MS;
 
-export interface Reminder {
+interface Reminder {
   kind: 'pickup' | 'dueSoon' | 'overdue';
   at: number;
   /** The time that its text names, since an alarm may ring late. */

@@ -22,7 +22,7 @@ export function closesBeforeArrival(opening: Opening, straightKm: number, now: n
   );
 }
 
-export interface NearestUsable {
+interface NearestUsable {
   usable: Station[];
   /** Open stations whose stock decides the answer: those, and the nearer ones that are empty now. */
   contenders: Station[];

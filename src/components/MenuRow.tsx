@@ -62,7 +62,8 @@ export function SwitchRow({
         <RowWords {...words} />
       </Touch>
       <Switch
-        aria-label={words.title}
+        // On phones, Switch ignores aria-label.
+        accessibilityLabel={words.title}
         value={value}
         onValueChange={onChange}
         {...THUMB}

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
+import { signOut } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import type { Answer, CallableName, Input, Outputs } from '../../domain/callables';
 import { leavesDoubt, reasonOf, Refusal } from '../../domain/reasons';
 import { PAYMENT_WINDOW_MS } from '../../domain/rentals/timing';
-import { functions } from '../firebase/app';
+import { auth, functions } from '../firebase/app';
 import { loadCopy, removeCopies, saveCopy } from '../storage/savedCopy';
 import { online, reconnect, requireConnection } from './connectionService';
 import { requireRider, riderCopy } from './sessionService';
@@ -25,8 +26,9 @@ export async function call<Name extends CallableName>(name: Name, input: Input<N
   const { data } = await send(input).catch(() => Promise.reject(new Refusal('no_answer')));
   // The server is back, so the screens need not wait for Firestore to notice.
   if (!online.get()) void reconnect();
-  if ('reason' in data) throw new Refusal(data.reason);
-  return data.record;
+  if ('record' in data) return data.record;
+  if (data.reason === 'account_closed') await signOut(auth);
+  throw new Refusal(data.reason);
 }
 
 /**

@@ -45,6 +45,21 @@ test('the language switches live and is remembered', async ({ page }) => {
   await sees(page, 'สลับแบต แล้วไปต่อ');
 });
 
+test('in a wide window the app stays a phone-width column', async ({ page }) => {
+  await page.setViewportSize({ width: 1400, height: 900 });
+  await expect.poll(() => button(page, 'Send code').boundingBox()).toMatchObject({ x: 476, width: 448 });
+});
+
+test('a link to a record that is not the rider’s says so, with a way back', async ({ page }) => {
+  await signInNewRider(page);
+  for (const path of ['/rentals/nope?just=paid', '/checkout/swap_fee/a%2Fb']) {
+    await page.goto(path);
+    await sees(page, 'We can’t find that record.');
+  }
+  await button(page, 'Back').click();
+  await sees(page, 'Ready to ride?');
+});
+
 test('a station link opened before sign-in is followed after it', async ({ page }) => {
   await signInNewRider(page, '/stations/hub');
   await sees(sheet(page), 'Siam Hub');

@@ -3,22 +3,21 @@ import { isInside, nearestFirst, type Bounds, type Point } from '../../../domain
 import type { Station } from '../../../domain/stations/station';
 import { fitCamera, MAX_ZOOM, visibleBounds, type Camera, type Frame } from './camera';
 import { extentOf, toPixel, WORLD_SIZE } from './projection';
+import { MOST_GROUPS } from './surface';
 
-// The selected pin and the rider's dot make it 150.
-const MOST_GROUPS = 148;
 const RADIUS = 52;
 const OFFSCREEN_MARGIN = 48;
 const PATCH_MARGIN = 800;
 const MOST_HIDDEN_IN_CLUSTERS = 40;
 
 /** One station is drawn as a pin, and more as a cluster. */
-export interface Group extends Point {
+interface Group extends Point {
   key: string;
   size: number;
   members(): Station[];
 }
 
-export type Grouping = (camera: Camera, frame: Frame) => Group[];
+type Grouping = (camera: Camera, frame: Frame) => Group[];
 
 interface Patch {
   zoom: number;

@@ -8,9 +8,7 @@ import { describeCount } from '../stations/describe';
 import { useStock } from '../stations/useStock';
 import { markerImages } from './markerImages';
 import { clusterLook, imageBox, imageName, pinLook, RIDER_LOOK, type MarkerLook } from './pins';
-import { MapSurfaceContext, type MarkerProps } from './surface';
-
-const LAYERS = { rider: 0, cluster: 1, pin: 2, selected: 3 };
+import { LAYERS, MapSurfaceContext, type MarkerProps } from './surface';
 
 function Drawn({
   look,

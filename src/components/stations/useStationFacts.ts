@@ -6,7 +6,7 @@ import type { Station, Stock } from '../../../domain/stations/station';
 import type { Surroundings } from '../../types/surroundings';
 import { useStock } from './useStock';
 
-export interface StationFacts extends Stock {
+interface StationFacts extends Stock {
   opening: Opening;
   /** In a straight line from the rider. */
   km: number | null;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatThb } from '../../../domain/money';
-import { wasTaken } from '../../../domain/records/rider';
+import { wasTaken, type RentalState } from '../../../domain/records/rider';
 import { canCancel, stateAt } from '../../../domain/rentals/timing';
 import { Card } from '../../components/Card';
 import { Outcome } from '../../components/Outcome';
@@ -20,7 +20,11 @@ import { NextStep } from './NextStep';
 import { RentalFacts } from './RentalFacts';
 import { RentalNotice } from './RentalNotice';
 
-const STILL_NEWS_IN = { paid: ['paid', 'returned'], pickedUp: ['active'], returned: ['returned'] };
+const NEWS_IN: Partial<Record<RentalState, string[]>> = {
+  paid: ['paid'],
+  active: ['pickedUp'],
+  returned: ['returned', 'paid'],
+};
 
 export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): ReactNode {
   const { t, format } = useText();
@@ -35,7 +39,7 @@ export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): React
   const state = stateAt(rental, now);
   return (
     <Page key={state} title={t('rental.title')} footer={<NextStep rental={rental} state={state} />}>
-      {just && STILL_NEWS_IN[just]?.includes(state) && <Outcome kind="good" title={t(`rental.just.${just}`)} />}
+      {just && NEWS_IN[state]?.includes(just) && <Outcome kind="good" title={t(`rental.just.${just}`)} />}
       <RentalNotice rental={rental} now={now} />
       {state === 'paid' && (
         <Card compact>

@@ -16,7 +16,7 @@ const place = (id, name, nameEn, district, position, chargedAvailable, hours = '
     updatedAt: EVENING,
   });
 
-export const TOWN = [
+const TOWN = [
   {
     ...place('ekkamai', 'เอกมัย', 'Ekkamai', 'วัฒนา', away(0.5), 6, '06:00-22:00'),
     addressEn: '1 Ekkamai Rd, Watthana, Bangkok',

@@ -42,7 +42,7 @@ export const option = (page, name) => page.getByRole('radio', { name });
 export const card = (page, name) => page.getByRole('button', { name }).first();
 export const tab = (page, name) => page.getByRole('tab', { name });
 /** Screens lower in the stack stay in the page, hidden from view and from screen readers. */
-export const text = (scope, content) =>
+const text = (scope, content) =>
   scope
     .getByText(content)
     .filter({ visible: true })

@@ -1,0 +1,89 @@
+import {
+  createContext,
+  Fragment,
+  memo,
+  use,
+  useId,
+  useLayoutEffect,
+  useReducer,
+  useState,
+  type ReactNode,
+} from 'react';
+import { AppState, Platform } from 'react-native';
+import { Marker as GoogleMarker } from 'react-native-maps';
+import { LAYERS, MOST_GROUPS, type MarkerProps } from './surface';
+
+const IS_ANDROID = Platform.OS === 'android';
+// Android reads a marker's layer only once.
+const SLOT_LAYERS = [LAYERS.rider, ...Array<number>(MOST_GROUPS).fill(LAYERS.pin), LAYERS.selected];
+// An invisible marker still takes taps.
+const OUT_OF_REACH = { latitude: -85, longitude: 0 };
+
+const NativeMarker = memo(function NativeMarker({ marker, layer }: { marker?: MarkerProps; layer: number }): ReactNode {
+  return (
+    <GoogleMarker
+      coordinate={marker ? { latitude: marker.lat, longitude: marker.lng } : OUT_OF_REACH}
+      // iOS makes a view of `image`, and would not redraw it for a new count. Android ignores `icon`.
+      {...(IS_ANDROID ? { image: marker?.image } : { icon: marker?.image })}
+      anchor={{ x: 0.5, y: marker?.anchorY ?? 1 }}
+      opacity={marker ? 1 : 0}
+      zIndex={layer}
+      accessibilityLabel={marker?.label}
+      tracksViewChanges={false}
+      stopPropagation
+      onPress={marker?.onPress}
+    />
+  );
+});
+
+function PlainMarker(marker: MarkerProps): ReactNode {
+  return <NativeMarker marker={marker} layer={marker.layer} />;
+}
+
+/** Without a marker, it gives the owner's slot back. */
+interface Claim {
+  owner: string;
+  marker?: MarkerProps;
+}
+type Slots = readonly (Claim | undefined)[];
+
+function withClaim(slots: Slots, claim: Claim): Slots {
+  const { owner, marker } = claim;
+  let index = slots.findIndex((slot) => slot?.owner === owner);
+  if (index < 0 && marker) index = SLOT_LAYERS.findIndex((layer, at) => !slots[at] && layer >= marker.layer);
+  return index < 0 ? slots : SLOT_LAYERS.map((_, at) => (at === index ? marker && claim : slots[at]));
+}
+
+const ClaimContext = createContext<(claim: Claim) => void>(() => undefined);
+
+/**
+ * On Android, react-native-maps loses track of a marker that is inserted before another, added while the app is
+ * paused, or removed behind another screen, which leaves ghost pins. So one set is mounted once, and only moved.
+ */
+function MarkerPool({ children }: { children: ReactNode }): ReactNode {
+  const [slots, claim] = useReducer(withClaim, []);
+  // The question about location pauses the app just as the map first opens.
+  const [mounted, setMounted] = useState(AppState.currentState !== 'background');
+  useLayoutEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && setMounted(true));
+    return () => subscription.remove();
+  }, []);
+  return (
+    <ClaimContext value={claim}>
+      {children}
+      {mounted &&
+        SLOT_LAYERS.map((layer, index) => <NativeMarker key={index} marker={slots[index]?.marker} layer={layer} />)}
+    </ClaimContext>
+  );
+}
+
+function PooledMarker(marker: MarkerProps): null {
+  const owner = useId();
+  const claim = use(ClaimContext);
+  useLayoutEffect(() => claim({ owner, marker }), [claim, owner, marker]);
+  useLayoutEffect(() => () => claim({ owner }), [claim, owner, marker.layer]);
+  return null;
+}
+
+export const MarkerHost = IS_ANDROID ? MarkerPool : Fragment;
+export const Marker = IS_ANDROID ? PooledMarker : PlainMarker;
