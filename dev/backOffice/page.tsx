@@ -9,7 +9,7 @@ import { latestMessages } from '../backend/outbox';
 import { bikeCode } from '../seed/fleet';
 import { stationCode } from '../seed/stations';
 
-const STYLE = `body{font:16px/1.5 system-ui;color:#1f2937;max-width:46rem;margin:1rem auto;padding:0 1rem}
+const STYLE = `@font-face{font-family:Noto;src:url(/font.ttf)}body{font:16px/1.5 Noto;color:#1f2937;max-width:46rem;margin:1rem auto;padding:0 1rem}
   h2{border-top:1px solid #d1d5db;padding-top:1rem}button,input{font:inherit;padding:.4rem .8rem;margin:.2rem}
   figure{display:inline-block;margin:0 1rem 0 0;text-align:center}p{overflow-wrap:anywhere}`;
 

@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { once } from 'node:events';
+import { createReadStream } from 'node:fs';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { z } from 'zod';
@@ -11,6 +12,7 @@ import { makeLate, recharge, rideBike } from './bikes';
 import { renderPage } from './page';
 
 const STATIONS_SHOWN = 3;
+const FONT = require.resolve('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf');
 
 const amount = z.coerce.number().positive();
 const commandSchema = z.union([
@@ -33,7 +35,8 @@ export async function serveBackOffice(db: Firestore, stations: readonly Station[
   const index = buildStationIndex(stations);
 
   async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
-    const { search, searchParams } = new URL(request.url ?? '/', 'http://localhost');
+    const { pathname, search, searchParams } = new URL(request.url ?? '/', 'http://localhost');
+    if (pathname === '/font.ttf') return createReadStream(FONT).pipe(response);
     if (request.method === 'POST') {
       await obey(db, commandSchema.parse(Object.fromEntries(new URLSearchParams(await text(request)))));
       return response.writeHead(303, { location: `/${search}` }).end();

@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, shadows, space } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touch } from './Touch';
+
+const NARROW_PHONE = 360;
 
 interface Props {
   label: string;
@@ -14,11 +16,12 @@ interface Props {
 }
 
 export const Chip = memo(function Chip({ label, icon, checked, onChange }: Props): ReactNode {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   const ink = checked ? 'onAction' : 'label';
   return (
     <Touch role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)}>
       <Row style={[styles.chip, checked && styles.checked]}>
-        <Icon name={checked ? 'checkmark' : icon} size={16} color={ink} />
+        {(checked || !isNarrow) && <Icon name={checked ? 'checkmark' : icon} size={16} color={ink} />}
         <Text bold size="small" color={ink} maxFontSizeMultiplier={1.4}>
           {label}
         </Text>

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { away } from '../support/places';
 import { db, setStock } from './support/backend';
 import { chip, drag, names, openStations, pin, row, search, sheet } from './support/finder';
-import { AT_SIAM, button, geolocation, sees, test } from './support/fixtures';
+import { AT_SIAM, button, geolocation, sees, tab, test } from './support/fixtures';
 
 test.use(AT_SIAM);
 test.beforeEach(({ page }) => openStations(page));
@@ -124,6 +124,17 @@ test('a link opens the sheet, which warns of closing time and gives two-wheeler 
   expect((await request).url()).toContain(`destination=${away(11).lat},${away(11).lng}&travelmode=two-wheeler`);
   await db.doc('stations/chaeng').delete();
   await sees(page, 'That station is no longer listed.');
+});
+
+test('Home offers the nearest open and stocked station, and opens it on the map', async ({ page }) => {
+  await drag(page, { x: 60, y: 650 }, { x: 300, y: -400 });
+  await tab(page, 'Home').click();
+  await expect(names(page)).toHaveText(['Ekkamai']);
+  await setStock('ekkamai', 0);
+  await row(page, 'Lat Phrao 71').click();
+  await sees(sheet(page), '1 charged battery');
+  await expect.poll(async () => Math.abs((await pin(page, 'Lat Phrao 71').boundingBox()).x - 160)).toBeLessThan(20);
+  await expect(pin(page, 'Lat Phrao 71')).toBeInViewport({ ratio: 1 });
 });
 
 test('unknown stock is not zero, and unreadable hours are shown as typed', async ({ page }) => {

@@ -4,6 +4,8 @@ import { extentOf, toPixel, toPoint } from './projection';
 
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 18;
+// Close enough that the nearest stations in a dense centre are pins, not clusters.
+const BLOCK_ZOOM = 17;
 const STREET_ZOOM = 15;
 const DISTRICT_ZOOM = 14;
 const FIT_MARGIN = 56;
@@ -61,7 +63,7 @@ const THAILAND = [
 function openingCamera({ stations, position, frame }: Scene): Camera {
   const nearby = position ? stations.filter((station) => distanceKm(position, station) <= FAR_FROM_NETWORK_KM) : [];
   if (position && nearby.length > 0)
-    return fitCamera([position, ...nearestFirst(nearby, position).slice(0, NEAREST_SHOWN)], frame);
+    return fitCamera([position, ...nearestFirst(nearby, position).slice(0, NEAREST_SHOWN)], frame, BLOCK_ZOOM);
   // The view stays centred, so clearing the notice at the top takes its height twice.
   const top = frame.top + (position ? 0 : 2 * LOCATION_NOTICE_HEIGHT);
   return fitCamera(stations.length > 0 ? stations : THAILAND, { ...frame, top });

@@ -13,7 +13,7 @@ export const savings = defineText(
   },
   {
     title: 'รายงาน CO2',
-    thisMonth: 'เดือนนี้ลด CO2 ได้',
+    thisMonth: 'CO2 ที่ลดได้เดือนนี้',
     total: 'ลด CO2 ได้ทั้งหมด',
     kg: '{{value}} กก.',
     fuel: 'ประหยัดค่าน้ำมัน',
