@@ -43,12 +43,14 @@ export function Segments<Value extends string>({ label, options, value, nameOf, 
 const styles = StyleSheet.create({
   tray: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.tight,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  segment: { flexGrow: 1, flexShrink: 1, padding: space.tight },
-  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.gap, borderRadius: radii.small },
+  segment: { flexGrow: 1, paddingVertical: space.tight },
+  pill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radii.small },
   chosen: { backgroundColor: colors.action },
 });

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.upward,
   },
-  tab: { flex: 1, alignItems: 'center', paddingTop: space.gap, paddingBottom: space.tight },
+  tab: { flexGrow: 1, minWidth: '19%', alignItems: 'center', paddingTop: space.gap, paddingBottom: space.tight },
 });

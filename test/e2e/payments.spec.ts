@@ -76,6 +76,19 @@ test('a payment left pending, whose webhook was lost, is rechecked on the next o
   await sees(page, 'Awaiting pickup');
 });
 
+test('an unpaid rental on Home leads back to its waiting payment, and on to the gateway’s page', async ({
+  page,
+  context,
+}) => {
+  await local.gateway.setNextOutcome('hang');
+  const { paymentId } = await rider.book(undefined, { method: 'card' });
+  await db.doc(`payments/${paymentId}`).update({ pageUrl: 'https://pay.example.com/1' });
+  await button(page, 'Pay 1,250.00 THB').click();
+  const opened = context.waitForEvent('request', (request) => request.url().startsWith('https:'));
+  await button(page, 'Open the payment page').click();
+  expect((await opened).url()).toBe('https://pay.example.com/1');
+});
+
 test('offline, pickup, swap and return each say so without sending anything', async ({ page, context }) => {
   const rental = await rider.book();
   const sent = [];

@@ -83,6 +83,7 @@ test('a newcomer does a whole ride alone, scanning the back office’s codes wit
   await sees(page, 'Total750.00 THB');
   await button(page, 'Pay 750.00 THB').click();
   await sees(page, 'Payment successful');
+  await office.close();
   await sweepIn(0);
   expect((await stored('devLedger')).reduce((sum, { movedSatang }) => sum + movedSatang, 0)).toBe(
     (250 + 7 * 250) * 100,

@@ -40,6 +40,8 @@ describe('the production app', () => {
       ),
     ).toEqual([]);
     const code = read('.js').join();
+    // Phones get their settings from the native build.
+    if (platform === 'web') expect(code.includes(process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID)).toBe(true);
     expect([PROJECT_ID, SAMPLE_LOGIN.email].filter((text) => code.includes(text))).toEqual([]);
   });
 });
