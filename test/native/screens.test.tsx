@@ -22,7 +22,7 @@ const SCREENS = {
   ModelDetail: { link: 'models/city', act: () => tap('Later', 'radio'), shows: 'March 2027' },
   Checkout: { link: 'models/city', act: () => tap('Continue'), shows: 'Pay 1,250.00 THB' },
   RentalDetail: { given: addBooking, link: 'rentals/ride', shows: 'PICK-1' },
-  Pickup: { given: addBooking, link: 'pickup/ride', shows: 'Scan the code on bike 1กก 1234' },
+  Pickup: { given: addBooking, link: 'pickup/ride', shows: 'Scan the code on your bike Plate 1กก 1234' },
   Return: { given: addRide, link: 'return/ride', shows: 'Siam hub' },
   Swap: { given: addRide, link: 'swap-at/siam', shows: '2 free swaps left' },
   SwapDetail: { given: addSwap, link: 'swaps/done', shows: 'Battery swapped' },
