@@ -2,6 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { signedWebhook } from '../../dev/backend/FakeGateway';
 import { writeAll } from '../../dev/seed/writeAll';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { Refusal } from '../../domain/reasons';
+import { transact } from '../../functions/src/store/Work';
 import { inFreshWorld, world } from '../support/world';
 
 let rider;
@@ -159,6 +161,18 @@ describe('a refund', () => {
     expect(await world.statuses('refunds')).toEqual(['succeeded']);
     expect(await world.netThb()).toBe(250);
   });
+});
+
+it('leaves nothing locked when a refusal overtakes another branch’s reads', async () => {
+  let straggler;
+  const refused = transact(world.context, async (work) => {
+    await work.get('accounts', 'first');
+    straggler = refused.catch(() => work.get('models', 'lom-city'));
+    throw new Refusal('no_bike');
+  });
+  await expect(refused).rejects.toThrow('no_bike');
+  await expect(straggler).rejects.toThrow('has ended');
+  await expect(world.edit('models/lom-city', { name: 'Renamed' })).resolves.toBeDefined();
 });
 
 it('sweeps on past more than a page of records that fail', async () => {

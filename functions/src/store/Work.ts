@@ -14,6 +14,7 @@ const MOST_ATTEMPTS = 8;
 export class Work {
   private readonly records = new Map<string, Promise<unknown>>();
   private readonly changes = new Map<string, object>();
+  private ended = false;
 
   constructor(
     readonly db: Firestore,
@@ -22,6 +23,7 @@ export class Work {
   ) {}
 
   async get<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name] | null> {
+    if (this.ended) throw new Error('The transaction has ended.');
     if (id === null) return null;
     const path = `${collection}/${id}`;
     if (!this.records.has(path)) this.records.set(path, this.transaction.get(this.db.doc(path)).then(readRecord));
@@ -63,6 +65,12 @@ export class Work {
     this.changes.set(path, { ...this.changes.get(path), ...fields });
   }
 
+  /** A read that outlived a rollback would start a new transaction, whose locks nothing releases. */
+  async endReads(): Promise<void> {
+    this.ended = true;
+    await Promise.allSettled(this.records.values());
+  }
+
   write(): void {
     for (const [path, fields] of this.changes)
       this.transaction.set(this.db.doc(path), toStored(fields), { merge: true });
@@ -77,7 +85,7 @@ export async function transact<Result>(
   const outcome = await db.runTransaction(
     async (transaction) => {
       const work = new Work(db, transaction, clock());
-      const result = await body(work);
+      const result = await body(work).finally(() => work.endReads());
       work.write();
       return result;
     },
