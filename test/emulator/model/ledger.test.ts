@@ -1,9 +1,12 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { DAY_MS } from '../../../domain/time';
 import { world } from '../../support/world';
 import { expectBooksBalance, expectConsistent, expectLegalMoves, snapshot } from './invariants';
 import { anyStep, HAPPENINGS, ODD_PLAN, requestOf, RIDERS } from './steps';
+
+// The backend picks a bike at random, which would keep a seed from replaying.
+vi.mock('node:crypto', async (original) => ({ ...(await original()), randomInt: () => 0 }));
 
 const STEPS_A_RUN = 100;
 const STEPS = Number(process.env.MODEL_STEPS ?? 400);
