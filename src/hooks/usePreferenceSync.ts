@@ -9,10 +9,14 @@ export function usePreferenceSync(): void {
   const dispatch = useUiDispatch();
   const { id, language, notifications } = useProfile().value?.user ?? {};
   const unsaved = useUiState((state) => state.settings.unsaved);
+  // Sent even when it matches the profile, since an earlier choice may still be on its way.
+  useEffect(() => {
+    if (!id || Object.keys(unsaved).length === 0) return;
+    savePreferences(id, unsaved).catch((error: unknown) => console.warn('Preferences were not saved', error));
+  }, [id, unsaved]);
   useEffect(() => {
     if (!id || !language || notifications === undefined) return;
     const wanted = { language, notifications, ...unsaved };
     if (wanted.language === language && wanted.notifications === notifications) dispatch(preferencesAgreed(wanted));
-    else savePreferences(id, wanted).catch((error: unknown) => console.warn('Preferences were not saved', error));
   }, [id, language, notifications, unsaved, dispatch]);
 }

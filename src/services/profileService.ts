@@ -44,6 +44,6 @@ export async function saveDetails(details: Details, preferences: Preferences): P
 }
 
 /** Settles when the server has them, however long that takes. */
-export function savePreferences(uid: string, preferences: Preferences): Promise<void> {
+export function savePreferences(uid: string, preferences: Partial<Preferences>): Promise<void> {
   return updateDoc(doc(db, 'users', uid), { ...preferences });
 }

@@ -32,6 +32,19 @@ test('details are edited with the ID masked, bad input is named, and typing is n
     .toMatchObject([{ idNumber: '1234567890121', licenceExpiry: '2047-02-01', notifications: false, language: 'th' }]);
 });
 
+test('a language chosen and taken back while offline stays taken back', async ({ page, context }) => {
+  const user = db.doc(`users/${rider.uid}`);
+  await app.openTab('Profile');
+  await context.setOffline(true);
+  await sees(page, 'Offline.');
+  for (const name of ['ไทย', 'English']) await option(page, name).click();
+  const { updateTime } = await user.get();
+  await context.setOffline(false);
+  await expect.poll(async () => (await user.get()).updateTime.isEqual(updateTime)).toBe(false);
+  await expect.poll(() => stored('users')).toMatchObject([{ language: 'en' }]);
+  await expect(option(page, 'English')).toBeChecked();
+});
+
 test('signing out leaves nothing of the rider for the next one', async ({ page }) => {
   await rider.startRiding();
   await sees(page, '1กข 1001');
