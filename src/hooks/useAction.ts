@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { reasonOf, type Reason } from '../../domain/reasons';
+import { reasonOf } from '../../domain/reasons';
 import { hideToast, showRefusal } from '../services/toastService';
 
 interface Action {
@@ -8,7 +8,7 @@ interface Action {
 }
 
 /** Runs one request at a time, so that a double tap sends one, and shows why it failed. */
-export function useAction(onRefusal: (reason: Reason) => void = showRefusal): Action {
+export function useAction(): Action {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   return {
@@ -18,7 +18,7 @@ export function useAction(onRefusal: (reason: Reason) => void = showRefusal): Ac
       running.current = true;
       setBusy(true);
       hideToast();
-      await work().catch((error: unknown) => onRefusal(reasonOf(error)));
+      await work().catch((error: unknown) => showRefusal(reasonOf(error)));
       running.current = false;
       setBusy(false);
     },

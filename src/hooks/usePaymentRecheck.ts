@@ -3,7 +3,7 @@ import { call } from '../services/callService';
 import { onResume } from '../services/connectionService';
 import { useHistory } from './useRecords';
 
-// A payment that has only just begun needs no second question.
+// A payment that settles within this time is never asked about.
 const SETTLE_MS = 3000;
 
 /** Asks about pending payments when the app opens, and whenever it comes back from a bank's app or a dead spot. */

@@ -24,7 +24,8 @@ export interface Format {
   /** Monday is 0. */
   weekday(day: number): string;
   shortWeekday(day: number): string;
-  age(epochMs: number, now: number): string;
+  /** How old a reading is, and whether it may be out of date. Empty when there is nothing to say. */
+  freshness(updatedAt: number | null, now: number, doubtful: boolean): string;
   kg(value: number): string;
   duration(minutes: number): string;
   distance(km: number): string;
@@ -41,6 +42,12 @@ export function createFormat(language: Language, t: TFunction): Format {
     return t('common.hours', { hours }) + (minutes > 0 && hours < 10 ? ` ${duration(minutes)}` : '');
   }
 
+  function age(epochMs: number, now: number): string {
+    const minutes = Math.floor((now - epochMs) / MINUTE_MS);
+    if (minutes < 1) return t('common.justNow');
+    return now - epochMs < DAY_MS ? t('common.ago', { duration: duration(minutes) }) : dateTime(epochMs);
+  }
+
   return {
     language,
     time: as('HH:mm'),
@@ -54,10 +61,9 @@ export function createFormat(language: Language, t: TFunction): Format {
     weekday: (day) => as('dddd')(A_MONDAY + day * DAY_MS),
     shortWeekday: (day) => as('dd')(A_MONDAY + day * DAY_MS),
     kg: (value) => t('savings.kg', { value: withThousands(value, 3) }),
-    age(epochMs, now) {
-      const minutes = Math.floor((now - epochMs) / MINUTE_MS);
-      if (minutes < 1) return t('common.justNow');
-      return now - epochMs < DAY_MS ? t('common.ago', { duration: duration(minutes) }) : dateTime(epochMs);
+    freshness(updatedAt, now, doubtful) {
+      const updated = updatedAt !== null && t('stations.updated', { age: age(updatedAt, now) });
+      return [updated, doubtful && t('common.stale')].filter(Boolean).join(' · ');
     },
     duration,
     distance(km) {

@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto';
-import type { Vehicle } from '../../../domain/records/back-office';
 import type { Rental } from '../../../domain/records/rider';
 import type { Work } from '../store/Work';
 
@@ -16,21 +15,20 @@ export async function releaseBike(work: Work, rental: Rental): Promise<void> {
   work.change('rentals', rental, { vehicleId: null, plate: null });
 }
 
-async function reserve(work: Work, rental: Rental, vehicleId: string | null): Promise<Vehicle | null> {
+async function reserve(work: Work, rental: Rental, vehicleId: string | null): Promise<boolean> {
   const bike = await work.get('vehicles', vehicleId);
-  if (bike?.modelId !== rental.modelId || bike.pickupPointId !== rental.pickupPointId) return null;
+  if (bike?.modelId !== rental.modelId || bike.pickupPointId !== rental.pickupPointId) return false;
   const isFree = bike.status === 'available' && bike.reservedFor === null;
   const isOwn = ['available', 'reserved'].includes(bike.status) && bike.reservedFor === rental.id;
-  if (!isFree && !isOwn) return null;
+  if (!isFree && !isOwn) return false;
   work.change('vehicles', bike, { status: 'reserved', reservedFor: rental.id });
   work.change('rentals', rental, { vehicleId: bike.id, plate: bike.plate });
-  return bike;
+  return true;
 }
 
-/** Keeps the rental's bike if it can still have it, or else reserves another. Null when none is left. */
-export async function secureBike(work: Work, rental: Rental): Promise<Vehicle | null> {
-  const kept = await reserve(work, rental, rental.vehicleId);
-  if (kept) return kept;
+/** Keeps the rental's bike if it can still have it, or else reserves another. False when none is left. */
+export async function secureBike(work: Work, rental: Rental): Promise<boolean> {
+  if (await reserve(work, rental, rental.vehicleId)) return true;
   await releaseBike(work, rental);
   let page = work.db
     .collection('vehicles')
@@ -44,10 +42,9 @@ export async function secureBike(work: Work, rental: Rental): Promise<Vehicle | 
     const { docs } = await page.get();
     const first = randomInt(docs.length || 1);
     for (const { id } of [...docs.slice(first), ...docs.slice(0, first)]) {
-      const bike = await reserve(work, rental, id);
-      if (bike) return bike;
+      if (await reserve(work, rental, id)) return true;
     }
-    if (docs.length < CANDIDATES) return null;
+    if (docs.length < CANDIDATES) return false;
     page = page.startAfter(docs.at(-1));
   }
 }

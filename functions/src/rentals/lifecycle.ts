@@ -1,5 +1,4 @@
 import type { Account, CancelReason, RefundReason, Rental } from '../../../domain/records/rider';
-import type { Vehicle } from '../../../domain/records/back-office';
 import { cancellationRefundThb } from '../../../domain/rentals/charges';
 import { stateAt } from '../../../domain/rentals/timing';
 import { accountOf, ownRecord } from '../accounts/riderAction';
@@ -25,10 +24,10 @@ export async function cancel(work: Work, rental: Rental, cancelReason: CancelRea
 }
 
 /** A paid rental always has a bike. */
-export async function secureBikeOrCancel(work: Work, rental: Rental): Promise<Vehicle | null> {
-  const bike = await secureBike(work, rental);
-  if (!bike) await cancel(work, rental, 'no_bike');
-  return bike;
+export async function secureBikeOrCancel(work: Work, rental: Rental): Promise<boolean> {
+  const hasBike = await secureBike(work, rental);
+  if (!hasBike) await cancel(work, rental, 'no_bike');
+  return hasBike;
 }
 
 /** Applies the deadlines that have passed. Callables do this too, without waiting for the sweep. */

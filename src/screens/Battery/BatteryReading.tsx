@@ -15,16 +15,15 @@ export function BatteryReading({
   battery: Battery;
   label: string;
 }): ReactNode {
-  const { t, format } = useText();
+  const { format } = useText();
   const now = useNow();
   const doubtful = !useObservable(online) || isStale(updatedAt, now);
-  const age = updatedAt !== null && t('stations.updated', { age: format.age(updatedAt, now) });
   return (
     <>
       <BatteryGauge label={label} chargePct={chargePct} />
       {doubtful && (
         <Text size="caption" color="warning">
-          {[age, t('common.stale')].filter(Boolean).join(' · ')}
+          {format.freshness(updatedAt, now, doubtful)}
         </Text>
       )}
     </>

@@ -39,8 +39,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
 
   const closed = opening.state === 'closed';
   const closesFirst = km !== null && closesBeforeArrival(opening, km, now);
-  const age = updatedAt !== null && charged !== null && t('stations.updated', { age: format.age(updatedAt, now) });
-  const freshness = [age, doubtful && t('common.stale')].filter(Boolean).join(' · ');
+  const freshness = format.freshness(charged === null ? null : updatedAt, now, doubtful);
 
   return (
     <Sheet
