@@ -13,7 +13,7 @@ export type Opening =
 
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const EPOCH_MINUTE_OF_WEEK = bangkokWeekday(0) * DAY_MINUTES + bangkokClock(0).hour() * 60;
-const MOST_REMEMBERED = 5000;
+const MAX_REMEMBERED = 5000;
 
 interface Schedule {
   week: Week;
@@ -42,7 +42,7 @@ function scheduleOf(hours: string): Schedule | null {
   if (schedule === undefined) {
     const week = readWeek(hours);
     schedule = week && { week, spans: openSpans(week) };
-    if (schedules.size >= MOST_REMEMBERED) schedules.clear();
+    if (schedules.size >= MAX_REMEMBERED) schedules.clear();
     schedules.set(hours, schedule);
   }
   return schedule;

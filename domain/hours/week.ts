@@ -7,7 +7,7 @@ import { EVERY_DAY, readWords } from './words';
 export type Week = TimeRange[][];
 
 const LONGEST_TEXT = 400;
-const MOST_PHRASES = 24;
+const MAX_PHRASES = 24;
 
 const overlap = (a: TimeRange[], b: TimeRange[]): boolean =>
   a.some((one) => b.some((other) => one.from < other.to && other.from < one.to));
@@ -55,7 +55,7 @@ export function readWeek(text: string): Week | null {
   if (!words) return null;
   if (words.length === 1 && words[0]?.kind === 'closed') return EVERY_DAY.map(() => []);
   const phrases = groupPhrases(words);
-  if (phrases.length > MOST_PHRASES) return null;
+  if (phrases.length > MAX_PHRASES) return null;
   // Nobody writes hours and then closes all seven days, so that reading is no rival.
   const [week = null, ...others] = readings(phrases)
     .map(weekOf)

@@ -28,7 +28,7 @@ interface NearestUsable {
   contenders: Station[];
 }
 
-const MOST_EMPTY_CONTENDERS = 12;
+const MAX_EMPTY_CONTENDERS = 12;
 
 export function nearestUsable(
   stations: readonly Station[],
@@ -43,5 +43,5 @@ export function nearestUsable(
     if (usable.length === count) break;
     (stockedIds.has(station.id) ? usable : empty).push(station);
   }
-  return { usable, contenders: [...usable, ...empty.slice(0, MOST_EMPTY_CONTENDERS)] };
+  return { usable, contenders: [...usable, ...empty.slice(0, MAX_EMPTY_CONTENDERS)] };
 }

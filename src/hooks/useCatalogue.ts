@@ -23,7 +23,7 @@ export function useCatalogue(): Live<BrandOffer[]> {
         points.value &&
         arrangeOffers(brands.value, models.value, plans.value, points.value),
       failed: [brands, models, plans, points].some(({ failed }) => failed),
-      opening: brands.opening,
+      isLoading: brands.isLoading,
     }),
     [brands, models, plans, points],
   );

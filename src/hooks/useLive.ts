@@ -5,7 +5,7 @@ import { riderId } from '../services/sessionService';
 import type { Live } from '../types/live';
 import { useObservable } from './useObservable';
 
-const NOTHING = observable<Live<never>>({ value: undefined, failed: false, opening: false });
+const NOTHING = observable<Live<never>>({ value: undefined, failed: false, isLoading: false });
 
 /** Reads a source of the signed-in rider's. `open` must keep its identity from one render to the next. */
 export function useLive<Value>(open: (uid: string) => LiveSource<Value> | null): Live<Value> {

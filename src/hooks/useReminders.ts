@@ -4,14 +4,14 @@ import { isLow } from '../../domain/rentals/swaps';
 import { useText } from '../i18n/useText';
 import { onForeground } from '../services/connectionService';
 import { reminders } from '../services/reminderService';
-import { useGo } from './useGo';
+import { useAppNavigation } from './useAppNavigation';
 import { useBattery, useOpenRental } from './useRecords';
 import { useUiState } from './useStore';
 
 /** Keeps the device's reminders in step with the rental, the setting and the language. */
 export function useReminders(): void {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const wanted = useUiState((state) => state.settings.preferences.notifications);
   const rental = useOpenRental().value;
   const battery = useBattery().value;

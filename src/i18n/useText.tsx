@@ -5,7 +5,7 @@ import { deviceLanguage, i18n } from '.';
 import type { Language } from '../../domain/language';
 import { createFormat, type Format } from './format';
 
-const MOST_REMEMBERED = 2000;
+const MAX_REMEMBERED = 2000;
 
 interface Wording {
   t: TFunction;
@@ -18,7 +18,7 @@ function wordingIn(language: Language): Wording {
   const sentences = new Map<string, string>();
   const t = ((key: string, values?: object) => {
     const id = values ? key + JSON.stringify(values) : key;
-    if (sentences.size >= MOST_REMEMBERED) sentences.clear();
+    if (sentences.size >= MAX_REMEMBERED) sentences.clear();
     if (!sentences.has(id)) sentences.set(id, translate(key, values));
     return sentences.get(id);
   }) as TFunction;

@@ -33,12 +33,12 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
   const { t } = useText();
   const uid = useObservable(riderId);
-  const { value: profile, opening } = useProfile();
+  const { value: profile, isLoading } = useProfile();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
 
   // The splash stays until the saved sign-in and profile have been read.
   const [started, setStarted] = useState(false);
-  if (!started && uid !== undefined && !opening) setStarted(true);
+  if (!started && uid !== undefined && !isLoading) setStarted(true);
   if (!started) return null;
 
   const stage = uid ? (profile?.stage ?? 'unknown') : 'signedOut';

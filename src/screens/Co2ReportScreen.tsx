@@ -14,7 +14,7 @@ import { useAccount } from '../hooks/useRecords';
 import { useText } from '../i18n/useText';
 import { space } from '../styles/theme';
 import { HistoryList } from './History/HistoryList';
-import { Page, PendingPage } from './Page';
+import { Page, PendingPage } from './shared/Page';
 
 function SavingsLines({ km, fuelSavedThb }: Savings): ReactNode {
   const { t, format } = useText();

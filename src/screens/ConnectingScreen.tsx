@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useProfile } from '../hooks/useRecords';
-import { PendingPage } from './Page';
-import { SignOutLink } from './SignOutLink';
+import { PendingPage } from './shared/Page';
+import { SignOutLink } from './shared/SignOutLink';
 
 /** Shown until it is known whether the rider has a profile. */
 export function ConnectingScreen(): ReactNode {

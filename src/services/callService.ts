@@ -9,7 +9,7 @@ import { loadCopy, removeCopies, saveCopy } from '../storage/savedCopy';
 import { online, reconnect, requireConnection } from './connectionService';
 import { requireRider, riderCopy } from './sessionService';
 
-const PATIENCE_MS = 25_000;
+const TIMEOUT_MS = 25_000;
 
 type ActionName = { [Name in CallableName]: Input<Name> extends { requestId: string } ? Name : never }[CallableName];
 
@@ -21,7 +21,7 @@ interface SentRequest {
 
 export async function call<Name extends CallableName>(name: Name, input: Input<Name>): Promise<Outputs[Name]> {
   requireConnection();
-  const send = httpsCallable<Input<Name>, Answer<Name>>(functions, name, { timeout: PATIENCE_MS });
+  const send = httpsCallable<Input<Name>, Answer<Name>>(functions, name, { timeout: TIMEOUT_MS });
   // After a network failure or a time-out, the request may still have run.
   const { data } = await send(input).catch(() => Promise.reject(new Refusal('no_answer')));
   // The server is back, so the screens need not wait for Firestore to notice.

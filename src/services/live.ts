@@ -47,18 +47,18 @@ const sources = new Map<string, unknown>();
 
 function createSource<Value>(uid: string, name: string, { feed, keep, keepAs }: Options<Value>): LiveSource<Value> {
   const copy = keepAs ? riderCopy(uid, keepAs) : name;
-  const state = observable<Live<Value>>({ value: undefined, failed: false, opening: true });
+  const state = observable<Live<Value>>({ value: undefined, failed: false, isLoading: true });
   let readers = 0;
   let started: Promise<() => void> | undefined;
 
   function receive(value: Value): void {
-    state.set({ value, failed: false, opening: false });
+    state.set({ value, failed: false, isLoading: false });
     if (keep && riderId.get() === uid) void saveCopy(copy, [keep(value)]);
   }
 
   async function start(): Promise<() => void> {
     const value = keep && (await loadCopy<Value>(copy))?.items[0];
-    state.set({ value, failed: false, opening: false });
+    state.set({ value, failed: false, isLoading: false });
     return feed(value)(receive, () => state.set({ ...state.get(), failed: true }));
   }
 

@@ -11,15 +11,15 @@ const JITTER_KM = 0.02;
 // Without maximumAge, a browser repeats its first fix for ever.
 const FRESH_FIX = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
-export interface Whereabouts {
+export interface LocationState {
   status: 'locating' | 'found' | 'denied' | 'off' | 'noAnswer';
   position: Point | null;
 }
 
-const current = observable<Whereabouts>({ status: 'locating', position: null });
-export const whereabouts: Observable<Whereabouts> = current;
+const current = observable<LocationState>({ status: 'locating', position: null });
+export const locationState: Observable<LocationState> = current;
 
-function report(status: Whereabouts['status'], position: Point | null): void {
+function report(status: LocationState['status'], position: Point | null): void {
   if (status !== current.get().status || position !== current.get().position) current.set({ status, position });
 }
 

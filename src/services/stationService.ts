@@ -1,5 +1,5 @@
 import { onResume } from './connectionService';
-import { whereabouts } from './locationService';
+import { locationState } from './locationService';
 import { riderId } from './sessionService';
 import { StationFeed } from './stations/StationFeed';
 import { firestoreStations } from './stations/stationSource';
@@ -10,5 +10,5 @@ const followSignIn = (): void => (riderId.get() ? void stationFeed.start() : sta
 
 followSignIn();
 riderId.subscribe(followSignIn);
-whereabouts.subscribe(() => stationFeed.riderMoved(whereabouts.get().position));
+locationState.subscribe(() => stationFeed.riderMoved(locationState.get().position));
 onResume(() => void stationFeed.check());

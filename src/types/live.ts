@@ -4,5 +4,5 @@ export interface Live<Value> {
   /** The server is not answering. */
   failed: boolean;
   /** The saved copy is still being looked for. */
-  opening: boolean;
+  isLoading: boolean;
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MOST_REFUSALS } from './doubles/permission';
+import { MAX_REFUSALS } from './doubles/permission';
 import { phone } from './doubles/world';
 import { happen, isAndroid, launch, listedStations, setAppState, tap, wait } from './support/app';
 import { NEAR_EKKAMAI, NEAR_SIAM } from './support/records';
@@ -30,7 +30,7 @@ test('a refusal leaves the list in name order, and the question is not repeated'
 });
 
 test('after a refusal for good, Turn on opens Settings, and the list follows what the rider allows there', async () => {
-  phone.location.permission.refusals = MOST_REFUSALS;
+  phone.location.permission.refusals = MAX_REFUSALS;
   phone.location.fix = NEAR_SIAM;
   await openList();
   await tap(/No access to location.*Turn on/);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { write } from './doubles/firestore';
 import { tapReminder } from './doubles/notifications';
-import { MOST_REFUSALS } from './doubles/permission';
+import { MAX_REFUSALS } from './doubles/permission';
 import { phone } from './doubles/world';
 import { happen, isAndroid, launch, quit, setAppState, tap } from './support/app';
 import { addBooking, addRide, HOUR, NOW } from './support/records';
@@ -82,7 +82,7 @@ test('a rider who refuses is not asked again as the ride goes on', async () => {
 });
 
 test('blocked notifications are explained, and reminders are set once the rider allows them in Settings', async () => {
-  phone.reminders.permission.refusals = MOST_REFUSALS;
+  phone.reminders.permission.refusals = MAX_REFUSALS;
   write('users/rider', { notifications: false });
   await ride('profile');
   await switchReminders(true);

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { MOST_REFUSALS } from './doubles/permission';
+import { MAX_REFUSALS } from './doubles/permission';
 import { phone, server } from './doubles/world';
 import { happen, isAndroid, launch, setAppState, tap, type } from './support/app';
 import { addRide, addSwap } from './support/records';
@@ -65,7 +65,7 @@ test('a rider who denies the camera swaps by typing both codes', async () => {
 });
 
 test('a camera denied for good leads to Settings, and starts on the way back', async () => {
-  phone.camera.permission.refusals = MOST_REFUSALS;
+  phone.camera.permission.refusals = MAX_REFUSALS;
   await openSwap();
   await tap(/Open settings/);
   expect(phone.openSettings).toHaveBeenCalledTimes(1);

@@ -4,7 +4,7 @@ import { sliceWord } from '../text/fold';
 import { joinTerms, withKnownForms, type Term } from './terms';
 
 const SHORTEST_HALF = 4;
-const MOST_CUTS = 3;
+const MAX_CUTS = 3;
 
 /** How many letters from the start of `letters` occur together in `text`. */
 function longestKnownStart(text: string, letters: string): number {
@@ -26,7 +26,7 @@ function cutsInTwo(term: Term, { thai, latin }: Corpus): Term[][] {
 
   const cuts: Term[][] = [];
   let cut = Math.min(known, letters.length - SHORTEST_HALF);
-  for (; cut >= SHORTEST_HALF - 1 && cuts.length < MOST_CUTS && text.includes(letters.slice(cut)); cut--) {
+  for (; cut >= SHORTEST_HALF - 1 && cuts.length < MAX_CUTS && text.includes(letters.slice(cut)); cut--) {
     cuts.push([
       { ...sliceWord(term, 0, cut), finished: true },
       { ...sliceWord(term, cut), finished: term.finished, respaced: true },
@@ -51,6 +51,6 @@ export function repairs(typed: Term[], corpus: Corpus): Term[][] {
     // A slip may have made or broken a known form, and then the split is in the wrong place.
     ...(split.length > typed.length ? [doubted(typed)] : []),
     ...(joined.length < typed.length ? [joined] : []),
-    ...cut.slice(0, MOST_CUTS),
+    ...cut.slice(0, MAX_CUTS),
   ];
 }

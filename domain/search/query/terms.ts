@@ -17,8 +17,8 @@ export interface Term extends Word {
   respaced?: boolean;
 }
 
-const MOST_WORDS = 24;
-const MOST_USES_OF_WORD = 3;
+const MAX_WORDS = 24;
+const MAX_USES_OF_WORD = 3;
 
 // Longest first, so that กรุงเทพมหานคร is not cut after กรุงเทพ. Of the short forms, only two start no other word.
 const LONG_FORMS = KNOWN_FORMS.filter((form) => /^[^a-z]{3}/.test(form)).sort((a, b) => b.length - a.length);
@@ -54,14 +54,14 @@ export function anchorOf(terms: readonly Term[]): Term | undefined {
 /** Each repeat of a common word would be followed up in thousands of stations, and rule none of them out. */
 function untilRepetitive(words: Word[]): Word[] {
   const end = words.findIndex(
-    (word, at) => words.slice(0, at).filter(({ letters }) => letters === word.letters).length === MOST_USES_OF_WORD,
+    (word, at) => words.slice(0, at).filter(({ letters }) => letters === word.letters).length === MAX_USES_OF_WORD,
   );
   return end < 0 ? words : words.slice(0, end);
 }
 
 /** The words of a query, as the user spaced them. */
 export function typedTerms(query: string): Term[] {
-  const words = untilRepetitive(foldWords(query).slice(0, MOST_WORDS));
+  const words = untilRepetitive(foldWords(query).slice(0, MAX_WORDS));
   const endsInGap = /[\s.,]$/.test(query);
   return words.map((word, at) => ({ ...word, finished: endsInGap || at < words.length - 1 }));
 }

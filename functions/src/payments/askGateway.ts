@@ -2,7 +2,7 @@ import { Refusal } from '../../../domain/reasons';
 import type { Context } from '../context';
 import type { GatewayStatus, PaymentGateway } from '../interfaces/PaymentGateway';
 
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 export function requireGateway({ gateway }: Context): PaymentGateway {
   if (!gateway) throw new Refusal('payments_unavailable');
@@ -15,7 +15,7 @@ export async function askGateway(
   ask: (gateway: PaymentGateway) => Promise<GatewayStatus>,
 ): Promise<GatewayStatus | null> {
   let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_, reject) => (timer = setTimeout(reject, PATIENCE_MS, 'time-out')));
+  const timeout = new Promise<never>((_, reject) => (timer = setTimeout(reject, TIMEOUT_MS, 'time-out')));
   try {
     return await Promise.race([ask(requireGateway(context)), timeout]);
   } catch (error) {

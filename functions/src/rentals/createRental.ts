@@ -17,7 +17,7 @@ import { cancel, openRentalOf } from './lifecycle';
 // Without the letters and digits that look alike.
 const CODE_ALPHABET = 'ACDEFGHJKLMNPQRTUVWXY34679';
 const CODE_LENGTH = 8;
-const MOST_DAILY_PLANS = 3;
+const MAX_DAILY_PLANS = 3;
 
 const NOT_YET_RIDDEN = {
   returnPointId: null,
@@ -50,7 +50,7 @@ async function draftRental(work: Work, userId: string, input: Input<'createRenta
     work.get('models', plan.modelId),
     work.get('brands', pickupPoint.brandId),
     work.find('plans', (plans) =>
-      plans.where('modelId', '==', plan.modelId).where('kind', '==', 'daily').limit(MOST_DAILY_PLANS),
+      plans.where('modelId', '==', plan.modelId).where('kind', '==', 'daily').limit(MAX_DAILY_PLANS),
     ),
   ]);
   if (!brand?.active || model?.brandId !== brand.id) throw new Refusal('not_offered');

@@ -5,7 +5,7 @@ import { toStored } from '../../../domain/stored';
 import type { Context } from '../context';
 import type { CollectionName, Collections } from './collections';
 
-const MOST_ATTEMPTS = 8;
+const MAX_ATTEMPTS = 8;
 
 /**
  * One transaction. Firestore wants every read before the first write, so this keeps one object for each
@@ -89,7 +89,7 @@ export async function transact<Result>(
       work.write();
       return result;
     },
-    { maxAttempts: MOST_ATTEMPTS },
+    { maxAttempts: MAX_ATTEMPTS },
   );
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

@@ -15,7 +15,7 @@ import type { Work } from '../store/Work';
 import { completeSwap } from './completeSwap';
 import { cancelSwap, catchUpSwap, holdBattery } from './holds';
 
-const MOST_SLOTS = 200;
+const MAX_SLOTS = 200;
 
 /** A scan matches exactly and costs one read. A typed serial is compared with the station's batteries. */
 async function batteryAt(work: Work, stationId: string, code: string): Promise<Battery | undefined> {
@@ -23,7 +23,7 @@ async function batteryAt(work: Work, stationId: string, code: string): Promise<B
     all.where('stationId', '==', stationId).where('serial', '==', code).limit(1),
   );
   if (scanned) return scanned;
-  const inSlots = await work.find('batteries', (all) => all.where('stationId', '==', stationId).limit(MOST_SLOTS));
+  const inSlots = await work.find('batteries', (all) => all.where('stationId', '==', stationId).limit(MAX_SLOTS));
   return inSlots.find(({ serial }) => sameCode(code, serial));
 }
 

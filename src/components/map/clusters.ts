@@ -3,12 +3,12 @@ import { isInside, nearestFirst, type Bounds, type Point } from '../../../domain
 import type { Station } from '../../../domain/stations/station';
 import { fitCamera, MAX_ZOOM, visibleBounds, type Camera, type Frame } from './camera';
 import { extentOf, toPixel, WORLD_SIZE } from './projection';
-import { MOST_GROUPS } from './surface';
+import { MAX_GROUPS } from './surface';
 
 const RADIUS = 52;
 const OFFSCREEN_MARGIN = 48;
 const PATCH_MARGIN = 800;
-const MOST_HIDDEN_IN_CLUSTERS = 40;
+const MAX_HIDDEN_IN_CLUSTERS = 40;
 
 /** One station is drawn as a pin, and more as a cluster. */
 interface Group extends Point {
@@ -62,7 +62,7 @@ export function groupStations(stations: readonly Station[]): Grouping {
       // Named after a member, so that its marker is moved and not remade when a filter changes the others.
       return { key: `around/${members(1)[0]?.id}`, lat, lng, size: properties.point_count, members };
     });
-    return groups.length > MOST_GROUPS ? nearestFirst(groups, camera.center).slice(0, MOST_GROUPS) : groups;
+    return groups.length > MAX_GROUPS ? nearestFirst(groups, camera.center).slice(0, MAX_GROUPS) : groups;
   };
 }
 
@@ -93,5 +93,5 @@ export function hiddenInView(
     const { x, y } = toPixel(station, camera.zoom);
     (clusters.some((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < RADIUS) ? inClusters : alone).push(station);
   }
-  return [...alone, ...inClusters.slice(0, MOST_HIDDEN_IN_CLUSTERS)];
+  return [...alone, ...inClusters.slice(0, MAX_HIDDEN_IN_CLUSTERS)];
 }

@@ -11,11 +11,11 @@ import {
 } from 'react';
 import { AppState, Platform } from 'react-native';
 import { Marker as GoogleMarker } from 'react-native-maps';
-import { LAYERS, MOST_GROUPS, type MarkerProps } from './surface';
+import { LAYERS, MAX_GROUPS, type MarkerProps } from './surface';
 
 const IS_ANDROID = Platform.OS === 'android';
 // Android reads a marker's layer only once.
-const SLOT_LAYERS = [LAYERS.rider, ...Array<number>(MOST_GROUPS).fill(LAYERS.pin), LAYERS.selected];
+const SLOT_LAYERS = [LAYERS.rider, ...Array<number>(MAX_GROUPS).fill(LAYERS.pin), LAYERS.selected];
 // An invisible marker still takes taps.
 const OUT_OF_REACH = { latitude: -85, longitude: 0 };
 

@@ -5,7 +5,7 @@ import type { Camera, Frame } from './camera';
 
 export const LAYERS = { rider: 0, cluster: 1, pin: 2, selected: 3 };
 // Pins and clusters. The selected pin and the rider's dot make it 150 markers.
-export const MOST_GROUPS = 148;
+export const MAX_GROUPS = 148;
 
 export interface CanvasProps {
   /** The canvas starts here, and goes to each new object. */

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { isLow } from '../../../domain/rentals/swaps';
 import { Notice } from '../../components/Notice';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBattery } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 
 export function LowBatteryBanner(): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const battery = useBattery().value;
   if (!battery || !isLow(battery)) return null;
   return (

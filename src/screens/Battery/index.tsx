@@ -5,17 +5,17 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Receipt } from '../../components/Receipt';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBattery } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import { refreshBattery } from '../../services/recordService';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 import { BatteryReading } from './BatteryReading';
 import { LowBatteryBanner } from './LowBatteryBanner';
 
 export function BatteryScreen(): ReactNode {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { busy, run } = useAction();
   const { value: battery, failed } = useBattery();
   const page = {

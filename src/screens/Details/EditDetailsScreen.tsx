@@ -6,7 +6,7 @@ import { Confirm } from '../../components/Confirm';
 import { useProfile } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import { showToast } from '../../services/toastService';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 import { DetailsFields } from './DetailsFields';
 import { useDetailsForm } from './useDetailsForm';
 

@@ -4,9 +4,9 @@ import { Text } from '../../components/Text';
 import { useProfile } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import { signedInPhone } from '../../services/authService';
-import { LanguageSwitch } from '../LanguageSwitch';
-import { Page } from '../Page';
-import { SignOutLink } from '../SignOutLink';
+import { LanguageSwitch } from '../shared/LanguageSwitch';
+import { Page } from '../shared/Page';
+import { SignOutLink } from '../shared/SignOutLink';
 import { DetailsFields } from './DetailsFields';
 import { useDetailsForm } from './useDetailsForm';
 

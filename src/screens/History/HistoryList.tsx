@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { Pending } from '../../components/Pending';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenRental, useShownHistory } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import { online, reconnect } from '../../services/connectionService';
@@ -31,7 +31,7 @@ interface Props<Kind extends HistoryKind> {
 
 export function HistoryList<Kind extends HistoryKind>({ kind, header, renderCard }: Props<Kind>): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { value: history, failed } = useShownHistory(kind);
   const action = useOpenRental().value ? undefined : { label: t('booking.rent'), onPress: () => go.toTab('Rent') };
   const more = (

@@ -9,15 +9,15 @@ import { paymentBadge } from '../../components/records/badges';
 import { describeSetback, paymentLines } from '../../components/records/describe';
 import { Refunds } from '../../components/records/Refunds';
 import { TitleRow } from '../../components/TitleRow';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecord, useRefunds } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 
 function PaymentDetail({ payment }: { payment: Payment }): ReactNode {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { purpose, rentalId, swapId } = payment;
   const refunds = useRefunds(rentalId).filter(({ paymentId }) => paymentId === payment.id);
   const setback = describeSetback(payment, t);

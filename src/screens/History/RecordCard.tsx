@@ -8,7 +8,7 @@ import { paymentBadge, rentalBadge, swapBadge } from '../../components/records/b
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TitleRow } from '../../components/TitleRow';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useText } from '../../i18n/useText';
 
 interface Summary {
@@ -21,7 +21,7 @@ interface Summary {
 
 function useSummary(record: Rental | Swap | Payment): Summary {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   if ('purpose' in record) {
     return {
       title: t(`payments.purposes.${record.purpose}`),

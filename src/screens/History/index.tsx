@@ -4,7 +4,7 @@ import { Segments } from '../../components/Segments';
 import { useText } from '../../i18n/useText';
 import type { RecordKind } from '../../services/recordService';
 import { space } from '../../styles/theme';
-import { Page } from '../Page';
+import { Page } from '../shared/Page';
 import { HistoryList } from './HistoryList';
 import { RecordCard } from './RecordCard';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Motion } from '../../components/Motion';
 import { useOpenRental } from '../../hooks/useRecords';
 import { LowBatteryBanner } from '../Battery/LowBatteryBanner';
-import { Page } from '../Page';
+import { Page } from '../shared/Page';
 import { Co2Tile } from './sections/Co2Tile';
 import { NearestStation } from './sections/NearestStation';
 import { RentalCard } from './sections/RentalCard';

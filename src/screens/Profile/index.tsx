@@ -14,8 +14,8 @@ import { reminders } from '../../services/reminderService';
 import { showToast } from '../../services/toastService';
 import { preferenceChosen } from '../../store/slices/settingsSlice';
 import type { TabProps } from '../../types/routes';
-import { LanguageSwitch } from '../LanguageSwitch';
-import { Page } from '../Page';
+import { LanguageSwitch } from '../shared/LanguageSwitch';
+import { Page } from '../shared/Page';
 import { DeleteAccount } from './sections/DeleteAccount';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {

@@ -9,7 +9,7 @@ import { useCatalogue } from '../../hooks/useCatalogue';
 import { useText } from '../../i18n/useText';
 import { space } from '../../styles/theme';
 import type { TabProps } from '../../types/routes';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 import { RentingBarred, useRentingBar } from './RentingBarred';
 
 export function BrandsScreen({ navigation }: TabProps<'Rent'>): ReactNode {

@@ -10,14 +10,14 @@ import { Receipt } from '../../components/Receipt';
 import { describeSwapTerms, priceLines } from '../../components/records/describe';
 import { Text } from '../../components/Text';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUiDispatch, useUiState } from '../../hooks/useStore';
 import { useText } from '../../i18n/useText';
 import { showRefusal } from '../../services/toastService';
 import { draftChanged } from '../../store/slices/draftSlice';
 import type { StackProps } from '../../types/routes';
-import { Page } from '../Page';
-import { PointChoices, useNearestPoints } from '../PointChoices';
+import { Page } from '../shared/Page';
+import { PointChoices, useNearestPoints } from '../shared/PointChoices';
 import { ModelCard } from './ModelCard';
 import { NotOffered } from './NotOffered';
 import { RentingBarred, useRentingBar } from './RentingBarred';
@@ -25,7 +25,7 @@ import { StartPicker } from './StartPicker';
 
 function Offer({ model }: { model: ModelOffer }): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const dispatch = useUiDispatch();
   const draft = useUiState((state) => state.draft);
   const bar = useRentingBar();

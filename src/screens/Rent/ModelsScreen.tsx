@@ -4,7 +4,7 @@ import { Receipt } from '../../components/Receipt';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
-import { Page } from '../Page';
+import { Page } from '../shared/Page';
 import { ModelCard } from './ModelCard';
 import { NotOffered } from './NotOffered';
 

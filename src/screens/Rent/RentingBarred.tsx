@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAccount, useOpenRental } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 
@@ -19,7 +19,7 @@ export function useRentingBar(): Bar | null {
 
 export function RentingBarred({ reason, rentalId }: Bar): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   return (
     <Notice
       tone="warning"

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Rental } from '../../../domain/records/rider';
 import { Scanner } from '../../components/scanner/Scanner';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useText } from '../../i18n/useText';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 export function BikeScanner({ rental, outcome, send }: Props): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { busy, run } = useAction();
   const [answered, setAnswered] = useState(false);
   // The listener may bring the change even when the answer is lost.

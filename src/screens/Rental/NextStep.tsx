@@ -4,12 +4,12 @@ import type { Rental, RentalState } from '../../../domain/records/rider';
 import { totalThb } from '../../../domain/rentals/terms';
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useText } from '../../i18n/useText';
 
 export function NextStep({ rental, state }: { rental: Rental; state: RentalState }): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { id: rentalId, owedThb } = rental;
 
   if (state === 'pending_payment' || owedThb > 0) {

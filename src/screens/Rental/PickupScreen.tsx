@@ -4,7 +4,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import { sendAction } from '../../services/callService';
 import type { StackProps } from '../../types/routes';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 import { BikeScanner } from './BikeScanner';
 import { RentalNotice } from './RentalNotice';
 

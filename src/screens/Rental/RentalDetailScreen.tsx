@@ -14,7 +14,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRecord, useRefunds } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 import { CancelRentalButton } from './CancelRentalButton';
 import { NextStep } from './NextStep';
 import { RentalFacts } from './RentalFacts';

@@ -10,7 +10,7 @@ import { rentalBadge } from '../../components/records/badges';
 import { StepTracker } from '../../components/StepTracker';
 import { TitleRow } from '../../components/TitleRow';
 import { useText } from '../../i18n/useText';
-import { DirectionsButton } from '../DirectionsButton';
+import { DirectionsButton } from '../shared/DirectionsButton';
 
 const STEP_REACHED: Partial<Record<RentalState, number>> = { paid: 0, active: 1, overdue: 1, returned: 2 };
 

@@ -10,9 +10,9 @@ import { useRecord } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import { sendAction } from '../../services/callService';
 import type { StackProps } from '../../types/routes';
-import { DirectionsButton } from '../DirectionsButton';
-import { Page, PendingPage } from '../Page';
-import { PointChoices, useNearestPoints } from '../PointChoices';
+import { DirectionsButton } from '../shared/DirectionsButton';
+import { Page, PendingPage } from '../shared/Page';
+import { PointChoices, useNearestPoints } from '../shared/PointChoices';
 import { BikeScanner } from './BikeScanner';
 
 function ReturnSteps({ rental }: { rental: Rental }): ReactNode {

@@ -10,7 +10,7 @@ import { useLatestCallback } from '../../components/useLatestCallback';
 import { useObservable } from '../../hooks/useObservable';
 import { useSurroundings } from '../../hooks/useStations';
 import { useUiDispatch, useUiState } from '../../hooks/useStore';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
+import { useLocationState } from '../../hooks/useLocationState';
 import { stationFeed } from '../../services/stationService';
 import { searchUsed } from '../../store/slices/finderSlice';
 import { colors, shadows, space } from '../../styles/theme';
@@ -38,7 +38,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
   const view = useUiState((state) => state.finder.view);
   const [finder, send] = useFinder(screen);
   const stations = useObservable(stationFeed.stations);
-  const { position, status: location } = useWhereabouts('once');
+  const { position, status: location } = useLocationState('once');
   const surroundings = useSurroundings(position);
   const query = tidyTyped(finder.query);
   const results = useResults(

@@ -7,17 +7,17 @@ import { ButtonPair } from '../../components/ButtonPair';
 import { Card } from '../../components/Card';
 import { Outcome } from '../../components/Outcome';
 import { Receipt } from '../../components/Receipt';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecord } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
-import { Page, PendingPage } from '../Page';
+import { Page, PendingPage } from '../shared/Page';
 
 const OUTCOMES = { completed: 'good', cancelled: 'error', pending_payment: 'waiting' } as const;
 
 export function SwapDetailScreen({ route }: StackProps<'SwapDetail'>): ReactNode {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { value: swap, failed } = useRecord('swaps', route.params.swapId);
   if (!swap) return <PendingPage title={t('swaps.title')} failed={failed} />;
 

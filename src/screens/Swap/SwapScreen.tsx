@@ -7,7 +7,7 @@ import { placeName } from '../../../domain/stations/station';
 import { Notice } from '../../components/Notice';
 import { Scanner } from '../../components/scanner/Scanner';
 import { useAction } from '../../hooks/useAction';
-import { useGo } from '../../hooks/useGo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useObservable } from '../../hooks/useObservable';
 import { useOpenRental } from '../../hooks/useRecords';
 import { useLiveStock } from '../../hooks/useStations';
@@ -16,11 +16,11 @@ import { sendAction } from '../../services/callService';
 import { requireConnection } from '../../services/connectionService';
 import { stationFeed } from '../../services/stationService';
 import type { StackProps } from '../../types/routes';
-import { Page } from '../Page';
+import { Page } from '../shared/Page';
 
 export function SwapScreen({ route, navigation }: StackProps<'Swap'>): ReactNode {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { busy, run } = useAction();
   const { stationId } = route.params;
   const rental = useOpenRental().value;

@@ -7,7 +7,7 @@ import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useText } from '../../i18n/useText';
 import { sizes, space } from '../../styles/theme';
-import { LanguageSwitch } from '../LanguageSwitch';
+import { LanguageSwitch } from '../shared/LanguageSwitch';
 import { EmailForm } from './sections/EmailForm';
 import { PhoneSignIn } from './sections/PhoneSignIn';
 

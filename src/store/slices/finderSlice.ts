@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { NO_FILTERS, type Filters } from '../../../domain/stations/filters';
 import { riderLeft } from '../riderLeft';
 
-const MOST_RECENT_SEARCHES = 8;
+const MAX_RECENT_SEARCHES = 8;
 
 interface FinderState {
   filters: Filters;
@@ -30,7 +30,7 @@ export const finderSlice = createSlice({
     },
     searchUsed(state, { payload }: PayloadAction<string>) {
       const others = state.recentSearches.filter((recent) => recent.toLowerCase() !== payload.toLowerCase());
-      state.recentSearches = [payload, ...others].slice(0, MOST_RECENT_SEARCHES);
+      state.recentSearches = [payload, ...others].slice(0, MAX_RECENT_SEARCHES);
     },
     recentSearchesCleared(state) {
       state.recentSearches = [];

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { useUiDispatch, useUiState } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
 import { draftChanged } from '../../../store/slices/draftSlice';
-import { Page } from '../../Page';
+import { Page } from '../../shared/Page';
 import type { Bill } from '../bills';
 import { usePaying } from '../hooks/usePaying';
 import { BillCard } from './BillCard';

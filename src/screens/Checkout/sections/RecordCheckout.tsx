@@ -5,12 +5,12 @@ import { ButtonPair } from '../../../components/ButtonPair';
 import { Notice } from '../../../components/Notice';
 import { Outcome } from '../../../components/Outcome';
 import { describeSetback } from '../../../components/records/describe';
-import { useGo } from '../../../hooks/useGo';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRecord } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
 import { sendAction } from '../../../services/callService';
 import { CancelRentalButton } from '../../Rental/CancelRentalButton';
-import { Page, PendingPage } from '../../Page';
+import { Page, PendingPage } from '../../shared/Page';
 import { useOwed } from '../hooks/useOwed';
 import { PayPage } from './PayPage';
 import { WaitingPage } from './WaitingPage';
@@ -18,7 +18,7 @@ import { WaitingPage } from './WaitingPage';
 /** Checkout of a rental, late fee or swap that exists. What it shows follows the records, never a guess. */
 export function RecordCheckout({ purpose, targetId }: { purpose: PaymentPurpose; targetId: string }): ReactNode {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const { owed, failed } = useOwed(purpose, targetId);
   const attempt = useRecord('payments', owed?.paymentId);
   const payment = attempt.value;

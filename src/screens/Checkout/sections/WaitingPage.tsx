@@ -8,7 +8,7 @@ import { useText } from '../../../i18n/useText';
 import { call } from '../../../services/callService';
 import { openLink } from '../../../services/linkService';
 import { showToast } from '../../../services/toastService';
-import { Page } from '../../Page';
+import { Page } from '../../shared/Page';
 import type { Bill } from '../bills';
 import { BillCard } from './BillCard';
 

@@ -4,7 +4,7 @@ import { SvgXml } from 'react-native-svg';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { useGo } from '../../../hooks/useGo';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useText } from '../../../i18n/useText';
 import { drawScooter, SCOOTER_BOX } from '../../../styles/scooter';
 import { colors } from '../../../styles/theme';
@@ -13,7 +13,7 @@ const SCOOTER = `<svg viewBox="${SCOOTER_BOX}">${drawScooter(colors.accent)}</sv
 
 export function Invitation(): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   return (
     <Card>
       <View aria-hidden style={styles.art}>

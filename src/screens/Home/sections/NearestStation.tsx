@@ -4,17 +4,17 @@ import { Card } from '../../../components/Card';
 import { Heading } from '../../../components/Heading';
 import { MenuRow } from '../../../components/MenuRow';
 import { StationRow } from '../../../components/stations/StationRow';
-import { useGo } from '../../../hooks/useGo';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNearestUsable, useSurroundings } from '../../../hooks/useStations';
-import { useWhereabouts } from '../../../hooks/useWhereabouts';
+import { useLocationState } from '../../../hooks/useLocationState';
 import { useText } from '../../../i18n/useText';
 import { space } from '../../../styles/theme';
 
 export function NearestStation(): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   // Stations asks for the permission, where its use is plain to see.
-  const surroundings = useSurroundings(useWhereabouts('never').position);
+  const surroundings = useSurroundings(useLocationState('never').position);
   const [station] = useNearestUsable(surroundings.position, surroundings.now, 1);
   if (!station) {
     return (

@@ -13,7 +13,7 @@ import { Receipt } from '../../../components/Receipt';
 import { rentalBadge } from '../../../components/records/badges';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
-import { useGo } from '../../../hooks/useGo';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { useAccount, useBattery, useOpenRental, useRecord } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
@@ -26,7 +26,7 @@ import { Invitation } from './Invitation';
 
 export function RentalCard(): ReactNode {
   const { t, format } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const now = useNow();
   const open = useOpenRental();
   const owed = useRecord('rentals', useAccount().value?.owedRentalId).value;

@@ -3,7 +3,7 @@ import type { Advice } from '../../../components/EmptyState';
 import type { NoticeProps } from '../../../components/Notice';
 import { useUiDispatch } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
-import { turnOnLocation, type Whereabouts } from '../../../services/locationService';
+import { turnOnLocation, type LocationState } from '../../../services/locationService';
 import { showToast } from '../../../services/toastService';
 import { filtersSet, viewChosen } from '../../../store/slices/finderSlice';
 import type { FinderEvent } from '../finderState';
@@ -12,7 +12,7 @@ import type { Results } from './useResults';
 
 interface Situation {
   results: Results;
-  location: Whereabouts['status'];
+  location: LocationState['status'];
   map: MapStatus;
   live: boolean;
   stationGone: boolean;

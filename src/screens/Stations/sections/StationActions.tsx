@@ -5,10 +5,10 @@ import type { Station } from '../../../../domain/stations/station';
 import { Button } from '../../../components/Button';
 import { ButtonPair } from '../../../components/ButtonPair';
 import { Text } from '../../../components/Text';
-import { useGo } from '../../../hooks/useGo';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useOpenRental } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
-import { DirectionsButton } from '../../DirectionsButton';
+import { DirectionsButton } from '../../shared/DirectionsButton';
 
 export function StationActions({
   station,
@@ -20,7 +20,7 @@ export function StationActions({
   now: number;
 }): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const hasBike = isRiding(useOpenRental().value);
   const obstacle = stationObstacle(station.hours, charged, now) ?? (hasBike ? null : 'not_riding');
   return (

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { onForeground } from '../services/connectionService';
-import { locate, whereabouts, type Whereabouts } from '../services/locationService';
+import { locate, locationState, type LocationState } from '../services/locationService';
 import { useObservable } from './useObservable';
 
 const RENEW_MS = 20_000;
 
 /** Follows the rider while the screen is in view. */
-export function useWhereabouts(ask: 'never' | 'once'): Whereabouts {
+export function useLocationState(ask: 'never' | 'once'): LocationState {
   useFocusEffect(
     useCallback(() => {
       void locate(ask);
@@ -20,5 +20,5 @@ export function useWhereabouts(ask: 'never' | 'once'): Whereabouts {
       };
     }, [ask]),
   );
-  return useObservable(whereabouts);
+  return useObservable(locationState);
 }

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-import type { Point } from '../../domain/geo';
-import { Button } from '../components/Button';
-import { useText } from '../i18n/useText';
-import { openDirections } from '../services/linkService';
-import { showToast } from '../services/toastService';
+import type { Point } from '../../../domain/geo';
+import { Button } from '../../components/Button';
+import { useText } from '../../i18n/useText';
+import { openDirections } from '../../services/linkService';
+import { showToast } from '../../services/toastService';
 
 export function DirectionsButton({
   to,

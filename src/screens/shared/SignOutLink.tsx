@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../components/Button';
-import { useText } from '../i18n/useText';
-import { signOutRider } from '../services/authService';
+import { Button } from '../../components/Button';
+import { useText } from '../../i18n/useText';
+import { signOutRider } from '../../services/authService';
 
 export function SignOutLink(): ReactNode {
   const { t } = useText();

@@ -7,7 +7,7 @@ import { useUiDispatch } from './useStore';
 
 type Navigation = StackNavigationProp<StackRoutes>;
 
-interface Go {
+interface AppNavigation {
   to: Navigation['navigate'];
   back(): void;
   toTab(screen: keyof TabRoutes): void;
@@ -17,7 +17,7 @@ interface Go {
   finishAt<Name extends keyof StackRoutes>(name: Name, params: StackRoutes[Name]): void;
 }
 
-export function useGo(): Go {
+export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation<Navigation>();
   const dispatch = useUiDispatch();
   return useMemo(() => {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../components/EmptyState';
-import { Header } from '../components/Header';
-import { Notice } from '../components/Notice';
-import { Pending } from '../components/Pending';
-import { Screen, type ScreenProps } from '../components/Screen';
-import { useGo } from '../hooks/useGo';
-import { useObservable } from '../hooks/useObservable';
-import { useText } from '../i18n/useText';
-import { online, reconnect } from '../services/connectionService';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { Pending } from '../../components/Pending';
+import { Screen, type ScreenProps } from '../../components/Screen';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useObservable } from '../../hooks/useObservable';
+import { useText } from '../../i18n/useText';
+import { online, reconnect } from '../../services/connectionService';
 
 interface Props extends Omit<ScreenProps, 'header'> {
   title?: string;
@@ -20,7 +20,7 @@ interface Props extends Omit<ScreenProps, 'header'> {
 /** A screen under its header and, when there is no connection, the offline notice. */
 export function Page({ title, root, trailing, ...screen }: Props): ReactNode {
   const { t } = useText();
-  const go = useGo();
+  const go = useAppNavigation();
   const header = (
     <>
       <Header title={title} onBack={root ? undefined : go.back} trailing={trailing} />
