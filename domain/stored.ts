@@ -1,14 +1,21 @@
 import { z } from 'zod';
 
-type Fields = Record<string, unknown>;
+export type Fields = Record<string, unknown>;
+
+/** Half of a surrogate pair has no UTF-8 form, so Firestore fails on it. */
+export function isWellFormed(text: string): boolean {
+  return !/[\ud800-\udfff]/.test(text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, ''));
+}
 
 /** What Firestore takes as the name of one document. */
-export const idSchema = z.string().regex(/^(?!\.\.?$|__.*__$)[^/]{1,200}$/);
+export const idSchema = z
+  .string()
+  .regex(/^(?!\.\.?$|__[^]*__$)[^/]{1,200}$/, 'not usable as an id')
+  .refine(isWellFormed, 'not usable as an id');
 
-const TIME_FIELD = /(At|Until|[dD]eadline)$/;
-
-const isTimestamp = (value: unknown): value is { toMillis(): number } =>
-  typeof value === 'object' && value !== null && 'toMillis' in value;
+export function isTimestamp(value: unknown): value is { toMillis(): number } {
+  return typeof (value as { toMillis?: unknown } | null)?.toMillis === 'function';
+}
 
 /** Times are Firestore timestamps when stored, and epoch milliseconds everywhere else. */
 export function fromStored(fields: Fields): Fields {
@@ -18,13 +25,4 @@ export function fromStored(fields: Fields): Fields {
     if (isTimestamp(value)) plain[name] = value.toMillis();
   }
   return plain;
-}
-
-/** A record's id is its document's name, so it is not stored again. */
-export function toStored(record: object): Fields {
-  return Object.fromEntries(
-    Object.entries(record)
-      .filter(([name]) => name !== 'id')
-      .map(([name, value]) => [name, TIME_FIELD.test(name) && typeof value === 'number' ? new Date(value) : value]),
-  );
 }

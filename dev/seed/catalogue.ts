@@ -71,6 +71,8 @@ const SHOPS = [
     city: 'bangkok',
     name: 'สาขาอโศก กรุงเทพฯ',
     nameEn: 'Asok, Bangkok',
+    address: '199 ถ.สุขุมวิท เขตวัฒนา กรุงเทพมหานคร 10110',
+    addressEn: '199 Sukhumvit Rd, Watthana, Bangkok 10110',
     lat: 13.7372,
     lng: 100.5604,
     hours: '07:00-21:00',
@@ -79,11 +81,22 @@ const SHOPS = [
     city: 'chiangmai',
     name: 'สาขานิมมาน เชียงใหม่',
     nameEn: 'Nimman, Chiang Mai',
+    address: '28 ถ.นิมมานเหมินท์ อ.เมืองเชียงใหม่ จ.เชียงใหม่ 50200',
+    addressEn: '28 Nimmanhaemin Rd, Mueang Chiang Mai, Chiang Mai 50200',
     lat: 18.7991,
     lng: 98.9676,
     hours: '08:00-20:00',
   },
-  { city: 'phuket', name: 'สาขาป่าตอง ภูเก็ต', nameEn: 'Patong, Phuket', lat: 7.8961, lng: 98.2996, hours: '08:00-22:00' },
+  {
+    city: 'phuket',
+    name: 'สาขาป่าตอง ภูเก็ต',
+    nameEn: 'Patong, Phuket',
+    address: '74 ถ.ราษฎร์อุทิศ 200 ปี อ.กะทู้ จ.ภูเก็ต 83150',
+    addressEn: '74 Rat Uthit 200 Pi Rd, Kathu, Phuket 83150',
+    lat: 7.8961,
+    lng: 98.2996,
+    hours: '08:00-22:00',
+  },
 ];
 
 export const PICKUP_POINTS: PickupPoint[] = BRANDS.flatMap(({ id }, index) =>

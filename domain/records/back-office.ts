@@ -1,59 +1,68 @@
 import { z } from 'zod';
 import { sumThb } from '../money';
-import { idSchema as id } from '../stored';
+import {
+  chargePctSchema,
+  lenientBoolean,
+  lenientEnum,
+  lenientId as id,
+  lenientNumber,
+  lenientText,
+  orNull,
+  timeSchema,
+  withPosition,
+} from './lenient';
 
 // What the back office writes. A document that does not fit is skipped; a detail that can be done without is null.
 
-const name = z.string().trim().min(1).max(300);
-const thb = z
-  .number()
-  .min(0)
-  .max(1_000_000)
-  .transform((amount) => sumThb(amount));
-const orNull = <Schema extends z.ZodType>(schema: Schema): z.ZodCatch<z.ZodNullable<Schema>> =>
-  schema.nullable().catch(null);
+const name = lenientText(z.string().min(1).max(300));
+const longText = lenientText(z.string().min(1).max(1000));
+const url = z.string().trim().max(2000);
+const amount = lenientNumber(z.number().min(0));
+const thb = lenientNumber(z.number().min(0).max(1_000_000)).transform((value) => sumThb(value));
 
-export const brandSchema = z.object({ id, name, logoUrl: orNull(z.string()), active: z.boolean() });
+export const brandSchema = z.object({ id, name, logoUrl: orNull(z.string().trim()), active: lenientBoolean });
 
 export const modelSchema = z.object({
   id,
   brandId: id,
   name,
-  photoUrl: orNull(z.string().max(2000)),
-  rangeKm: z.number().min(0),
-  topSpeedKmh: z.number().min(0),
+  photoUrl: orNull(url),
+  rangeKm: amount,
+  topSpeedKmh: amount,
+  batteryKwh: orNull(amount),
 });
 
 export const planSchema = z.object({
   id,
   modelId: id,
-  kind: z.enum(['daily', 'weekly', 'monthly']),
-  days: z.int().min(1).max(366),
-  priceThb: thb.refine((price) => price > 0),
+  kind: lenientEnum(['daily', 'weekly', 'monthly']),
+  days: lenientNumber(z.int().min(1).max(366)),
+  priceThb: thb.refine((price) => price > 0, 'must be more than 0'),
   depositThb: thb,
-  includedSwaps: z.int().min(0),
+  includedSwaps: lenientNumber(z.int().min(0)),
   swapFeeThb: thb,
 });
 
-export const pickupPointSchema = z.object({
+export const pickupPointSchema = withPosition({
   id,
   brandId: id,
   name,
   nameEn: orNull(name),
-  lat: z.number().min(-85).max(85),
-  lng: z.number().min(-180).max(180),
-  hours: z.string().max(1000).catch(''),
+  address: orNull(longText),
+  addressEn: orNull(longText),
+  hours: longText.catch(''),
 });
 
 export const vehicleSchema = z.object({
   id,
   modelId: id,
-  pickupPointId: id,
+  /** A bike that is out on a ride may have none. */
+  pickupPointId: orNull(id),
   plate: name,
   qrCode: name,
-  status: z.enum(['available', 'reserved', 'rented', 'maintenance']),
+  status: lenientEnum(['available', 'reserved', 'rented', 'maintenance']),
   batteryId: orNull(id),
-  odometerKm: orNull(z.number()),
+  odometerKm: orNull(lenientNumber(z.number())),
   /** The rental that waits for it. The server writes this. */
   reservedFor: orNull(id),
 });
@@ -61,30 +70,27 @@ export const vehicleSchema = z.object({
 export const batterySchema = z.object({
   id,
   serial: name,
-  chargePct: z.number().min(0).max(100).transform(Math.floor),
-  estRangeKm: orNull(z.number().min(0)),
+  chargePct: chargePctSchema,
+  estRangeKm: orNull(amount),
   stationId: orNull(id),
   vehicleId: orNull(id),
-  updatedAt: orNull(z.number()),
+  updatedAt: orNull(timeSchema),
   /** The swap that waits for its fee. The server writes these two. */
   heldFor: orNull(id),
-  heldUntil: orNull(z.number()),
+  heldUntil: orNull(timeSchema),
 });
-
-const perKm = z.number().min(0);
 
 export const factorsSchema = z.object({
   id,
-  petrolKgPerKm: perKm,
-  evKgPerKm: perKm,
-  petrolThbPerKm: perKm,
-  evThbPerKm: perKm,
+  petrolKgPerKm: amount,
+  evKgPerKm: amount,
+  petrolThbPerKm: amount,
+  evThbPerKm: amount,
 });
 
 export type Brand = z.output<typeof brandSchema>;
 export type Model = z.output<typeof modelSchema>;
 export type Plan = z.output<typeof planSchema>;
 export type PickupPoint = z.output<typeof pickupPointSchema>;
-export type Vehicle = z.output<typeof vehicleSchema>;
 export type Battery = z.output<typeof batterySchema>;
 export type Factors = z.output<typeof factorsSchema>;

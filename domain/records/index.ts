@@ -1,30 +1,12 @@
 import type { z } from 'zod';
-import type { User } from '../riders/profile';
-import { stationSchema, type StationDocument } from '../stations/document';
-import { fromStored } from '../stored';
+import { stationSchema } from '../stations/document';
 import * as backOffice from './back-office';
-import type { Account, Co2Record, Payment, Refund, Rental, Swap } from './rider';
+import { readDocument, type Snapshot } from './documents';
+import * as rider from './rider';
+import { userSchema } from './user';
 
-/** The record that each collection holds. */
-export interface Records {
-  brands: backOffice.Brand;
-  models: backOffice.Model;
-  plans: backOffice.Plan;
-  pickupPoints: backOffice.PickupPoint;
-  vehicles: backOffice.Vehicle;
-  batteries: backOffice.Battery;
-  stations: StationDocument;
-  config: backOffice.Factors;
-  users: User;
-  accounts: Account;
-  rentals: Rental;
-  payments: Payment;
-  refunds: Refund;
-  swaps: Swap;
-  co2Records: Co2Record;
-}
-
-const BACK_OFFICE_SCHEMAS: Record<string, z.ZodType> = {
+/** By collection. Each also reads its own output again, so a copy saved on the device goes through it too. */
+export const RECORD_SCHEMAS = {
   brands: backOffice.brandSchema,
   models: backOffice.modelSchema,
   plans: backOffice.planSchema,
@@ -33,23 +15,21 @@ const BACK_OFFICE_SCHEMAS: Record<string, z.ZodType> = {
   batteries: backOffice.batterySchema,
   stations: stationSchema,
   config: backOffice.factorsSchema,
+  users: userSchema,
+  accounts: rider.accountSchema,
+  rentals: rider.rentalSchema,
+  payments: rider.paymentSchema,
+  refunds: rider.refundSchema,
+  swaps: rider.swapSchema,
+  co2Records: rider.co2RecordSchema,
 };
 
-interface Snapshot {
-  id: string;
-  ref: { path: string; parent: { id: string } };
-  data(): Record<string, unknown> | undefined;
-}
+/** The record that each collection holds. */
+export type Records = { [Name in keyof typeof RECORD_SCHEMAS]: z.output<(typeof RECORD_SCHEMAS)[Name]> };
 
-/** Takes a snapshot of either Firestore SDK. Null when the document is missing or malformed. */
+/** Reads a document through its collection's schema. Null when it is missing or malformed. */
 export function readRecord<Stored>(snapshot: Snapshot): Stored | null {
-  const fields = snapshot.data();
-  if (!fields) return null;
-  const record = Object.assign(fromStored(fields), { id: snapshot.id });
-  const checked = BACK_OFFICE_SCHEMAS[snapshot.ref.parent.id]?.safeParse(record);
-  if (!checked?.error) return (checked?.data ?? record) as Stored;
-  console.warn(`Skipped ${snapshot.ref.path}: malformed ${checked.error.issues.map(({ path }) => path).join(', ')}`);
-  return null;
+  return readDocument(RECORD_SCHEMAS[snapshot.ref.parent.id as keyof Records], snapshot) as Stored | null;
 }
 
 export function readRecords<Stored>(snapshots: Snapshot[]): Stored[] {

@@ -1,146 +1,166 @@
-import type { PickupPoint, Plan } from './back-office';
+import { z } from 'zod';
+import { planSchema } from './back-office';
+import { lenientText, timeSchema as time } from './lenient';
 
-// What the server writes about a rider.
+// What the server writes about a rider. A field that is added needs a default, so that older records still open.
 
 export const PAYMENT_METHODS = ['promptpay', 'card'] as const;
 export const PAYMENT_PURPOSES = ['rental', 'extra', 'swap_fee'] as const;
-
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
-export type PaymentPurpose = (typeof PAYMENT_PURPOSES)[number];
-export type FailureReason = 'declined' | 'insufficient_funds' | 'expired' | 'cancelled';
-export type RentalState = 'pending_payment' | 'paid' | 'active' | 'overdue' | 'returned' | 'cancelled';
-export type CancelReason = 'by_rider' | 'unpaid' | 'replaced' | 'no_show' | 'no_bike' | 'account_deleted';
-export type ReviewFlag = 'odometer' | 'debt_of_deleted_account';
+const FAILURE_REASONS = ['declined', 'insufficient_funds', 'expired', 'cancelled'] as const;
+const CANCEL_REASONS = ['by_rider', 'unpaid', 'replaced', 'no_show', 'no_bike', 'account_deleted'] as const;
 /** Why money that arrived bought nothing. */
-export type UnusedReason = 'too_late' | 'paid_twice' | 'unavailable' | 'wrong_amount';
-export type RefundReason = UnusedReason | 'deposit' | 'cancelled';
+const UNUSED_REASONS = ['too_late', 'paid_twice', 'unavailable', 'wrong_amount'] as const;
 
-interface Owned {
-  id: string;
-  userId: string;
-  createdAt: number;
-}
+const text = z.string();
+const textOrNull = text.nullable().default(null);
+const timeOrNull = time.nullable().default(null);
+const numberOrNull = z.number().nullable().default(null);
+const numberOrZero = z.number().default(0);
+const flag = z.boolean().default(false);
+const owned = { id: text, userId: text, createdAt: time };
 
 /** Frozen at booking, so that a later change of plan changes no running rental. */
-export interface Terms extends Pick<Plan, 'priceThb' | 'depositThb' | 'includedSwaps' | 'swapFeeThb'> {
-  planKind: Plan['kind'];
-  lateFeePerDayThb: number;
-}
+const termsSchema = z.object({
+  planKind: planSchema.shape.kind,
+  priceThb: z.number(),
+  depositThb: z.number(),
+  lateFeePerDayThb: z.number(),
+  includedSwaps: z.number(),
+  swapFeeThb: z.number(),
+});
 
-export interface Rental extends Owned, Terms {
-  state: RentalState;
-  planId: string;
-  modelId: string;
-  modelName: string;
-  photoUrl: string | null;
-  pickupPointId: string;
-  pickupPoint: PickupPoint;
-  returnPointId: string | null;
-  pickupCode: string;
-  vehicleId: string | null;
-  plate: string | null;
-  batteryId: string | null;
-  startAt: number;
-  dueAt: number;
-  paymentDeadline: number;
-  pickedUpAt: number | null;
-  returnedAt: number | null;
-  odoStartKm: number | null;
-  odoEndKm: number | null;
-  swapsUsed: number;
-  pendingSwapId: string | null;
-  extraFeeThb: number;
+/** A point as it was. It is not judged again, so that a stricter catalogue never closes a rental. */
+const frozenPointSchema = z.object({
+  id: text,
+  brandId: text,
+  name: text,
+  nameEn: textOrNull,
+  address: textOrNull,
+  addressEn: textOrNull,
+  lat: z.number(),
+  lng: z.number(),
+  hours: text,
+});
+
+export const rentalSchema = termsSchema.extend({
+  ...owned,
+  state: z.enum(['pending_payment', 'paid', 'active', 'overdue', 'returned', 'cancelled']),
+  planId: text,
+  modelId: text,
+  modelName: text,
+  photoUrl: textOrNull,
+  pickupPointId: text,
+  pickupPoint: frozenPointSchema,
+  returnPointId: textOrNull,
+  pickupCode: text,
+  vehicleId: textOrNull,
+  plate: textOrNull,
+  batteryId: textOrNull,
+  startAt: time,
+  dueAt: time,
+  paymentDeadline: time,
+  pickedUpAt: timeOrNull,
+  returnedAt: timeOrNull,
+  odoStartKm: numberOrNull,
+  odoEndKm: numberOrNull,
+  swapsUsed: numberOrZero,
+  pendingSwapId: textOrNull,
+  extraFeeThb: numberOrZero,
   /** The part of the extra fee beyond the deposit, until it is paid. */
-  owedThb: number;
+  owedThb: numberOrZero,
   /** The payment that paid, or else the latest attempt. */
-  paymentId: string | null;
-  extraPaymentId: string | null;
-  cancelReason: CancelReason | null;
-  reviewFlags: ReviewFlag[];
-  co2Pending: boolean;
-}
+  paymentId: textOrNull,
+  extraPaymentId: textOrNull,
+  cancelReason: z.enum(CANCEL_REASONS).nullable().default(null),
+  reviewFlags: z.array(text).catch([]),
+  co2Pending: flag,
+});
 
-export interface Payment extends Owned {
-  rentalId: string;
-  swapId: string | null;
-  amountThb: number;
-  refundedThb: number;
-  purpose: PaymentPurpose;
-  method: PaymentMethod;
-  status: 'pending' | 'succeeded' | 'failed' | 'refunded';
+export const paymentSchema = z.object({
+  ...owned,
+  rentalId: text,
+  swapId: textOrNull,
+  amountThb: z.number(),
+  refundedThb: numberOrZero,
+  purpose: z.enum(PAYMENT_PURPOSES),
+  method: z.enum(PAYMENT_METHODS),
+  status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
   /** Empty until the gateway has answered. */
-  providerRef: string;
-  failureReason: FailureReason | null;
-  unusedReason: UnusedReason | null;
-  qrPayload: string | null;
-  pageUrl: string | null;
+  providerRef: lenientText(text).catch(''),
+  /** An adapter may pass on a reason of its provider's own. */
+  failureReason: z.enum(FAILURE_REASONS).nullable().default(null).catch('declined'),
+  unusedReason: z.enum(UNUSED_REASONS).nullable().default(null),
+  qrPayload: textOrNull,
+  pageUrl: textOrNull,
   /** When the sweep next asks the gateway. Null once its answer is final. */
-  checkAt: number | null;
-}
+  checkAt: timeOrNull,
+});
+
+export const refundSchema = z.object({
+  ...owned,
+  paymentId: text,
+  rentalId: text,
+  amountThb: z.number(),
+  reason: z.enum([...UNUSED_REASONS, 'deposit', 'cancelled']),
+  status: z.enum(['pending', 'succeeded']),
+});
+
+export const swapSchema = z.object({
+  ...owned,
+  rentalId: text,
+  state: z.enum(['pending_payment', 'completed', 'cancelled']),
+  stationId: text,
+  station: z.object({ name: text, nameEn: textOrNull }),
+  oldBatteryId: textOrNull,
+  newBatteryId: text,
+  newSerial: text,
+  oldPct: numberOrNull,
+  newPct: z.number(),
+  feeThb: z.number(),
+  deadline: time,
+  paymentId: textOrNull,
+});
+
+const savingsSchema = z.object({ km: z.number(), kgAvoided: z.number(), fuelSavedThb: z.number() });
+
+export const co2RecordSchema = savingsSchema.extend({ ...owned, rentalId: text, periodMonth: text });
+
+export const accountSchema = z.object({
+  id: text,
+  role: text.default('rider'),
+  /** Unpaid, paid, active or overdue. */
+  openRentalId: textOrNull,
+  batteryId: textOrNull,
+  owedThb: numberOrZero,
+  owedRentalId: textOrNull,
+  /** The sums of all CO2 records, so that a report reads one document. */
+  savingsByMonth: z.record(text, savingsSchema).default({}),
+  deleted: flag,
+  /** Deleted, but the sign-in is still to be removed. */
+  closing: flag,
+});
+
+export type Terms = z.output<typeof termsSchema>;
+export type Rental = z.output<typeof rentalSchema>;
+export type Payment = z.output<typeof paymentSchema>;
+export type Refund = z.output<typeof refundSchema>;
+export type Swap = z.output<typeof swapSchema>;
+export type Savings = z.output<typeof savingsSchema>;
+export type Co2Record = z.output<typeof co2RecordSchema>;
+export type Account = z.output<typeof accountSchema>;
+
+export type RentalState = Rental['state'];
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+export type PaymentMethod = Payment['method'];
+export type PaymentPurpose = Payment['purpose'];
+export type FailureReason = (typeof FAILURE_REASONS)[number];
+export type UnusedReason = (typeof UNUSED_REASONS)[number];
+export type RefundReason = Refund['reason'];
 
 export function wasTaken({ status }: Payment): boolean {
   return status === 'succeeded' || status === 'refunded';
 }
 
-export interface Refund extends Owned {
-  paymentId: string;
-  rentalId: string;
-  amountThb: number;
-  reason: RefundReason;
-  status: 'pending' | 'succeeded';
-}
-
-export interface Swap extends Owned {
-  rentalId: string;
-  state: 'pending_payment' | 'completed' | 'cancelled';
-  stationId: string;
-  station: { name: string; nameEn: string | null };
-  oldBatteryId: string | null;
-  newBatteryId: string;
-  newSerial: string;
-  oldPct: number | null;
-  newPct: number;
-  feeThb: number;
-  deadline: number;
-  paymentId: string | null;
-}
-
-export interface Savings {
-  km: number;
-  kgAvoided: number;
-  fuelSavedThb: number;
-}
-
-export interface Co2Record extends Owned, Savings {
-  rentalId: string;
-  periodMonth: string;
-}
-
-export interface Account {
-  id: string;
-  role: 'rider';
-  /** Unpaid, paid, active or overdue. */
-  openRentalId: string | null;
-  batteryId: string | null;
-  owedThb: number;
-  owedRentalId: string | null;
-  /** The sums of all CO2 records, so that a report reads one document. */
-  savingsByMonth: Record<string, Savings>;
-  deleted: boolean;
-  /** Deleted, but the sign-in is still to be removed. */
-  closing: boolean;
-}
-
 export function newAccount(id: string): Account {
-  return {
-    id,
-    role: 'rider',
-    openRentalId: null,
-    batteryId: null,
-    owedThb: 0,
-    owedRentalId: null,
-    savingsByMonth: {},
-    deleted: false,
-    closing: false,
-  };
+  return accountSchema.parse({ id });
 }

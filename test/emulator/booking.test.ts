@@ -60,7 +60,7 @@ it('allows one rental at a time', async () => {
 });
 
 it('skips a malformed bike', async () => {
-  await Promise.all(['1001', '1002'].map((id) => world.edit(`vehicles/${id}`, { plate: 7 })));
+  await Promise.all(['1001', '1002'].map((id) => world.edit(`vehicles/${id}`, { plate: '' })));
   expect((await rider.book()).vehicleId).toBe('1003');
 });
 

@@ -177,14 +177,14 @@ it('leaves nothing locked when a refusal overtakes another branch’s reads', as
 
 it('sweeps on past more than a page of records that fail', async () => {
   const { id } = await rider.book();
+  const sound = await world.read(`rentals/${id}`);
   await writeAll(
     world.db,
     'rentals',
     Array.from({ length: 55 }, (_, index) => ({
+      ...sound,
       id: `broken${index}`,
-      state: 'paid',
       dueAt: new Date(0),
-      depositThb: 1,
       paymentId: 'lost',
       userId: `nobody${index}`,
     })),

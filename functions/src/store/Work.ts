@@ -1,9 +1,8 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import { readRecord, readRecords } from '../../../domain/records';
 import { Refusal } from '../../../domain/reasons';
-import { toStored } from '../../../domain/stored';
+import { toStored } from '../../../domain/records/documents';
 import type { Context } from '../context';
-import type { CollectionName, Collections } from './collections';
+import { recordOf, recordsOf, SCHEMAS, type CollectionName, type Collections } from './collections';
 
 const MAX_ATTEMPTS = 8;
 
@@ -26,7 +25,11 @@ export class Work {
     if (this.ended) throw new Error('The transaction has ended.');
     if (id === null) return null;
     const path = `${collection}/${id}`;
-    if (!this.records.has(path)) this.records.set(path, this.transaction.get(this.db.doc(path)).then(readRecord));
+    if (!this.records.has(path))
+      this.records.set(
+        path,
+        this.transaction.get(this.db.doc(path)).then((snapshot) => recordOf(collection, snapshot)),
+      );
     return (await this.records.get(path)) as Collections[Name] | null;
   }
 
@@ -41,7 +44,7 @@ export class Work {
     collection: Name,
     narrow: (all: Query) => Query,
   ): Promise<Collections[Name][]> {
-    return readRecords((await narrow(this.db.collection(collection)).get()).docs);
+    return recordsOf(collection, (await narrow(this.db.collection(collection)).get()).docs);
   }
 
   newId(collection: CollectionName): string {
@@ -72,8 +75,10 @@ export class Work {
   }
 
   write(): void {
-    for (const [path, fields] of this.changes)
-      this.transaction.set(this.db.doc(path), toStored(fields), { merge: true });
+    for (const [path, fields] of this.changes) {
+      const document = this.db.doc(path);
+      this.transaction.set(document, toStored(SCHEMAS[document.parent.id as CollectionName], fields), { merge: true });
+    }
   }
 }
 

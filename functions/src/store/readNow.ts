@@ -1,7 +1,6 @@
-import { readRecord } from '../../../domain/records';
 import { idSchema } from '../../../domain/stored';
 import type { Context } from '../context';
-import type { CollectionName, Collections } from './collections';
+import { recordOf, type CollectionName, type Collections } from './collections';
 
 /** Reads one record outside any transaction. */
 export async function readNow<Name extends CollectionName>(
@@ -9,5 +8,5 @@ export async function readNow<Name extends CollectionName>(
   collection: Name,
   id: string | null,
 ): Promise<Collections[Name] | null> {
-  return idSchema.safeParse(id).success ? readRecord(await db.doc(`${collection}/${id}`).get()) : null;
+  return idSchema.safeParse(id).success ? recordOf(collection, await db.doc(`${collection}/${id}`).get()) : null;
 }

@@ -1,12 +1,11 @@
 import type { Query } from 'firebase-admin/firestore';
-import { readRecords } from '../../../domain/records';
 import { removeSignIn } from '../accounts/deleteAccount';
 import type { Context } from '../context';
 import { recheck } from '../payments/pay';
 import { sendRefund } from '../payments/refunds';
 import { recordCo2 } from '../rentals/co2';
 import { catchUp, secureBikeOrCancel } from '../rentals/lifecycle';
-import type { CollectionName, Collections } from '../store/collections';
+import { recordsOf, type CollectionName, type Collections } from '../store/collections';
 import { transact, type Work } from '../store/Work';
 import { catchUpSwap } from '../swaps/holds';
 
@@ -31,7 +30,7 @@ export function sweepJobs(context: Context): Job[] {
     let page = due(context.db.collection(collection)).limit(PAGE_SIZE);
     return async () => {
       const { docs } = await page.get();
-      const records = readRecords<Collections[Name]>(docs);
+      const records = recordsOf(collection, docs);
       await Promise.all(
         records.map((record) =>
           handle(record).catch((error: unknown) =>
