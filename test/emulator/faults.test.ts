@@ -3,7 +3,7 @@ import { signedWebhook } from '../../dev/backend/FakeGateway';
 import { writeAll } from '../../dev/seed/writeAll';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { Refusal } from '../../domain/reasons';
-import { transact } from '../../functions/src/store/Work';
+import { transact } from '../../functions/src/store/UnitOfWork';
 import { inFreshWorld, world } from '../support/world';
 
 let rider;
@@ -165,9 +165,9 @@ describe('a refund', () => {
 
 it('leaves nothing locked when a refusal overtakes another branch’s reads', async () => {
   let straggler;
-  const refused = transact(world.context, async (work) => {
-    await work.get('accounts', 'first');
-    straggler = refused.catch(() => work.get('models', 'lom-city'));
+  const refused = transact(world.context, async (unit) => {
+    await unit.get('accounts', 'first');
+    straggler = refused.catch(() => unit.get('models', 'lom-city'));
     throw new Refusal('no_bike');
   });
   await expect(refused).rejects.toThrow('no_bike');

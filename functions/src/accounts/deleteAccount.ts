@@ -2,10 +2,10 @@ import { Refusal } from '../../../domain/reasons';
 import { isRiding } from '../../../domain/rentals/timing';
 import type { Details } from '../../../domain/riders/profile';
 import type { Call, Context } from '../context';
-import { cancel, openRentalOf } from '../rentals/lifecycle';
-import { transact } from '../store/Work';
+import { cancelBooking, openRentalOf } from '../rentals/lifecycle';
+import { transact } from '../store/UnitOfWork';
 import { nullIfNoUser } from './authUsers';
-import { accountOf, signedInUid } from './riderAction';
+import { accountOf, signedInUid } from './account';
 
 const NO_DETAILS: Details = { fullName: '', phone: '', idNumber: '', licenceNo: '', licenceExpiry: null };
 
@@ -17,16 +17,16 @@ export async function removeSignIn({ auth, db }: Context, uid: string): Promise<
 
 export async function deleteAccount(call: Call): Promise<null> {
   const uid = signedInUid(call);
-  await transact(call, async (work) => {
-    const [account, user] = await Promise.all([accountOf(work, uid), work.get('users', uid)]);
+  await transact(call, async (unit) => {
+    const [account, user] = await Promise.all([accountOf(unit, uid), unit.get('users', uid)]);
     if (account.deleted) return;
-    const rental = await openRentalOf(work, account);
+    const rental = await openRentalOf(unit, account);
     if (isRiding(rental)) throw new Refusal('still_riding');
-    work.change('accounts', account, { deleted: true, closing: true });
-    if (rental) await cancel(work, rental, 'account_deleted');
-    const debt = await work.get('rentals', account.owedRentalId);
-    if (debt) work.change('rentals', debt, { reviewFlags: [...debt.reviewFlags, 'debt_of_deleted_account'] });
-    if (user) work.change('users', user, { ...NO_DETAILS, deletedAt: work.now });
+    unit.update('accounts', account, { deleted: true, closing: true });
+    if (rental) await cancelBooking(unit, rental, 'account_deleted');
+    const debt = await unit.get('rentals', account.owedRentalId);
+    if (debt) unit.update('rentals', debt, { reviewFlags: [...debt.reviewFlags, 'debt_of_deleted_account'] });
+    if (user) unit.update('users', user, { ...NO_DETAILS, deletedAt: unit.now });
   });
   await removeSignIn(call, uid);
   return null;

@@ -2,7 +2,7 @@ import type { Input } from '../../../domain/callables';
 import type { Language } from '../../../domain/language';
 import { Refusal } from '../../../domain/reasons';
 import type { Call } from '../context';
-import { transact } from '../store/Work';
+import { transact } from '../store/UnitOfWork';
 import { nullIfNoUser } from './authUsers';
 import { spendSend } from './sendLimits';
 
@@ -20,7 +20,7 @@ const MESSAGES: Record<Language, (link: string) => { subject: string; text: stri
 /** Answers the same whether or not the address is known, even when the sending fails. */
 export async function sendPasswordReset(call: Call, { email, language }: Input<'sendPasswordReset'>): Promise<null> {
   if (!call.mail) throw new Refusal('mail_unavailable');
-  await transact(call, (work) => spendSend(work, email, call.address));
+  await transact(call, (unit) => spendSend(unit, email, call.address));
   if (!(await call.auth.getUserByEmail(email).catch(nullIfNoUser))) return null;
   try {
     await call.mail.send({ to: email, ...MESSAGES[language](await call.auth.generatePasswordResetLink(email)) });

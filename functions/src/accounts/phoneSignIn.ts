@@ -7,7 +7,7 @@ import { SIGN_IN_CODE_DIGITS } from '../../../domain/riders/phone';
 import { MINUTE_MS } from '../../../domain/time';
 import type { Call } from '../context';
 import { hashOf } from '../store/hash';
-import { transact } from '../store/Work';
+import { transact } from '../store/UnitOfWork';
 import { nullIfNoUser, nullOn } from './authUsers';
 import { spendSend } from './sendLimits';
 
@@ -26,14 +26,14 @@ export async function sendSignInCode(
   if (!call.sms) throw new Refusal('sms_unavailable');
   const challengeId = randomUUID();
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
-  await transact(call, async (work) => {
-    await spendSend(work, phone, call.address);
+  await transact(call, async (unit) => {
+    await spendSend(unit, phone, call.address);
     // The challenge id salts the hash and is itself never stored, so the database alone cannot reveal a code.
-    work.put('challenges', {
+    unit.put('challenges', {
       id: hashOf(challengeId),
       codeHash: hashOf(challengeId, phone, code),
       guessesLeft: GUESSES,
-      expiresAt: work.now + VALID_MINUTES * MINUTE_MS,
+      expiresAt: unit.now + VALID_MINUTES * MINUTE_MS,
     });
   });
   await call.sms.send({ to: phone, text: MESSAGES[language](code) }).catch((error: unknown) => {
@@ -55,11 +55,11 @@ export async function checkSignInCode(
   call: Call,
   { challengeId, phone, code }: Input<'checkSignInCode'>,
 ): Promise<Outputs['checkSignInCode']> {
-  await transact(call, async (work) => {
-    const challenge = await work.get('challenges', hashOf(challengeId));
-    if (!challenge?.guessesLeft || work.now >= challenge.expiresAt) throw new Refusal('code_expired');
+  await transact(call, async (unit) => {
+    const challenge = await unit.get('challenges', hashOf(challengeId));
+    if (!challenge?.guessesLeft || unit.now >= challenge.expiresAt) throw new Refusal('code_expired');
     const isRight = challenge.codeHash === hashOf(challengeId, phone, code);
-    work.change('challenges', challenge, { guessesLeft: isRight ? 0 : challenge.guessesLeft - 1 });
+    unit.update('challenges', challenge, { guessesLeft: isRight ? 0 : challenge.guessesLeft - 1 });
     return isRight || new Refusal('wrong_code');
   });
   const { uid } = await userWithPhone(call.auth, phone);

@@ -1,9 +1,9 @@
 import { Refusal } from '../../../domain/reasons';
 import { isComplete, isLicensedAt } from '../../../domain/riders/profile';
-import type { Work } from '../store/Work';
+import type { UnitOfWork } from '../store/UnitOfWork';
 
-export async function requireLicence(work: Work, uid: string, ridingAt: number): Promise<void> {
-  const user = await work.get('users', uid);
+export async function requireLicence(unit: UnitOfWork, uid: string, ridingAt: number): Promise<void> {
+  const user = await unit.get('users', uid);
   if (!isComplete(user)) throw new Refusal('profile_incomplete');
   if (!isLicensedAt(user, ridingAt)) throw new Refusal('licence_expired');
 }

@@ -1,11 +1,11 @@
-import { allowance } from '../store/limits';
-import type { Work } from '../store/Work';
+import { checkRateLimit } from '../store/limits';
+import type { UnitOfWork } from '../store/UnitOfWork';
 
-export async function spendSend(work: Work, recipient: string, callerAddress: string): Promise<void> {
+export async function spendSend(unit: UnitOfWork, recipient: string, callerAddress: string): Promise<void> {
   const spends = [
-    await allowance(work, 'sends', recipient),
-    await allowance(work, 'dailySends', recipient),
-    await allowance(work, 'sendsFromAddress', callerAddress),
+    await checkRateLimit(unit, 'sends', recipient),
+    await checkRateLimit(unit, 'dailySends', recipient),
+    await checkRateLimit(unit, 'sendsFromAddress', callerAddress),
   ];
   spends.forEach((spend) => spend());
 }

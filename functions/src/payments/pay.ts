@@ -2,26 +2,31 @@ import type { Input } from '../../../domain/callables';
 import { sameThb, toSatang } from '../../../domain/money';
 import { Refusal } from '../../../domain/reasons';
 import { wasTaken, type Account, type Payment } from '../../../domain/records/rider';
-import { callerAccount, ownRecord, riderAction } from '../accounts/riderAction';
+import { callerAccount, ownRecord } from '../accounts/account';
+import { runIdempotent } from '../accounts/runIdempotent';
 import type { Call, Context } from '../context';
-import { transact, type Work } from '../store/Work';
+import { transact, type UnitOfWork } from '../store/UnitOfWork';
 import { askGateway, requireGateway } from './askGateway';
 import { attemptInFlight, failAttempt, isExpired, openAttempt } from './attempts';
-import { PAYABLES } from './payables';
+import { HANDLERS_BY_PURPOSE } from './handlersByPurpose';
 import { settle } from './settle';
 
 /** The attempt that is in flight for the thing owed, or else a new one. */
 export async function attemptFor(
-  work: Work,
+  unit: UnitOfWork,
   account: Account,
   input: Omit<Input<'startPayment'>, 'requestId'>,
 ): Promise<Payment> {
-  const { bill, lastPaymentId, attach } = await PAYABLES[input.purpose].owed(work, account, input.targetId);
+  const { bill, lastPaymentId, attach } = await HANDLERS_BY_PURPOSE[input.purpose].amountDue(
+    unit,
+    account,
+    input.targetId,
+  );
   if (!sameThb(bill.amountThb, input.totalThb)) throw new Refusal('price_changed');
-  const inFlight = await attemptInFlight(work, lastPaymentId);
+  const inFlight = await attemptInFlight(unit, lastPaymentId);
   if (inFlight) return inFlight;
-  await failAttempt(work, lastPaymentId, 'expired');
-  const payment = openAttempt(work, bill, input.method);
+  await failAttempt(unit, lastPaymentId, 'expired');
+  const payment = openAttempt(unit, bill, input.method);
   await attach(payment);
   return payment;
 }
@@ -50,12 +55,15 @@ export async function recheck(context: Context, payment: Payment): Promise<Payme
 
 export async function startPayment(call: Call, input: Input<'startPayment'>): Promise<Payment> {
   requireGateway(call);
-  return charge(call, await riderAction(call, input, 'payments', (work, account) => attemptFor(work, account, input)));
+  return charge(
+    call,
+    await runIdempotent(call, input, 'payments', (unit, account) => attemptFor(unit, account, input)),
+  );
 }
 
 export async function recheckPayment(call: Call, { paymentId }: Input<'recheckPayment'>): Promise<Payment> {
-  const payment = await transact(call, async (work) =>
-    ownRecord(work, await callerAccount(work, call), 'payments', paymentId),
+  const payment = await transact(call, async (unit) =>
+    ownRecord(unit, await callerAccount(unit, call), 'payments', paymentId),
   );
   return recheck(call, payment);
 }

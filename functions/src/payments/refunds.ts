@@ -1,17 +1,17 @@
 import { sameThb, sumThb, toSatang } from '../../../domain/money';
 import type { Payment, Refund, RefundReason } from '../../../domain/records/rider';
 import type { Context } from '../context';
-import { transact, type Work } from '../store/Work';
+import { transact, type UnitOfWork } from '../store/UnitOfWork';
 import { askGateway } from './askGateway';
 
 /** A payment is refunded at most once, so the refund's id comes from it. The sweep sends it. */
-export function oweRefund(
-  work: Work,
+export function createRefund(
+  unit: UnitOfWork,
   { id, userId, rentalId }: Payment,
   amountThb: number,
   reason: RefundReason,
 ): void {
-  work.put('refunds', {
+  unit.put('refunds', {
     id: `refund-${id}`,
     userId,
     paymentId: id,
@@ -19,17 +19,17 @@ export function oweRefund(
     amountThb,
     reason,
     status: 'pending',
-    createdAt: work.now,
+    createdAt: unit.now,
   });
 }
 
-async function confirmRefund(work: Work, refundId: string): Promise<void> {
-  const refund = await work.need('refunds', refundId);
+async function confirmRefund(unit: UnitOfWork, refundId: string): Promise<void> {
+  const refund = await unit.getOrThrow('refunds', refundId);
   if (refund.status === 'succeeded') return;
-  const payment = await work.need('payments', refund.paymentId);
+  const payment = await unit.getOrThrow('payments', refund.paymentId);
   const refundedThb = sumThb(payment.refundedThb, refund.amountThb);
-  work.change('refunds', refund, { status: 'succeeded' });
-  work.change('payments', payment, {
+  unit.update('refunds', refund, { status: 'succeeded' });
+  unit.update('payments', payment, {
     refundedThb,
     status: sameThb(refundedThb, payment.amountThb) ? 'refunded' : 'succeeded',
   });
@@ -41,6 +41,6 @@ export async function sendRefund(context: Context, { id: refundId, paymentId, am
   if (answer?.status === 'unknown' || answer?.status === 'failed') {
     answer = await askGateway(context, (gateway) => gateway.refund(toSatang(amountThb), { refundId, paymentId }));
   }
-  if (answer?.status === 'succeeded') await transact(context, (work) => confirmRefund(work, refundId));
+  if (answer?.status === 'succeeded') await transact(context, (unit) => confirmRefund(unit, refundId));
   if (answer?.status === 'failed') console.error(`The gateway refused refunds/${refundId}`);
 }

@@ -3,36 +3,36 @@ import { wasTaken, type Payment } from '../../../domain/records/rider';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
 import type { Context } from '../context';
 import type { GatewayStatus } from '../interfaces/PaymentGateway';
-import { transact, type Work } from '../store/Work';
+import { transact, type UnitOfWork } from '../store/UnitOfWork';
 import { failAttempt, isExpired, NO_PROMPT } from './attempts';
-import { PAYABLES } from './payables';
-import { oweRefund } from './refunds';
+import { HANDLERS_BY_PURPOSE } from './handlersByPurpose';
+import { createRefund } from './refunds';
 
-const LONGEST_WATCH_MS = 30 * DAY_MS;
+const MAX_WATCH_MS = 30 * DAY_MS;
 
-async function succeed(work: Work, payment: Payment, takenSatang: number): Promise<void> {
-  const payable = PAYABLES[payment.purpose];
+async function succeed(unit: UnitOfWork, payment: Payment, takenSatang: number): Promise<void> {
+  const handler = HANDLERS_BY_PURPOSE[payment.purpose];
   const isRightAmount = takenSatang === toSatang(payment.amountThb);
-  work.change('payments', payment, {
+  unit.update('payments', payment, {
     status: 'succeeded',
     amountThb: toThb(takenSatang),
     failureReason: null,
     checkAt: null,
     ...NO_PROMPT,
   });
-  const unusedReason = isRightAmount ? await payable.deliver(work, payment) : 'wrong_amount';
+  const unusedReason = isRightAmount ? await handler.deliver(unit, payment) : 'wrong_amount';
   if (!unusedReason) return;
-  await payable.release?.(work, payment);
-  work.change('payments', payment, { unusedReason });
-  oweRefund(work, payment, payment.amountThb, unusedReason);
+  await handler.release?.(unit, payment);
+  unit.update('payments', payment, { unusedReason });
+  createRefund(unit, payment, payment.amountThb, unusedReason);
 }
 
-async function followPending(work: Work, payment: Payment, answer: GatewayStatus | null): Promise<void> {
-  if (answer?.status === 'failed' || isExpired(payment, work.now)) {
-    await failAttempt(work, payment.id, answer?.status === 'failed' ? answer.reason : 'expired');
-    await PAYABLES[payment.purpose].release?.(work, payment);
+async function followPending(unit: UnitOfWork, payment: Payment, answer: GatewayStatus | null): Promise<void> {
+  if (answer?.status === 'failed' || isExpired(payment, unit.now)) {
+    await failAttempt(unit, payment.id, answer?.status === 'failed' ? answer.reason : 'expired');
+    await HANDLERS_BY_PURPOSE[payment.purpose].release?.(unit, payment);
   } else if (answer?.status === 'pending') {
-    work.change('payments', payment, {
+    unit.update('payments', payment, {
       qrPayload: answer.qrPayload ?? payment.qrPayload,
       pageUrl: answer.pageUrl?.startsWith('https://') ? answer.pageUrl : payment.pageUrl,
     });
@@ -42,7 +42,7 @@ async function followPending(work: Work, payment: Payment, answer: GatewayStatus
 /** A failed payment is asked about ever less often, in case it succeeded after all and the webhook was lost. */
 function nextCheckAt(payment: Payment, answer: GatewayStatus | null, now: number): number | null {
   const age = now - payment.createdAt;
-  const isFinal = answer?.status === 'pending' ? age > LONGEST_WATCH_MS : answer && isExpired(payment, now);
+  const isFinal = answer?.status === 'pending' ? age > MAX_WATCH_MS : answer && isExpired(payment, now);
   return isFinal ? null : now + Math.min(age + MINUTE_MS, DAY_MS);
 }
 
@@ -53,15 +53,15 @@ export function settle(
   answer: GatewayStatus | null,
   source: 'asked' | 'webhook' = 'asked',
 ): Promise<Payment> {
-  return transact(context, async (work) => {
-    const payment = await work.need('payments', paymentId);
+  return transact(context, async (unit) => {
+    const payment = await unit.getOrThrow('payments', paymentId);
     if (wasTaken(payment)) return payment;
-    if (answer && answer.status !== 'unknown') work.change('payments', payment, { providerRef: answer.providerRef });
-    if (answer?.status === 'succeeded') await succeed(work, payment, answer.amountSatang);
-    if (payment.status === 'pending') await followPending(work, payment, answer);
+    if (answer && answer.status !== 'unknown') unit.update('payments', payment, { providerRef: answer.providerRef });
+    if (answer?.status === 'succeeded') await succeed(unit, payment, answer.amountSatang);
+    if (payment.status === 'pending') await followPending(unit, payment, answer);
     // A webhook may be old news, so it never ends the watch.
     if (payment.status === 'failed' && source === 'asked')
-      work.change('payments', payment, { checkAt: nextCheckAt(payment, answer, work.now) });
+      unit.update('payments', payment, { checkAt: nextCheckAt(payment, answer, unit.now) });
     return payment;
   });
 }

@@ -5,12 +5,12 @@ import { readNow } from '../store/readNow';
 import { recheck } from './pay';
 import { settle } from './settle';
 
-const LARGEST_BODY_BYTES = 100_000;
+const MAX_BODY_BYTES = 100_000;
 
 /** Resolves to the HTTP status. */
 export async function receiveWebhook(context: Context, rawBody: Buffer, headers: IncomingHttpHeaders): Promise<number> {
   if (!context.gateway) return 503;
-  if (rawBody.length > LARGEST_BODY_BYTES) return 413;
+  if (rawBody.length > MAX_BODY_BYTES) return 413;
   const event = context.gateway.readWebhook(rawBody, headers);
   if (!event) return 401;
   const payment = await readNow(context, 'payments', event.paymentId);

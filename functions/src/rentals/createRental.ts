@@ -4,15 +4,15 @@ import { Refusal } from '../../../domain/reasons';
 import type { Payment, Rental } from '../../../domain/records/rider';
 import { termsOf } from '../../../domain/rentals/terms';
 import { dueAfter, PAYMENT_WINDOW_MS, startOf } from '../../../domain/rentals/timing';
-import { riderAction } from '../accounts/riderAction';
+import { runIdempotent } from '../accounts/runIdempotent';
 import type { Call } from '../context';
 import { requireGateway } from '../payments/askGateway';
 import { attemptInFlight } from '../payments/attempts';
 import { attemptFor, charge } from '../payments/pay';
-import { allowance } from '../store/limits';
+import { checkRateLimit } from '../store/limits';
 import { readNow } from '../store/readNow';
-import type { Work } from '../store/Work';
-import { cancel, openRentalOf } from './lifecycle';
+import type { UnitOfWork } from '../store/UnitOfWork';
+import { cancelBooking, openRentalOf } from './lifecycle';
 
 // Without the letters and digits that look alike.
 const CODE_ALPHABET = 'ACDEFGHJKLMNPQRTUVWXY34679';
@@ -38,18 +38,18 @@ const NOT_YET_RIDDEN = {
   co2Pending: false,
 };
 
-async function draftRental(work: Work, userId: string, input: Input<'createRental'>): Promise<Rental> {
-  const startAt = startOf(input.startAt, work.now);
+async function draftRental(unit: UnitOfWork, userId: string, input: Input<'createRental'>): Promise<Rental> {
+  const startAt = startOf(input.startAt, unit.now);
   if (startAt === null) throw new Refusal('bad_start');
   const [plan, pickupPoint] = await Promise.all([
-    work.get('plans', input.planId),
-    work.get('pickupPoints', input.pickupPointId),
+    unit.get('plans', input.planId),
+    unit.get('pickupPoints', input.pickupPointId),
   ]);
   if (!plan || !pickupPoint) throw new Refusal('not_offered');
   const [model, brand, dailyPlans] = await Promise.all([
-    work.get('models', plan.modelId),
-    work.get('brands', pickupPoint.brandId),
-    work.find('plans', (plans) =>
+    unit.get('models', plan.modelId),
+    unit.get('brands', pickupPoint.brandId),
+    unit.find('plans', (plans) =>
       plans.where('modelId', '==', plan.modelId).where('kind', '==', 'daily').limit(MAX_DAILY_PLANS),
     ),
   ]);
@@ -57,7 +57,7 @@ async function draftRental(work: Work, userId: string, input: Input<'createRenta
   return {
     ...termsOf(plan, dailyPlans),
     ...NOT_YET_RIDDEN,
-    id: work.newId('rentals'),
+    id: unit.newId('rentals'),
     userId,
     state: 'pending_payment',
     planId: plan.id,
@@ -69,33 +69,33 @@ async function draftRental(work: Work, userId: string, input: Input<'createRenta
     pickupCode: Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(''),
     startAt,
     dueAt: dueAfter(startAt, plan.days),
-    paymentDeadline: work.now + PAYMENT_WINDOW_MS,
+    paymentDeadline: unit.now + PAYMENT_WINDOW_MS,
     reviewFlags: [],
-    createdAt: work.now,
+    createdAt: unit.now,
   };
 }
 
 export async function createRental(call: Call, input: Input<'createRental'>): Promise<Rental> {
   requireGateway(call);
   let attempt: Payment | undefined;
-  const booked = await riderAction(call, input, 'rentals', async (work, account) => {
+  const booked = await runIdempotent(call, input, 'rentals', async (unit, account) => {
     // A bike that this transaction frees is in no query yet, so the new rental tries it first.
-    const vehicleId = (await work.get('rentals', account.openRentalId))?.vehicleId ?? null;
-    const open = await openRentalOf(work, account);
+    const vehicleId = (await unit.get('rentals', account.openRentalId))?.vehicleId ?? null;
+    const open = await openRentalOf(unit, account);
     if (open && open.state !== 'pending_payment') throw new Refusal('one_rental');
-    if (open && (await attemptInFlight(work, open.paymentId))) return open;
-    if (open) await cancel(work, open, 'replaced');
+    if (open && (await attemptInFlight(unit, open.paymentId))) return open;
+    if (open) await cancelBooking(unit, open, 'replaced');
     if (account.owedThb > 0) throw new Refusal('money_owed');
 
     const [draft, spendBooking] = await Promise.all([
-      draftRental(work, account.id, input),
-      allowance(work, 'bookings', account.id),
+      draftRental(unit, account.id, input),
+      checkRateLimit(unit, 'bookings', account.id),
       // Needed further on: reading it now saves a round trip.
-      work.get('users', account.id),
+      unit.get('users', account.id),
     ]);
-    const rental = work.put('rentals', { ...draft, vehicleId });
-    attempt = await attemptFor(work, account, { ...input, purpose: 'rental', targetId: rental.id });
-    work.change('accounts', account, { openRentalId: rental.id });
+    const rental = unit.put('rentals', { ...draft, vehicleId });
+    attempt = await attemptFor(unit, account, { ...input, purpose: 'rental', targetId: rental.id });
+    unit.update('accounts', account, { openRentalId: rental.id });
     spendBooking();
     return rental;
   });

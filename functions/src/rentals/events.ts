@@ -1,21 +1,21 @@
 import type { Rental } from '../../../domain/records/rider';
 import type { RideEvent } from '../store/collections';
-import type { Work } from '../store/Work';
+import type { UnitOfWork } from '../store/UnitOfWork';
 
 type Particulars = Pick<RideEvent, 'kind' | 'pointId' | 'stationId' | 'swapId' | 'oldBatteryId'>;
 
-export function tellBackOffice(
-  work: Work,
+export function appendEvent(
+  unit: UnitOfWork,
   { id, userId, vehicleId, batteryId }: Rental,
   particulars: Particulars,
 ): void {
-  work.put('events', {
+  unit.put('events', {
     ...particulars,
-    id: work.newId('events'),
+    id: unit.newId('events'),
     userId,
     rentalId: id,
     vehicleId,
     batteryId,
-    createdAt: work.now,
+    createdAt: unit.now,
   });
 }

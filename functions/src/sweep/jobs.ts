@@ -4,19 +4,19 @@ import type { Context } from '../context';
 import { recheck } from '../payments/pay';
 import { sendRefund } from '../payments/refunds';
 import { recordCo2 } from '../rentals/co2';
-import { catchUp, secureBikeOrCancel } from '../rentals/lifecycle';
+import { applyDeadlines, secureBikeOrCancel } from '../rentals/lifecycle';
 import { recordsOf, type CollectionName, type Collections } from '../store/collections';
-import { transact, type Work } from '../store/Work';
-import { catchUpSwap } from '../swaps/holds';
+import { transact, type UnitOfWork } from '../store/UnitOfWork';
+import { applySwapDeadline } from '../swaps/holds';
 
 const PAGE_SIZE = 50;
 
 /** Handles one page, and resolves to whether there may be more. */
 type Job = () => Promise<boolean>;
 
-async function replaceWithdrawnBike(work: Work, { reservedFor }: Collections['vehicles']): Promise<void> {
-  const rental = await work.get('rentals', reservedFor);
-  if (rental?.state === 'paid') await secureBikeOrCancel(work, rental);
+async function replaceWithdrawnBike(unit: UnitOfWork, { reservedFor }: Collections['vehicles']): Promise<void> {
+  const rental = await unit.get('rentals', reservedFor);
+  if (rental?.state === 'paid') await secureBikeOrCancel(unit, rental);
 }
 
 export function sweepJobs(context: Context): Job[] {
@@ -48,10 +48,10 @@ export function sweepJobs(context: Context): Job[] {
   function transacted<Name extends CollectionName>(
     collection: Name,
     due: (all: Query) => Query,
-    apply: (work: Work, record: Collections[Name]) => Promise<unknown>,
+    apply: (unit: UnitOfWork, record: Collections[Name]) => Promise<unknown>,
   ): Job {
     return job(collection, due, ({ id }) =>
-      transact(context, async (work) => apply(work, await work.need(collection, id))),
+      transact(context, async (unit) => apply(unit, await unit.getOrThrow(collection, id))),
     );
   }
 
@@ -64,10 +64,18 @@ export function sweepJobs(context: Context): Job[] {
     transacted(
       'rentals',
       (all) => all.where('state', '==', 'pending_payment').where('paymentDeadline', '<=', now),
-      catchUp,
+      applyDeadlines,
     ),
-    transacted('rentals', (all) => all.where('state', 'in', ['paid', 'active']).where('dueAt', '<=', now), catchUp),
-    transacted('swaps', (all) => all.where('state', '==', 'pending_payment').where('deadline', '<=', now), catchUpSwap),
+    transacted(
+      'rentals',
+      (all) => all.where('state', 'in', ['paid', 'active']).where('dueAt', '<=', now),
+      applyDeadlines,
+    ),
+    transacted(
+      'swaps',
+      (all) => all.where('state', '==', 'pending_payment').where('deadline', '<=', now),
+      applySwapDeadline,
+    ),
     transacted('rentals', (all) => all.where('co2Pending', '==', true), recordCo2),
     job(
       'accounts',

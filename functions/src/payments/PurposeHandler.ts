@@ -1,8 +1,8 @@
 import type { Account, Payment, UnusedReason } from '../../../domain/records/rider';
-import type { Work } from '../store/Work';
+import type { UnitOfWork } from '../store/UnitOfWork';
 import type { Bill } from './attempts';
 
-interface Owed {
+interface AmountDue {
   bill: Bill;
   lastPaymentId: string | null;
   /** Holds what a new attempt would buy, or refuses. */
@@ -10,11 +10,11 @@ interface Owed {
 }
 
 /** What one purpose of payment means for the rest of the records. */
-export interface Payable {
+export interface PurposeHandler {
   /** Refuses unless the rider has this to pay. */
-  owed(work: Work, account: Account, targetId: string): Promise<Owed>;
+  amountDue(unit: UnitOfWork, account: Account, targetId: string): Promise<AmountDue>;
   /** Delivers what was paid for, or says why the money bought nothing. */
-  deliver(work: Work, payment: Payment): Promise<UnusedReason | null>;
+  deliver(unit: UnitOfWork, payment: Payment): Promise<UnusedReason | null>;
   /** Frees what the attempt held. */
-  release?(work: Work, payment: Payment): Promise<void>;
+  release?(unit: UnitOfWork, payment: Payment): Promise<void>;
 }

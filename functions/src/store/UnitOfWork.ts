@@ -10,10 +10,10 @@ const MAX_ATTEMPTS = 8;
  * One transaction. Firestore wants every read before the first write, so this keeps one object for each
  * document, changes it in place, and writes at the end. Rules can then call each other in any order.
  */
-export class Work {
+export class UnitOfWork {
   private readonly records = new Map<string, Promise<unknown>>();
   private readonly changes = new Map<string, object>();
-  private ended = false;
+  private hasEnded = false;
 
   constructor(
     readonly db: Firestore,
@@ -22,7 +22,7 @@ export class Work {
   ) {}
 
   async get<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name] | null> {
-    if (this.ended) throw new Error('The transaction has ended.');
+    if (this.hasEnded) throw new Error('The transaction has ended.');
     if (id === null) return null;
     const path = `${collection}/${id}`;
     if (!this.records.has(path))
@@ -33,7 +33,7 @@ export class Work {
     return (await this.records.get(path)) as Collections[Name] | null;
   }
 
-  async need<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name]> {
+  async getOrThrow<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name]> {
     const record = await this.get(collection, id);
     if (!record) throw new Refusal('not_found');
     return record;
@@ -57,7 +57,7 @@ export class Work {
     return record;
   }
 
-  change<Name extends CollectionName>(
+  update<Name extends CollectionName>(
     collection: Name,
     record: Collections[Name],
     fields: Partial<Collections[Name]>,
@@ -70,7 +70,7 @@ export class Work {
 
   /** A read that outlived a rollback would start a new transaction, whose locks nothing releases. */
   async endReads(): Promise<void> {
-    this.ended = true;
+    this.hasEnded = true;
     await Promise.allSettled(this.records.values());
   }
 
@@ -85,13 +85,13 @@ export class Work {
 /** A refusal that is thrown writes nothing. One that is returned is thrown after the changes are committed. */
 export async function transact<Result>(
   { db, clock }: Context,
-  body: (work: Work) => Promise<Result | Refusal>,
+  body: (unit: UnitOfWork) => Promise<Result | Refusal>,
 ): Promise<Result> {
   const outcome = await db.runTransaction(
     async (transaction) => {
-      const work = new Work(db, transaction, clock());
-      const result = await body(work).finally(() => work.endReads());
-      work.write();
+      const work = new UnitOfWork(db, transaction, clock());
+      const result = await body(unit).finally(() => unit.endReads());
+      unit.write();
       return result;
     },
     { maxAttempts: MAX_ATTEMPTS },
