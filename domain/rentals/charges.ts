@@ -22,7 +22,11 @@ export function returnCharges({ dueAt, lateFeePerDayThb, depositThb }: Rental, r
 }
 
 /** Once a paid rental has started, its price is kept, unless there was no bike for it. */
+export function isPriceKept({ startAt }: Rental, reason: CancelReason, now: number): boolean {
+  return reason !== 'no_bike' && now >= startAt;
+}
+
 export function cancellationRefundThb(rental: Rental, reason: CancelReason, now: number): number {
   if (rental.state !== 'paid') return 0;
-  return reason === 'no_bike' || now < rental.startAt ? totalThb(rental) : rental.depositThb;
+  return isPriceKept(rental, reason, now) ? rental.depositThb : totalThb(rental);
 }

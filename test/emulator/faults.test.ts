@@ -175,6 +175,14 @@ it('leaves nothing locked when a refusal overtakes another branch’s reads', as
   await expect(world.edit('models/lom-city', { name: 'Renamed' })).resolves.toBeDefined();
 });
 
+it('refuses a change to a record that the transaction never read', async () => {
+  const unlocked = transact(world.context, async (unit) => {
+    const [bike] = await unit.find('vehicles', (all) => all.limit(1));
+    unit.update('vehicles', bike, { status: 'rented' });
+  });
+  await expect(unlocked).rejects.toThrow('vehicles/1001 was not read');
+});
+
 it('sweeps on past more than a page of records that fail', async () => {
   const { id } = await rider.book();
   const sound = await world.read(`rentals/${id}`);
@@ -192,4 +200,5 @@ it('sweeps on past more than a page of records that fail', async () => {
   await world.sweepAfter(DAY_MS);
   expect((await world.read(`rentals/${id}`)).state).toBe('cancelled');
   expect(console.error).toHaveBeenCalledTimes(55);
+  expect(console.error).toHaveBeenLastCalledWith(expect.stringMatching(/rentals\/broken.*\n +at /));
 });

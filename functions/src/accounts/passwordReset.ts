@@ -2,6 +2,7 @@ import type { Input } from '../../../domain/callables';
 import type { Language } from '../../../domain/language';
 import { Refusal } from '../../../domain/reasons';
 import type { Call } from '../context';
+import { logError } from '../logError';
 import { transact } from '../store/UnitOfWork';
 import { nullIfNoUser } from './authUsers';
 import { spendSend } from './sendLimits';
@@ -25,7 +26,7 @@ export async function sendPasswordReset(call: Call, { email, language }: Input<'
   try {
     await call.mail.send({ to: email, ...MESSAGES[language](await call.auth.generatePasswordResetLink(email)) });
   } catch (error) {
-    console.error(`The password reset was not sent: ${error}`);
+    logError('The password reset was not sent', error);
   }
   return null;
 }

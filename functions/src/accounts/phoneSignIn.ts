@@ -6,6 +6,7 @@ import { Refusal } from '../../../domain/reasons';
 import { SIGN_IN_CODE_DIGITS } from '../../../domain/riders/phone';
 import { MINUTE_MS } from '../../../domain/time';
 import type { Call } from '../context';
+import { logError } from '../logError';
 import { hashOf } from '../store/hash';
 import { transact } from '../store/UnitOfWork';
 import { nullIfNoUser, nullOn } from './authUsers';
@@ -37,7 +38,7 @@ export async function sendSignInCode(
     });
   });
   await call.sms.send({ to: phone, text: MESSAGES[language](code) }).catch((error: unknown) => {
-    console.error(`The SMS sender failed: ${error}`);
+    logError('The SMS sender failed', error);
     throw new Refusal('sms_unavailable');
   });
   return { challengeId };
@@ -60,7 +61,7 @@ export async function checkSignInCode(
     if (!challenge?.guessesLeft || unit.now >= challenge.expiresAt) throw new Refusal('code_expired');
     const isRight = challenge.codeHash === hashOf(challengeId, phone, code);
     unit.update('challenges', challenge, { guessesLeft: isRight ? 0 : challenge.guessesLeft - 1 });
-    return isRight || new Refusal('wrong_code');
+    if (!isRight) unit.commitThenRefuse('wrong_code');
   });
   const { uid } = await userWithPhone(call.auth, phone);
   return { token: await call.auth.createCustomToken(uid) };

@@ -14,7 +14,7 @@ export function runIdempotent<Name extends Owned>(
   call: Call,
   input: { requestId: string },
   collection: Name,
-  act: (unit: UnitOfWork, account: Account) => Promise<Collections[Name] | Refusal>,
+  act: (unit: UnitOfWork, account: Account) => Promise<Collections[Name]>,
 ): Promise<Collections[Name]> {
   const id = hashOf(signedInUid(call), call.name, input.requestId);
   const inputHash = hashOf(input);
@@ -23,8 +23,7 @@ export function runIdempotent<Name extends Owned>(
     if (earlier && earlier.inputHash !== inputHash) throw new Refusal('request_reused');
     if (earlier) return unit.getOrThrow(collection, earlier.recordId);
     const result = await act(unit, account);
-    if (!(result instanceof Refusal))
-      unit.put('requests', { id, inputHash, recordId: result.id, expiresAt: unit.now + REMEMBERED_MS });
+    unit.put('requests', { id, inputHash, recordId: result.id, expiresAt: unit.now + REMEMBERED_MS });
     return result;
   });
 }

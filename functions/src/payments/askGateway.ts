@@ -1,6 +1,7 @@
 import { Refusal } from '../../../domain/reasons';
 import type { Context } from '../context';
 import type { GatewayStatus, PaymentGateway } from '../interfaces/PaymentGateway';
+import { logError } from '../logError';
 
 const TIMEOUT_MS = 8000;
 
@@ -19,7 +20,7 @@ export async function askGateway(
   try {
     return await Promise.race([ask(requireGateway(context)), timeout]);
   } catch (error) {
-    console.warn(`The gateway did not answer: ${error}`);
+    logError('The gateway did not answer', error);
     return null;
   } finally {
     clearTimeout(timer);

@@ -17,12 +17,12 @@ export function confirmPickup(call: Call, input: Input<'confirmPickup'>): Promis
     if (rental.state !== 'paid') throw new Refusal(rental.state === 'pending_payment' ? 'not_paid' : 'rental_ended');
     if (unit.now < pickupOpensAt(rental)) throw new Refusal('too_early');
     await requireLicence(unit, account.id, unit.now);
-    const wrongScan = await checkScanLimit(unit, account.id);
+    const refuseScan = await checkScanLimit(unit, account.id);
 
     const bike = await unit.get('vehicles', rental.vehicleId);
     // The sweep reserves another, or refunds.
     if (bike?.status !== 'reserved' || bike.reservedFor !== rental.id) throw new Refusal('bike_withdrawn');
-    if (!sameCode(input.code, bike.qrCode, bike.plate)) return wrongScan('wrong_bike');
+    if (!sameCode(input.code, bike.qrCode, bike.plate)) return refuseScan('wrong_bike');
 
     const { batteryId, odometerKm } = bike;
     unit.update('vehicles', bike, { status: 'rented', reservedFor: null });

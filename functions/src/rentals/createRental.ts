@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Input } from '../../../domain/callables';
 import { Refusal } from '../../../domain/reasons';
-import type { Payment, Rental } from '../../../domain/records/rider';
+import type { Rental } from '../../../domain/records/rider';
 import { termsOf } from '../../../domain/rentals/terms';
 import { dueAfter, PAYMENT_WINDOW_MS, startOf } from '../../../domain/rentals/timing';
 import { runIdempotent } from '../accounts/runIdempotent';
@@ -77,7 +77,6 @@ async function draftRental(unit: UnitOfWork, userId: string, input: Input<'creat
 
 export async function createRental(call: Call, input: Input<'createRental'>): Promise<Rental> {
   requireGateway(call);
-  let attempt: Payment | undefined;
   const booked = await runIdempotent(call, input, 'rentals', async (unit, account) => {
     // A bike that this transaction frees is in no query yet, so the new rental tries it first.
     const vehicleId = (await unit.get('rentals', account.openRentalId))?.vehicleId ?? null;
@@ -94,12 +93,12 @@ export async function createRental(call: Call, input: Input<'createRental'>): Pr
       unit.get('users', account.id),
     ]);
     const rental = unit.put('rentals', { ...draft, vehicleId });
-    attempt = await attemptFor(unit, account, { ...input, purpose: 'rental', targetId: rental.id });
+    await attemptFor(unit, account, { ...input, purpose: 'rental', targetId: rental.id });
     unit.update('accounts', account, { openRentalId: rental.id });
     spendBooking();
     return rental;
   });
-  const payment = attempt?.id === booked.paymentId ? attempt : await readNow(call, 'payments', booked.paymentId);
+  const payment = await readNow(call, 'payments', booked.paymentId);
   if (!payment || (await charge(call, payment)).status === payment.status) return booked;
   return (await readNow(call, 'rentals', booked.id)) ?? booked;
 }

@@ -1,5 +1,5 @@
 import type { Account, CancelReason, RefundReason, Rental } from '../../../domain/records/rider';
-import { cancellationRefundThb } from '../../../domain/rentals/charges';
+import { cancellationRefundThb, isPriceKept } from '../../../domain/rentals/charges';
 import { stateAt } from '../../../domain/rentals/timing';
 import { accountOf, ownRecord } from '../accounts/account';
 import { failAttempt } from '../payments/attempts';
@@ -18,9 +18,10 @@ export async function refundRental(
 
 export async function cancelBooking(unit: UnitOfWork, rental: Rental, cancelReason: CancelReason): Promise<void> {
   const refundThb = cancellationRefundThb(rental, cancelReason, unit.now);
+  const refundReason = isPriceKept(rental, cancelReason, unit.now) ? 'deposit' : 'cancelled';
   const [account] = await Promise.all([
     accountOf(unit, rental.userId),
-    refundRental(unit, rental, refundThb, refundThb === rental.depositThb ? 'deposit' : 'cancelled'),
+    refundRental(unit, rental, refundThb, refundReason),
     failAttempt(unit, rental.paymentId, cancelReason === 'unpaid' ? 'expired' : 'cancelled'),
     releaseBike(unit, rental),
   ]);

@@ -1,18 +1,23 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import { Refusal } from '../../../domain/reasons';
+import { Refusal, type Reason } from '../../../domain/reasons';
 import { toStored } from '../../../domain/records/documents';
+import type { Fields } from '../../../domain/stored';
 import type { Context } from '../context';
 import { recordOf, recordsOf, SCHEMAS, type CollectionName, type Collections } from './collections';
 
 const MAX_ATTEMPTS = 8;
+
+/** What `commitThenRefuse` throws, so that `transact` can tell it from a refusal that rolls back. */
+class RefusalAfterCommit extends Refusal {}
 
 /**
  * One transaction. Firestore wants every read before the first write, so this keeps one object for each
  * document, changes it in place, and writes at the end. Rules can then call each other in any order.
  */
 export class UnitOfWork {
-  private readonly records = new Map<string, Promise<unknown>>();
-  private readonly changes = new Map<string, object>();
+  private readonly reads = new Map<string, Promise<unknown>>();
+  private readonly records = new Map<string, unknown>();
+  private readonly writes = new Map<string, Fields>();
   private hasEnded = false;
 
   constructor(
@@ -25,12 +30,9 @@ export class UnitOfWork {
     if (this.hasEnded) throw new Error('The transaction has ended.');
     if (id === null) return null;
     const path = `${collection}/${id}`;
-    if (!this.records.has(path))
-      this.records.set(
-        path,
-        this.transaction.get(this.db.doc(path)).then((snapshot) => recordOf(collection, snapshot)),
-      );
-    return (await this.records.get(path)) as Collections[Name] | null;
+    if (!this.records.has(path) && !this.reads.has(path)) this.reads.set(path, this.read(collection, path));
+    await this.reads.get(path);
+    return this.records.get(path) as Collections[Name] | null;
   }
 
   async getOrThrow<Name extends CollectionName>(collection: Name, id: string | null): Promise<Collections[Name]> {
@@ -52,8 +54,9 @@ export class UnitOfWork {
   }
 
   put<Name extends CollectionName>(collection: Name, record: Collections[Name]): Collections[Name] {
-    this.records.set(`${collection}/${record.id}`, Promise.resolve(record));
-    this.changes.set(`${collection}/${record.id}`, record);
+    const path = `${collection}/${record.id}`;
+    this.records.set(path, record);
+    this.writes.set(path, toStored(SCHEMAS[collection], record));
     return record;
   }
 
@@ -62,40 +65,51 @@ export class UnitOfWork {
     record: Collections[Name],
     fields: Partial<Collections[Name]>,
   ): void {
-    if (Object.entries(fields).every(([name, value]) => record[name as keyof typeof record] === value)) return;
     const path = `${collection}/${record.id}`;
+    // A record from anywhere else is not locked, so changing it could undo another request's change.
+    if (this.records.get(path) !== record) throw new Error(`${path} was not read in this transaction.`);
+    if (Object.entries(fields).every(([name, value]) => record[name as keyof typeof record] === value)) return;
     Object.assign(record, fields);
-    this.changes.set(path, { ...this.changes.get(path), ...fields });
+    this.writes.set(path, { ...this.writes.get(path), ...toStored(SCHEMAS[collection], fields) });
+  }
+
+  /** Refuses the request but keeps the changes made so far, such as a wrong guess counted. A `throw` keeps nothing. */
+  commitThenRefuse(reason: Reason): never {
+    throw new RefusalAfterCommit(reason);
   }
 
   /** A read that outlived a rollback would start a new transaction, whose locks nothing releases. */
   async endReads(): Promise<void> {
     this.hasEnded = true;
-    await Promise.allSettled(this.records.values());
+    await Promise.allSettled(this.reads.values());
   }
 
-  write(): void {
-    for (const [path, fields] of this.changes) {
-      const document = this.db.doc(path);
-      this.transaction.set(document, toStored(SCHEMAS[document.parent.id as CollectionName], fields), { merge: true });
-    }
+  flush(): void {
+    for (const [path, fields] of this.writes) this.transaction.set(this.db.doc(path), fields, { merge: true });
+  }
+
+  private async read(collection: CollectionName, path: string): Promise<void> {
+    const snapshot = await this.transaction.get(this.db.doc(path));
+    if (!this.records.has(path)) this.records.set(path, recordOf(collection, snapshot));
   }
 }
 
-/** A refusal that is thrown writes nothing. One that is returned is thrown after the changes are committed. */
+/** Runs `body` in one transaction, again if another gets in its way. When it throws, nothing is written. */
 export async function transact<Result>(
   { db, clock }: Context,
-  body: (unit: UnitOfWork) => Promise<Result | Refusal>,
+  body: (unit: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
   const outcome = await db.runTransaction(
     async (transaction) => {
-      const work = new UnitOfWork(db, transaction, clock());
-      const result = await body(unit).finally(() => unit.endReads());
-      unit.write();
+      const unit = new UnitOfWork(db, transaction, clock());
+      const result = await body(unit)
+        .catch((error: unknown) => (error instanceof RefusalAfterCommit ? error : Promise.reject(error)))
+        .finally(() => unit.endReads());
+      unit.flush();
       return result;
     },
     { maxAttempts: MAX_ATTEMPTS },
   );
-  if (outcome instanceof Refusal) throw outcome;
+  if (outcome instanceof RefusalAfterCommit) throw outcome;
   return outcome;
 }

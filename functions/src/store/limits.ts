@@ -25,11 +25,11 @@ export async function checkRateLimit(
   return () => void unit.put('limits', { id, uses: [...uses, unit.now], expiresAt: unit.now + withinMs });
 }
 
-/** Refuses after too many wrong scans. The result counts one more, and makes the refusal to return. */
-export async function checkScanLimit(unit: UnitOfWork, uid: string): Promise<(reason: Reason) => Refusal> {
+/** Refuses after too many wrong scans. The result counts one more, and refuses it. */
+export async function checkScanLimit(unit: UnitOfWork, uid: string): Promise<(reason: Reason) => never> {
   const spend = await checkRateLimit(unit, 'wrongScans', uid);
   return (reason) => {
     spend();
-    return new Refusal(reason);
+    return unit.commitThenRefuse(reason);
   };
 }

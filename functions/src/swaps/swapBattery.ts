@@ -37,12 +37,12 @@ export function swapBattery(call: Call, input: Input<'swapBattery'>): Promise<Sw
     ]);
     if (unpaid && (await attemptInFlight(unit, (await applySwapDeadline(unit, unpaid)).paymentId))) return unpaid;
 
-    const wrongScan = await checkScanLimit(unit, account.id);
-    if (!station || !sameCode(input.stationCode, station.qrCode)) return wrongScan('wrong_station');
+    const refuseScan = await checkScanLimit(unit, account.id);
+    if (!station || !sameCode(input.stationCode, station.qrCode)) return refuseScan('wrong_station');
     const shut = stationObstacle(station.hours, station.chargedAvailable, unit.now);
     if (shut) throw new Refusal(shut);
     const battery = await batteryAt(unit, station.id, input.batteryCode);
-    if (!battery) return wrongScan('wrong_battery');
+    if (!battery) return refuseScan('wrong_battery');
 
     await cancelUnpaidSwap(unit, rental.pendingSwapId, 'cancelled');
     const swap = unit.put('swaps', {

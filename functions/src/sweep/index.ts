@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { logError } from '../logError';
 import { sweepJobs } from './jobs';
 
 // The next sweep starts in a minute.
@@ -10,7 +11,7 @@ export async function sweep(context: Context): Promise<void> {
   const unfinished = new Set(sweepJobs(context));
   while (unfinished.size > 0 && performance.now() < stopAt) {
     for (const nextPage of unfinished) {
-      const hasMore = await nextPage().catch((error: unknown) => console.error(`A sweep query failed: ${error}`));
+      const hasMore = await nextPage().catch((error: unknown) => logError('A sweep query failed', error));
       if (!hasMore) unfinished.delete(nextPage);
     }
   }

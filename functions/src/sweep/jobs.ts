@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import { removeSignIn } from '../accounts/deleteAccount';
 import type { Context } from '../context';
+import { logError } from '../logError';
 import { recheck } from '../payments/pay';
 import { sendRefund } from '../payments/refunds';
 import { recordCo2 } from '../rentals/co2';
@@ -33,9 +34,7 @@ export function sweepJobs(context: Context): Job[] {
       const records = recordsOf(collection, docs);
       await Promise.all(
         records.map((record) =>
-          handle(record).catch((error: unknown) =>
-            console.error(`The sweep skipped ${collection}/${record.id}: ${error}`),
-          ),
+          handle(record).catch((error: unknown) => logError(`The sweep skipped ${collection}/${record.id}`, error)),
         ),
       );
       if (docs.length < PAGE_SIZE) return false;
