@@ -1,29 +1,20 @@
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 import english from './assets/locales/en.json';
 import { version } from './package.json';
+import { readSettings } from './scripts/build-settings';
 import { colors } from './src/styles/colors';
 
 const IDENTIFIER = 'app.paitor.rider';
 const BRAND_COLOR = colors.action;
 
-const FIREBASE_SETTINGS = {
-  apiKey: 'EXPO_PUBLIC_FIREBASE_API_KEY',
-  projectId: 'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
-  appId: 'EXPO_PUBLIC_FIREBASE_APP_ID',
-};
-
-function firebaseSettings(env: NodeJS.ProcessEnv): Record<string, string | undefined> {
-  const missing = Object.values(FIREBASE_SETTINGS).filter((name) => !env[name]?.trim());
-  if (missing.length > 0) throw new Error(`Missing Firebase settings: ${missing.join(', ')}. See .env.example.`);
-  return Object.fromEntries(Object.entries(FIREBASE_SETTINGS).map(([key, name]) => [key, env[name]?.trim()]));
-}
-
-export default function appConfig(): ExpoConfig {
+/** `config` is app.json, where `eas init` writes the project's id and owner. */
+export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim();
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim();
   return {
+    ...config,
     name: 'PaiTor',
     slug: 'paitor',
     scheme: 'paitor',
@@ -54,6 +45,8 @@ export default function appConfig(): ExpoConfig {
     web: { favicon: './assets/favicon.png' },
     plugins: [
       './scripts/without-push.ts',
+      // Built with Xcode 27, an app with no scene manifest fails at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
       ['expo-localization', { supportedLocales: ['th', 'en'] }],
       ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
@@ -77,9 +70,9 @@ export default function appConfig(): ExpoConfig {
       ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ],
     extra: {
-      firebase: firebaseSettings(process.env),
+      ...readSettings(process.env),
       hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
-      eas: { projectId: process.env.EAS_PROJECT_ID || undefined },
+      eas: { projectId: process.env.EAS_PROJECT_ID || config.extra?.eas?.projectId },
     },
   };
 }

@@ -1,14 +1,17 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { dirname } = require('node:path');
+const tsx = require('tsx/cjs/api');
 
 const config = getDefaultConfig(dirname(require.resolve('./package.json')));
 // The web build's QR decoder.
 config.resolver.assetExts.push('wasm');
 
-// A module loads when it is first used, so Home does not wait for the map, the camera or the calendar.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async (_entries, { dev }) => {
+  // Checked as bundling starts, since EAS loads this file and the app config before it has the settings.
+  tsx.require('./scripts/build-settings.ts', module.filename).requireSettings(process.env, dev);
+  // A module loads when it is first used, so Home does not wait for the map, the camera or the calendar.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 // The web build has its settings compiled in, and must never get another project's from the cache.
 config.cacheVersion = JSON.stringify([
   require('./package.json').version,

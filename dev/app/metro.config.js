@@ -7,6 +7,8 @@ const root = dirname(require.resolve('../../package.json'));
 const config = getDefaultConfig(dirname(require.resolve('./package.json')));
 config.watchFolders = [root];
 config.resolver.assetExts = production.resolver.assetExts;
-config.transformer.getTransformOptions = production.transformer.getTransformOptions;
+// Even when optimised, the local app needs only a development bundle's settings.
+config.transformer.getTransformOptions = (entries) =>
+  production.transformer.getTransformOptions(entries, { dev: true });
 
 module.exports = config;

@@ -21,5 +21,11 @@ export function enterLocalEnvironment(): void {
 /** Settings for a production build that is only inspected, never run. */
 export function enterReleaseEnvironment(): void {
   enterLocalEnvironment();
-  Object.assign(process.env, { EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-check', EXPO_NO_DOTENV: '1' });
+  Object.assign(process.env, {
+    EXPO_NO_DOTENV: '1',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-check',
+    EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+    EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
+    EXPO_PUBLIC_SUPPORT_CONTACT: 'https://example.com/support',
+  });
 }
