@@ -1,3 +1,5 @@
-import { bundleFunctions, NOT_FOR_PRODUCTION } from './functions-bundle';
+import { bundleFunctions, lockDependencies, NOT_FOR_PRODUCTION } from './functions-bundle';
 
-void bundleFunctions('functions/src/index.ts', process.argv[2] ?? 'functions/lib', NOT_FOR_PRODUCTION);
+const folder = process.argv[2] ?? 'functions/lib';
+
+void bundleFunctions('functions/src/index.ts', folder, NOT_FOR_PRODUCTION).then(() => lockDependencies(folder));
