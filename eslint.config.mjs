@@ -29,7 +29,9 @@ const zones = [
 
 const FIREBASE = ['firebase', 'firebase/*', '!../**/firebase', '!../**/firebase/*'];
 const DEVICE = [
+  'expo-file-system',
   'expo-location',
+  'expo-media-library',
   'expo-notifications',
   '@react-native-community/netinfo',
   '@react-native-async-storage/*',
