@@ -22,7 +22,7 @@ test('permission is first asked for when a booking needs its pickup reminder', a
   await happen(() => addBooking());
   expect(phone.reminders.permission.questions).toBe(1);
   expect(phone.reminders.waiting).toMatchObject([
-    { date: NOW + 4 * HOUR, title: 'Your bike is ready', body: expect.stringContaining('10 Mar 2027 15:00') },
+    { date: NOW + 4 * HOUR, title: 'Pick up your bike', body: expect.stringContaining('10 Mar 2027 15:00') },
   ]);
   expect([...phone.reminders.channels]).toEqual(isAndroid ? [phone.reminders.waiting[0].channelId] : []);
 });
@@ -31,7 +31,7 @@ test('a ride has a reminder before its due time and one at it, and both state th
   await ride();
   const body = expect.stringContaining('11 Mar 2027 09:00');
   expect(phone.reminders.waiting).toMatchObject([
-    { date: NOW + 21 * HOUR, title: 'Your bike is due soon', body },
+    { date: NOW + 21 * HOUR, title: 'Remember to return your bike', body },
     { date: NOW + 23 * HOUR, title: 'Your bike is overdue', body },
   ]);
 });
@@ -68,7 +68,7 @@ test('reminders follow the setting', async () => {
 test('reminders follow the language', async () => {
   await ride('profile');
   await tap('ไทย', 'radio');
-  expect(titles('waiting')).toEqual(['ใกล้ถึงเวลาคืนรถ', 'เกินกำหนดคืนรถแล้ว']);
+  expect(titles('waiting')).toEqual(['อย่าลืมคืนรถ', 'เกินกำหนดคืนรถแล้ว']);
   expect(phone.reminders.waiting[0].body).toContain('11 มี.ค. 2570 09:00');
 });
 
