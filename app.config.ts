@@ -37,7 +37,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
       },
       blockedPermissions: [
         'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
+        'READ_MEDIA_VISUAL_USER_SELECTED',
         'SYSTEM_ALERT_WINDOW',
         'RECORD_AUDIO',
       ].map((name) => `android.permission.${name}`),
@@ -56,7 +56,8 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
           locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // It links CoreMotion, and App Store Connect rejects a build that does so without a purpose string.
+          motionUsagePermission: english.ios.NSMotionUsageDescription,
         },
       ],
       [
@@ -65,6 +66,15 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
           cameraPermission: english.ios.NSCameraUsageDescription,
           microphonePermission: false,
           recordAudioAndroid: false,
+        },
+      ],
+      [
+        'expo-media-library',
+        {
+          photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+          savePhotosPermission: english.ios.NSPhotoLibraryAddUsageDescription,
+          // The app only saves a picture, and Google Play refuses read access that an app does not need.
+          granularPermissions: [],
         },
       ],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],

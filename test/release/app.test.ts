@@ -17,9 +17,9 @@ function exportApp(settings = {}) {
   });
 }
 
-it('fails to build without Firebase settings, and names them', () => {
-  const { status, stderr } = exportApp({ EXPO_PUBLIC_FIREBASE_API_KEY: '', EXPO_PUBLIC_FIREBASE_APP_ID: ' ' });
-  expect(stderr).toContain('Missing Firebase settings: EXPO_PUBLIC_FIREBASE_API_KEY, EXPO_PUBLIC_FIREBASE_APP_ID.');
+it('fails to bundle without its settings, and names them', () => {
+  const { status, stderr } = exportApp({ EXPO_PUBLIC_FIREBASE_APP_ID: ' ', EXPO_PUBLIC_TERMS_URL: '' });
+  expect(stderr).toContain('EXPO_PUBLIC_FIREBASE_APP_ID is missing; EXPO_PUBLIC_TERMS_URL is missing.');
   expect(status).not.toBe(0);
 });
 

@@ -15,7 +15,7 @@ let deployed;
 beforeAll(() => {
   enterLocalEnvironment();
   execFileSync('npm', ['run', 'build:functions', '--', folder]);
-  execFileSync('npm', ['install', '--prefix', folder, '--no-audit', '--no-fund', '--prefer-offline'], {
+  execFileSync('npm', ['ci', '--prefix', folder, '--no-audit', '--no-fund', '--prefer-offline'], {
     stdio: 'pipe',
   });
   deployed = createRequire(import.meta.url)(folder);
@@ -24,6 +24,17 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 it('installs and loads on its own, with every callable, the webhook and the sweep', () => {
   expect(Object.keys(deployed).sort()).toEqual([...Object.keys(CALLABLE_INPUTS), 'paymentWebhook', 'sweep'].sort());
+});
+
+it('installs exactly the versions that the tests ran on', () => {
+  const versions = (root) =>
+    Object.entries(JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8')).packages).map(
+      ([path, { version }]) => `${path}@${version}`,
+    );
+  const { dependencies } = JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
+  const declared = Object.entries(dependencies).map(([name, version]) => `node_modules/${name}@${version}`);
+  expect(versions(folder)).toEqual(expect.arrayContaining(declared));
+  expect(versions('.')).toEqual(expect.arrayContaining(versions(folder)));
 });
 
 it('holds nothing from dev/ or test/, and cannot be built with any', async () => {
