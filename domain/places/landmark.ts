@@ -1,0 +1,41 @@
+/** A named spot to search near: built in, or loaded by the operator. */
+export interface Landmark {
+  /** One of `LANDMARK_KINDS`. Any other text is kept, and treated as a plain place. */
+  kind: string;
+  name: string;
+  lat: number;
+  lng: number;
+  nameEn?: string;
+  /** Nicknames and other spellings, which are searched and not shown. */
+  otherNames?: readonly string[];
+  /** Where it lies, as "district, province". */
+  area?: string;
+  areaEn?: string;
+}
+
+/** The kinds that have a label of their own. Of two landmarks with one name, the earlier kind is better known. */
+export const LANDMARK_KINDS = [
+  'province',
+  'district',
+  'quarter',
+  'airport',
+  'rail',
+  'town',
+  'mall',
+  'attraction',
+  'university',
+  'hospital',
+  'marketplace',
+  'subdistrict',
+  'park',
+  'museum',
+  'pier',
+  'stop',
+  'place',
+] as const;
+
+export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
+
+export function knownKind(kind: string): LandmarkKind {
+  return LANDMARK_KINDS.find((known) => known === kind) ?? 'place';
+}
