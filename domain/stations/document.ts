@@ -1,30 +1,39 @@
 import { z } from 'zod';
-import type { Station, Stock } from './station';
+import { lenientBoolean, lenientNumber, lenientText, orNull, timeSchema, withPosition } from '../records/lenient';
+import type { Station, StockReport } from './station';
 
-export interface StationReport {
-  station: Station;
-  stock: Stock;
-}
-
-const text = z.string().trim().max(1000);
+const text = lenientText(z.string().max(1000));
 
 // A station needs a name and a place. Any other field that is unusable is only unknown.
-export const stationSchema = z.object({
+export const stationSchema = withPosition({
   id: z.string(),
-  name: text.min(1),
+  name: lenientText(z.string().min(1).max(1000)),
   nameEn: text.optional().catch(undefined),
   address: text.catch(''),
   addressEn: text.optional().catch(undefined),
-  lat: z.number().min(-85).max(85),
-  lng: z.number().min(-180).max(180),
   hours: text.catch(''),
   qrCode: text.optional().catch(undefined),
-  chargedAvailable: z.int().min(0).nullable().catch(null),
-  updatedAt: z.number().nullable().catch(null),
+  /** False is out of service. */
+  active: orNull(lenientBoolean),
+  chargedAvailable: orNull(lenientNumber(z.int().min(0))),
+  updatedAt: orNull(timeSchema),
 });
 
 export type StationDocument = z.output<typeof stationSchema>;
 
-export function splitStock({ chargedAvailable, updatedAt, ...station }: StationDocument): StationReport {
-  return { station, stock: { charged: chargedAvailable, updatedAt } };
+export function placeOf({ id, name, nameEn, address, addressEn, lat, lng, hours, qrCode }: StationDocument): Station {
+  return { id, name, nameEn, address, addressEn, lat, lng, hours, qrCode };
+}
+
+export function reportOf({ chargedAvailable, updatedAt, active }: StationDocument): StockReport {
+  return { charged: chargedAvailable, updatedAt, isInService: active !== false };
+}
+
+export interface StationReport {
+  station: Station;
+  stock: StockReport;
+}
+
+export function splitStock(document: StationDocument): StationReport {
+  return { station: placeOf(document), stock: reportOf(document) };
 }

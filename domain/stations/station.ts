@@ -18,6 +18,10 @@ export interface Stock {
   updatedAt: number | null;
 }
 
+export interface StockReport extends Stock {
+  isInService: boolean;
+}
+
 export function placeName(place: { name: string; nameEn?: string | null }, language: Language): string {
   return (language === 'en' && place.nameEn) || place.name;
 }
