@@ -64,6 +64,7 @@ launch(async () => {
     await writeSampleRider(stations);
   }
   drawArtwork();
+  if (phoneHost) process.env.LOCAL_APP_ORIGIN = `http://${phoneHost}:${APP_PORT}`;
   await Promise.all([startBackend(), startApp(lan), serveBackOffice(db, stations, BACK_OFFICE_PORT)]);
   keepStockMoving(db, stations);
   keepBikesReporting(db);

@@ -25,6 +25,8 @@ addEventListener(({ isConnected }) => {
 
 /** Left alone, Firestore reconnects up to a minute late. */
 export async function reconnect(): Promise<void> {
+  // Each listener would be billed again as a new query.
+  if (reachable.get()) return;
   await disableNetwork(db);
   await enableNetwork(db);
 }
@@ -41,6 +43,11 @@ export function requireConnection(): void {
 
 export function onForeground(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
+
+export function onBackground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => state === 'background' && listener());
   return () => subscription.remove();
 }
 

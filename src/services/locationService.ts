@@ -2,56 +2,87 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { distanceKm, type Point } from '../../domain/geo';
 import { MINUTE_MS } from '../../domain/time';
+import { clockOffsetMs } from './clockService';
 import { openAppSettings } from './linkService';
 import { observable, type Observable } from './observable';
 
 const FIX_TIMEOUT_MS = 10_000;
+const ACTION_TIMEOUT_MS = 5000;
 const LAST_KNOWN_MAX_AGE_MS = 30 * MINUTE_MS;
+const FRESH_FOR_MS = 30_000;
+const OUTDATED_AFTER_MS = 2 * MINUTE_MS;
 const JITTER_KM = 0.02;
 // Without maximumAge, a browser repeats its first fix for ever.
 const FRESH_FIX = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
+type Ask = 'never' | 'once' | 'again';
+
 export interface LocationState {
   status: 'locating' | 'found' | 'denied' | 'off' | 'noAnswer';
   position: Point | null;
+  /** When the position was taken, if it is minutes old and could not be renewed. */
+  outdatedFixAt: number | null;
 }
 
-const current = observable<LocationState>({ status: 'locating', position: null });
+const current = observable<LocationState>({ status: 'locating', position: null, outdatedFixAt: null });
 export const locationState: Observable<LocationState> = current;
 
-function report(status: LocationState['status'], position: Point | null): void {
-  if (status !== current.get().status || position !== current.get().position) current.set({ status, position });
+/** By the phone's clock. */
+let fixedAt = 0;
+
+function reportNoPosition(status: LocationState['status']): void {
+  if (status !== current.get().status) current.set({ status, position: null, outdatedFixAt: null });
 }
 
-function reportFix(fix: Location.LocationObject | null): void {
-  if (!fix) return;
-  const [before, position] = [current.get().position, { lat: fix.coords.latitude, lng: fix.coords.longitude }];
-  report('found', before && distanceKm(before, position) < JITTER_KM ? before : position);
+function reportFix({ coords }: Location.LocationObject, takenAt: number): void {
+  fixedAt = takenAt;
+  const { position: before, outdatedFixAt } = current.get();
+  const fix = { lat: coords.latitude, lng: coords.longitude };
+  const position = before && distanceKm(before, fix) < JITTER_KM ? before : fix;
+  if (position !== before || outdatedFixAt !== null) current.set({ status: 'found', position, outdatedFixAt: null });
 }
 
-async function findPosition(ask: 'never' | 'once' | 'again'): Promise<void> {
+function reportOutdatedFix(): void {
+  const state = current.get();
+  if (!state.position || state.outdatedFixAt !== null || Date.now() - fixedAt < OUTDATED_AFTER_MS) return;
+  current.set({ ...state, outdatedFixAt: fixedAt + clockOffsetMs.get() });
+}
+
+async function findPosition(ask: Ask): Promise<void> {
   let { status } = await Location.getForegroundPermissionsAsync();
   if ((ask === 'once' && status === 'undetermined') || (ask === 'again' && status !== 'granted')) {
     ({ status } = await Location.requestForegroundPermissionsAsync());
   }
   // While location is switched off, iOS also says that every app is denied.
-  if (!(await Location.hasServicesEnabledAsync())) return report('off', null);
-  if (status !== 'granted') return report('denied', null);
-  if (['denied', 'off'].includes(current.get().status)) report('locating', null);
-  if (!current.get().position) reportFix(await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }));
-  reportFix(await Location.getCurrentPositionAsync(FRESH_FIX));
+  if (!(await Location.hasServicesEnabledAsync())) return reportNoPosition('off');
+  if (status !== 'granted') return reportNoPosition('denied');
+  if (['denied', 'off'].includes(current.get().status)) reportNoPosition('locating');
+  if (!current.get().position) {
+    const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
+    if (lastKnown && !current.get().position) reportFix(lastKnown, lastKnown.timestamp);
+  }
+  const fix = await Location.getCurrentPositionAsync(FRESH_FIX);
+  reportFix(fix, Date.now());
 }
 
-/** Settles within ten seconds, since the device may never answer. A later fix is still reported. */
-export async function locate(ask: 'never' | 'once' | 'again'): Promise<void> {
+/** Settles within the time-out, since the device may never answer. A later fix is still reported. */
+export async function locate(ask: Ask, timeoutMs = FIX_TIMEOUT_MS): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FIX_TIMEOUT_MS)));
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
   await Promise.race([findPosition(ask).catch(() => undefined), timeout]);
   clearTimeout(timer);
-  if (current.get().status === 'locating') report('noAnswer', null);
+  if (current.get().status === 'locating') reportNoPosition('noAnswer');
+  reportOutdatedFix();
 }
 
-/** Takes the shortest way to a position. Resolves to false when only the rider can open the right settings. */
+/** Where the rider stands now, to send with a pickup, swap or return. It never asks for the permission. */
+export async function getFreshPosition(): Promise<Point | null> {
+  const isFresh = (): boolean => Date.now() - fixedAt < FRESH_FOR_MS;
+  if (!isFresh()) await locate('never', ACTION_TIMEOUT_MS);
+  return isFresh() ? current.get().position : null;
+}
+
+/** Takes the shortest way to a fresh position. Resolves to false when only the rider can open the right settings. */
 export async function turnOnLocation(): Promise<boolean> {
   const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
   if (status === 'denied' && !canAskAgain) return openAppSettings();
@@ -59,7 +90,7 @@ export async function turnOnLocation(): Promise<boolean> {
     if (Platform.OS !== 'android') return openAppSettings();
     await Location.enableNetworkProviderAsync().catch(() => undefined);
   }
-  if (!current.get().position) report('locating', null);
+  if (!current.get().position) reportNoPosition('locating');
   await locate('again');
   return current.get().status !== 'denied';
 }

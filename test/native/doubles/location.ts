@@ -2,7 +2,8 @@ import { Platform } from 'react-native';
 import { askRider, readPermission } from './permission';
 import { phone } from './world';
 
-const toFix = (point) => point && { coords: { latitude: point.lat, longitude: point.lng } };
+const toFix = (point) =>
+  point && { coords: { latitude: point.lat, longitude: point.lng }, timestamp: point.takenAt ?? Date.now() };
 
 async function getForegroundPermissionsAsync() {
   if (Platform.OS === 'ios' && !phone.location.switchedOn)
