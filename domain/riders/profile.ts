@@ -30,11 +30,15 @@ export interface Preferences {
   notifications: boolean;
 }
 
+export const MAX_STARRED_STATIONS = 20;
+
 export interface User extends Details, Preferences {
   id: string;
   authUid: string;
   createdAt: number;
   deletedAt?: number;
+  /** At most `MAX_STARRED_STATIONS`. */
+  starredStationIds?: string[];
 }
 
 export function isComplete(user: User | null): user is User {

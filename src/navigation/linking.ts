@@ -19,7 +19,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       RentalDetail: 'rentals/:rentalId',
       Pickup: 'pickup/:rentalId',
       Return: 'return/:rentalId',
-      Swap: 'swap-at/:stationId',
+      Swap: 'swap-at/:stationId?',
       SwapDetail: 'swaps/:swapId',
       PaymentDetail: 'payments/:paymentId',
       Battery: 'battery',

@@ -23,7 +23,8 @@ export type StackRoutes = {
   RentalDetail: { rentalId: string; just?: 'paid' | 'pickedUp' | 'returned' };
   Pickup: { rentalId: string };
   Return: { rentalId: string };
-  Swap: { stationId: string };
+  /** The station only names the screen: the code that is scanned says where the swap is. */
+  Swap: { stationId?: string } | undefined;
   SwapDetail: { swapId: string };
   PaymentDetail: { paymentId: string };
   Battery: undefined;

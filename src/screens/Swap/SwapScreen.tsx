@@ -22,17 +22,19 @@ export function SwapScreen({ route, navigation }: StackProps<'Swap'>): ReactNode
   const { t, format } = useText();
   const go = useAppNavigation();
   const { busy, run } = useAction();
-  const { stationId } = route.params;
+  const [stationId, setStationId] = useState(route.params?.stationId);
   const rental = useOpenRental().value;
-  const station = useObservable(stationFeed.stations)?.find(({ id }) => id === stationId);
+  const stations = useObservable(stationFeed.stations);
+  const station = stations?.find(({ id }) => id === stationId);
   useLiveStock(station ? [station] : []);
   const [stationCode, setStationCode] = useState<string | null>(null);
 
   async function take(code: string): Promise<void> {
     requireConnection();
-    if (stationCode === null) {
-      // The server checks this too. Here it spares the rider a wasted second scan.
-      if (!sameCode(code, station?.qrCode)) throw new Refusal('wrong_station');
+    if (stationCode === null || !stationId) {
+      const scanned = stations?.find(({ qrCode }) => sameCode(code, qrCode));
+      if (!scanned) throw new Refusal('wrong_station');
+      setStationId(scanned.id);
       return setStationCode(code);
     }
     const swap = await sendAction('swapBattery', { stationId, stationCode, batteryCode: code });
