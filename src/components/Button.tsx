@@ -12,16 +12,18 @@ interface Props extends TouchProps {
   kind?: Kind;
   icon?: IconName;
   busy?: boolean;
+  /** Takes no tap, and looks as usual. */
+  isInert?: boolean;
 }
 
 const INK: Record<Kind, ColorName> = { primary: 'onAction', secondary: 'label', danger: 'onAction', link: 'action' };
 
-export function Button({ label, kind = 'primary', icon, busy, disabled, style, ...rest }: Props): ReactNode {
+export function Button({ label, kind = 'primary', icon, busy, isInert, disabled, style, ...rest }: Props): ReactNode {
   const ink = disabled ? 'secondaryOnInset' : INK[kind];
   return (
     <Touch
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isInert}
       style={[styles.button, styles[kind], disabled && kind !== 'link' && styles.disabled, style]}
       {...rest}
     >

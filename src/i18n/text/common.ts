@@ -23,6 +23,7 @@ export const common = defineText(
     minutes: '{{minutes}}\u00a0min',
     hours: '{{hours}}\u00a0h',
     tabs: { Home: 'Home', Rent: 'Rent', Stations: 'Stations', History: 'History', Profile: 'Profile' },
+    linkFailed: 'This device couldn’t open that. Try again.',
   },
   {
     appName: 'ไปต่อ',
@@ -46,5 +47,6 @@ export const common = defineText(
     minutes: '{{minutes}}\u00a0นาที',
     hours: '{{hours}}\u00a0ชม.',
     tabs: { Home: 'หน้าแรก', Rent: 'เช่ารถ', Stations: 'สถานี', History: 'ประวัติ', Profile: 'โปรไฟล์' },
+    linkFailed: 'เครื่องนี้เปิดลิงก์ไม่ได้ กรุณาลองอีกครั้ง',
   },
 );

@@ -1,6 +1,7 @@
 import type { Language } from '../../../domain/language';
 import { booking } from './booking';
 import { common } from './common';
+import { help } from './help';
 import { history } from './history';
 import { invalid } from './invalid';
 import { payments } from './payments';
@@ -17,6 +18,7 @@ import { welcome } from './welcome';
 const subjects = {
   booking,
   common,
+  help,
   history,
   invalid,
   payments,

@@ -8,6 +8,9 @@ export const scanner = defineText(
     noCamera: 'The camera isn’t available, so type the code that is printed under the QR.',
     settings: 'Open settings',
     submit: 'Confirm',
+    aim: 'Move closer, with the code inside the square.',
+    type: 'Type the code',
+    scan: 'Scan with the camera',
   },
   {
     torchOn: 'เปิดไฟฉาย',
@@ -16,5 +19,8 @@ export const scanner = defineText(
     noCamera: 'ใช้กล้องไม่ได้ พิมพ์รหัสที่อยู่ใต้ QR แทนได้เลย',
     settings: 'เปิดการตั้งค่า',
     submit: 'ยืนยัน',
+    aim: 'ขยับเข้าใกล้ ให้รหัสอยู่ในกรอบ',
+    type: 'พิมพ์รหัสเอง',
+    scan: 'สแกนด้วยกล้อง',
   },
 );
