@@ -15,6 +15,9 @@ export const invalid = defineText(
     licenceNo: 'Enter the number as it is printed on your licence.',
     date: 'Enter a real date as day/month/year, like 31/12/2030.',
     shortYear: 'Write the year in full, like 2030 or 2573.',
+    promptPay: 'Enter a Thai mobile number, a 13-digit ID or a 15-digit e-wallet number.',
+    bankAccount: 'Enter the account number as your bank shows it.',
+    name: 'Enter your name as it is on your ID, with at least one letter.',
   },
   {
     required: 'กรุณากรอกช่องนี้',
@@ -29,5 +32,8 @@ export const invalid = defineText(
     licenceNo: 'กรอกเลขตามที่พิมพ์บนใบขับขี่',
     date: 'กรอกเป็น วัน/เดือน/ปี ให้ถูกต้อง เช่น 31/12/2573',
     shortYear: 'กรอกปีให้ครบ 4 หลัก เช่น 2573',
+    promptPay: 'กรอกเบอร์มือถือ เลขบัตรประชาชน 13 หลัก หรือเลข e-Wallet 15 หลัก',
+    bankAccount: 'กรอกเลขที่บัญชีตามที่ธนาคารแสดง',
+    name: 'กรอกชื่อตามบัตร โดยมีตัวอักษรอย่างน้อย 1 ตัว',
   },
 );

@@ -51,7 +51,13 @@ export const payments = defineText(
     refunds: 'Refunds',
     depositRefund: 'Deposit refund',
     fullRefund: 'Full refund',
-    refundStatuses: { pending: 'on its way', succeeded: 'sent' },
+    refundStatuses: {
+      held: 'held until the return is confirmed',
+      pending: 'on its way',
+      needs_account: 'needs your account',
+      payout_due: 'being transferred',
+      succeeded: 'sent',
+    },
     refundHint: 'Refunds go back the way you paid. Your bank may take a few days.',
   },
   {
@@ -103,7 +109,13 @@ export const payments = defineText(
     refunds: 'การคืนเงิน',
     depositRefund: 'คืนเงินมัดจำ',
     fullRefund: 'คืนเต็มจำนวน',
-    refundStatuses: { pending: 'กำลังดำเนินการ', succeeded: 'โอนแล้ว' },
+    refundStatuses: {
+      held: 'รอยืนยันการคืนรถ',
+      pending: 'กำลังดำเนินการ',
+      needs_account: 'รอข้อมูลบัญชีรับเงิน',
+      payout_due: 'กำลังโอนเข้าบัญชี',
+      succeeded: 'โอนแล้ว',
+    },
     refundHint: 'คืนเงินผ่านช่องทางที่ชำระ ธนาคารอาจใช้เวลา 2–3 วัน',
   },
 );

@@ -1,14 +1,27 @@
-import { events, phone } from './world';
+import { events, phone, server } from './world';
+
+const user = () => phone.signedInAs && { uid: phone.signedInAs, ...server.signIn, getIdToken: async () => 'token' };
+
+/** The SDK asks its server about a saved sign-in before it does anything else. */
+const started = () => new Promise((resolve) => server.isStalled || resolve());
+
+export function signInAs(uid) {
+  phone.signedInAs = uid;
+  events.auth.emit(user());
+}
 
 export const auth = {
   getReactNativePersistence: () => ({}),
-  initializeAuth: () => ({ currentUser: null }),
+  initializeAuth: () => ({
+    get currentUser() {
+      return user();
+    },
+    authStateReady: async () => undefined,
+  }),
   onAuthStateChanged(_, listener) {
-    setTimeout(() => listener(phone.signedInAs && { uid: phone.signedInAs }));
+    void started().then(() => setTimeout(() => listener(user())));
     return events.auth.add(listener);
   },
-  async signOut() {
-    phone.signedInAs = null;
-    events.auth.emit(null);
-  },
+  signInWithCustomToken: async (_, uid) => signInAs(uid),
+  signOut: () => started().then(() => signInAs(null)),
 };

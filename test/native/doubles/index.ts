@@ -10,6 +10,18 @@ import { notifications } from './notifications';
 import { storage } from './storage';
 import { events, phone, server } from './world';
 
+const LINKS = {
+  privacyUrl: 'https://example.com/privacy',
+  termsUrl: 'https://example.com/terms',
+  supportUrl: 'tel:+6620000000',
+};
+
+async function answer(name, input) {
+  if (phone.isConnected === false) throw Object.assign(new Error('internal [0]'), { code: 'functions/internal' });
+  if (name === 'getServerTime') return { record: { now: Date.now() + server.clockAheadMs } };
+  return server.callable(name, input);
+}
+
 /** By the package that each stands in for. */
 export const doubles = {
   '@react-native-async-storage/async-storage': storage,
@@ -23,7 +35,10 @@ export const doubles = {
   'expo-camera': camera,
   'expo-constants': {
     get expoConfig() {
-      return { version: '1.0.0', extra: { firebase: {}, hasMapsKey: { [Platform.OS]: phone.map.hasKey } } };
+      return {
+        version: '1.0.0',
+        extra: { firebase: {}, links: LINKS, hasMapsKey: { [Platform.OS]: phone.map.hasKey } },
+      };
     },
   },
   'expo-crypto': { randomUUID },
@@ -38,7 +53,7 @@ export const doubles = {
   'firebase/firestore': firestore,
   'firebase/functions': {
     getFunctions: () => ({}),
-    httpsCallable: (_, name) => async (input) => ({ data: await server.callable(name, input) }),
+    httpsCallable: (_, name) => async (input) => ({ data: await answer(name, input) }),
   },
   'react-native-maps': maps,
   'react-native-safe-area-context': safeArea,

@@ -9,11 +9,21 @@ export const events = {};
 const unasked = () => ({ granted: false, refusals: 0, questions: 0, riderAllows: true });
 
 export function resetEvents() {
-  for (const name of ['appState', 'link', 'network', 'auth', 'firestore', 'reminderTap']) events[name] = listeners();
+  for (const name of ['appState', 'link', 'network', 'auth', 'firestore', 'listenerFault', 'reminderTap'])
+    events[name] = listeners();
 }
 
 export function resetWorld() {
-  Object.assign(server, { documents: new Map(), networkCalls: [], callable: jest.fn() });
+  Object.assign(server, {
+    documents: new Map(),
+    networkCalls: [],
+    reads: [],
+    callable: jest.fn(),
+    clockAheadMs: 0,
+    /** The phone has a network, on which Firestore and Auth never answer. */
+    isStalled: false,
+    signIn: { email: 'rider@example.com', phoneNumber: null },
+  });
   Object.assign(phone, {
     storage: new Map(),
     signedInAs: null,
