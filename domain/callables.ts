@@ -25,6 +25,7 @@ export const CALLABLE_INPUTS = {
   sendSignInCode: z.object({ phone: phoneSchema, language }),
   checkSignInCode: z.object({ challengeId: z.uuid(), phone: phoneSchema, code: signInCodeSchema }),
   sendPasswordReset: z.object({ email: emailSchema, language }),
+  getServerTime: z.object({}),
 };
 
 export type CallableName = keyof typeof CALLABLE_INPUTS;
@@ -42,6 +43,7 @@ export interface Outputs {
   sendSignInCode: { challengeId: string };
   checkSignInCode: { token: string };
   sendPasswordReset: null;
+  getServerTime: { now: number };
 }
 
 export type Answer<Name extends CallableName> = { record: Outputs[Name] } | { reason: Reason };

@@ -26,6 +26,7 @@ const HANDLERS: { [Name in CallableName]: (call: Call, input: Input<Name>) => Pr
   sendSignInCode,
   checkSignInCode,
   sendPasswordReset,
+  getServerTime: async ({ clock }) => ({ now: clock() }),
 };
 
 export interface Backend {

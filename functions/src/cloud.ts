@@ -8,6 +8,9 @@ import { REGION } from '../../domain/region';
 import { createBackend, type Backend } from './backend';
 import type { Adapters } from './context';
 
+// A new project's Cloud Run quota can refuse a function that asks for more, or sets no number.
+const MAX_INSTANCES = 10;
+
 function callerAddress({ headers }: Request): string {
   // Google's front end appends the address that it saw. What comes before that is the caller's own claim.
   const address =
@@ -24,7 +27,7 @@ export function cloudFunctions(
 ): Record<CallableName | 'paymentWebhook' | 'sweep', unknown> {
   const app = initializeApp();
   const db = getFirestore(app);
-  const options = { region: REGION, secrets };
+  const options = { region: REGION, secrets, maxInstances: MAX_INSTANCES };
   let built: Backend | undefined;
   // Secrets exist only once a function runs, not while it is deployed.
   const backend = (): Backend =>

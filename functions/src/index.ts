@@ -13,6 +13,7 @@ export const {
   sendSignInCode,
   checkSignInCode,
   sendPasswordReset,
+  getServerTime,
   paymentWebhook,
   sweep,
 } = cloudFunctions(adapters, SECRET_NAMES);

@@ -55,28 +55,31 @@ async function allowedTo(db, name) {
 }
 
 const READ_ALL = ['get', 'list', 'listOwned'];
+const BACK_OFFICE_ONLY = ['vehicles', 'config', 'events', 'landmarks', 'payouts', 'people'];
+const SERVER_ONLY = ['requests', 'limits', 'challenges', 'payoutAccounts', 'keys', 'scans', 'devLedger'];
 
 it.each([
-  ...['brands', 'models', 'plans', 'pickupPoints', 'stations'].map((name) => [name, READ_ALL, READ_ALL]),
-  ...['rentals', 'payments', 'refunds', 'swaps', 'co2Records'].map((name) => [name, ['get', 'listOwned'], []]),
-  ['users', ['get', 'update'], []],
-  ['accounts', ['get'], []],
-  ['batteries', ['get'], []],
-  ...['vehicles', 'config', 'events', 'requests', 'limits', 'challenges', 'devLedger', 'devOutbox'].map((name) => [
+  ...['brands', 'models', 'plans', 'pickupPoints', 'stations', 'packs', 'packParts'].map((name) => [
     name,
-    [],
-    [],
+    READ_ALL,
+    READ_ALL,
+    READ_ALL,
   ]),
+  ...['rentals', 'payments', 'refunds', 'swaps', 'co2Records'].map((name) => [name, ['get', 'listOwned'], [], []]),
+  ['users', ['get', 'update'], [], []],
+  ['accounts', ['get'], [], ['get']],
+  ['batteries', ['get'], [], []],
+  ...[...BACK_OFFICE_ONLY, ...SERVER_ONLY].map((name) => [name, [], [], []]),
 ])(
-  '%s: the owner may %j, another rider %j, and nobody or a deleted rider nothing',
-  async (name, ownerMay, otherMay) => {
+  '%s: the owner may %j, another rider %j, the owner once deleted %j, and nobody else anything',
+  async (name, ownerMay, otherMay, deletedMay) => {
     await seed('accounts/owner', { deleted: false, batteryId: 'owner' });
     await seed(`${name}/owner`, name === 'users' ? profile() : { userId: 'owner' });
     expect(await allowedTo(owner, name)).toEqual(ownerMay);
     expect(await allowedTo(other, name)).toEqual(otherMay);
     expect(await allowedTo(nobody, name)).toEqual([]);
     await seed('accounts/owner', { deleted: true });
-    expect(await allowedTo(owner, name)).toEqual([]);
+    expect(await allowedTo(owner, name)).toEqual(deletedMay);
   },
 );
 
@@ -89,13 +92,16 @@ it('closes a battery to a rider once it leaves their bike, and lets no rider mak
 describe('a profile', () => {
   const user = doc(owner, 'users/owner');
 
-  it.each([{}, { licenceExpiry: '2030-01-31' }, { fullName: 'ก'.repeat(120) }])(
-    'is created by its owner alone with %j',
-    async (changes) => {
-      expect(await isAllowed(setDoc(doc(other, 'users/owner'), profile({ ...changes, authUid: 'other' })))).toBe(false);
-      expect(await isAllowed(setDoc(user, profile(changes)))).toBe(true);
-    },
-  );
+  it.each([
+    {},
+    { licenceExpiry: '2030-01-31' },
+    { fullName: 'ก'.repeat(120) },
+    { starredStationIds: [] },
+    { starredStationIds: ['ตู้ 1', '7', 'x'.repeat(200), ...Array(17).fill('a')] },
+  ])('is created by its owner alone with %j', async (changes) => {
+    expect(await isAllowed(setDoc(doc(other, 'users/owner'), profile({ ...changes, authUid: 'other' })))).toBe(false);
+    expect(await isAllowed(setDoc(user, profile(changes)))).toBe(true);
+  });
 
   it.each([
     { authUid: 'other' },
@@ -111,6 +117,9 @@ describe('a profile', () => {
     { licenceExpiry: 2030 },
     { language: 'fr' },
     { notifications: 'yes' },
+    ...['hub', null, [7], ['a', null], [{}], [''], ['a', ''], ['a/b'], ['x'.repeat(201)], Array(21).fill('a')].map(
+      (starredStationIds) => ({ starredStationIds }),
+    ),
   ])('is neither created nor updated with %j', async (changes) => {
     expect(await isAllowed(setDoc(user, profile(changes)))).toBe(false);
     await setDoc(user, profile());

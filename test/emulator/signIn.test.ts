@@ -14,6 +14,10 @@ async function askForCode(phone = '0812345678') {
   return { ...record, phone, code: /\d{6}/.exec((await latestMessages(world.db))[0].text)[0] };
 }
 
+it('tells the server’s time to a caller who is not signed in', async () => {
+  expect(await call('getServerTime', {})).toEqual({ record: { now: world.now } });
+});
+
 describe('a sign-in code', () => {
   it('signs in one user however the number is typed, never the rider who merely lists it in a profile', async () => {
     const uids = new Set();
