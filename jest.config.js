@@ -13,6 +13,7 @@ const shippedAsModules = [
   '@shopify/flash-list',
   'supercluster',
   'kdbush',
+  'flatqueue',
 ];
 
 const project = (platform) => {
