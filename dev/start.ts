@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { MINUTE_MS } from '../domain/time';
+import { keepPacked } from '../functions/src/packs';
 import { backendInProcess } from './backend/inProcess';
 import { printMessages } from './backend/outbox';
 import { keepBikesReporting } from './backOffice/bikes';
@@ -69,7 +70,10 @@ launch(async () => {
   keepStockMoving(db, stations);
   keepBikesReporting(db);
   printMessages(db);
-  repeat(MINUTE_MS, backendInProcess(localAdmin()).backend.sweep);
+  // The emulator fires no schedules.
+  const { backend, context } = backendInProcess(localAdmin());
+  repeat(MINUTE_MS, backend.sweep);
+  repeat(1000, () => keepPacked(context));
 
   console.log(`\nPaiTor is running with ${stations.length} stations. Ctrl-C stops it.\n`);
   console.log(`  App          http://localhost:${APP_PORT}`);

@@ -12,6 +12,7 @@ export interface Bounds {
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS = Math.PI / 180;
+const KM_A_DEGREE = EARTH_RADIUS_KM * RADIANS;
 
 // Our assumption, not a measurement: roads are 1.4 times the straight line, ridden at 22 km/h.
 const ROAD_FACTOR = 1.4;
@@ -37,6 +38,63 @@ export function nearestFirst<Place extends Point>(places: readonly Place[], from
     .map((place) => ({ place, km: distanceKm(from, place) }))
     .sort((a, b) => a.km - b.km)
     .map(({ place }) => place);
+}
+
+/** The first few of `nearestFirst` that are wanted, without measuring or sorting a whole network. */
+export function nearest<Place extends Point>(
+  places: readonly Place[],
+  from: Point,
+  count: number,
+  isWanted: (place: Place) => boolean = () => true,
+): Place[] {
+  const found: { place: Place; km: number }[] = [];
+  let searchedKm = -1;
+  // Widening rings: in a city the first holds enough, and two comparisons pass over the rest of the country.
+  for (const reachKm of [3, 15, 100, Infinity]) {
+    const { south, west, north, east } = boundsAround(from, reachKm);
+    for (const place of places) {
+      if (place.lat < south || place.lat > north || place.lng < west || place.lng > east) continue;
+      const km = distanceKm(from, place);
+      if (km > searchedKm && km <= reachKm && isWanted(place)) found.push({ place, km });
+    }
+    if (found.length >= count) break;
+    searchedKm = reachKm;
+  }
+  return found
+    .sort((a, b) => a.km - b.km)
+    .slice(0, count)
+    .map(({ place }) => place);
+}
+
+/** A box that holds every point within the distance. */
+function boundsAround({ lat, lng }: Point, km: number): Bounds {
+  const up = km / KM_A_DEGREE;
+  const across = up / Math.cos(Math.min(90, Math.abs(lat) + up) * RADIANS);
+  const isWrapped = Math.abs(lng) + across > 180;
+  return {
+    south: lat - up,
+    north: lat + up,
+    west: isWrapped ? -180 : lng - across,
+    east: isWrapped ? 180 : lng + across,
+  };
+}
+
+export function boundsOf(points: readonly Point[]): Bounds {
+  const box: Bounds = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lng } of points) {
+    box.south = Math.min(box.south, lat);
+    box.north = Math.max(box.north, lat);
+    box.west = Math.min(box.west, lng);
+    box.east = Math.max(box.east, lng);
+  }
+  return box;
+}
+
+/** Zero inside the box. */
+export function distanceToBoundsKm(from: Point, { south, west, north, east }: Bounds): number {
+  const lat = Math.min(north, Math.max(south, from.lat));
+  const lng = Math.min(east, Math.max(west, from.lng));
+  return distanceKm(from, { lat, lng });
 }
 
 export function isInside(point: Point, bounds: Bounds): boolean {

@@ -28,12 +28,3 @@ export function placeOf({ id, name, nameEn, address, addressEn, lat, lng, hours,
 export function reportOf({ chargedAvailable, updatedAt, active }: StationDocument): StockReport {
   return { charged: chargedAvailable, updatedAt, isInService: active !== false };
 }
-
-export interface StationReport {
-  station: Station;
-  stock: StockReport;
-}
-
-export function splitStock(document: StationDocument): StationReport {
-  return { station: placeOf(document), stock: reportOf(document) };
-}

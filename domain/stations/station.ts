@@ -12,14 +12,25 @@ export interface Station extends Point {
   qrCode?: string;
 }
 
-export interface Stock {
+export interface StockReport {
   /** Null when the back office gave no usable count. It is never shown as zero. */
   charged: number | null;
   updatedAt: number | null;
+  isInService: boolean;
 }
 
-export interface StockReport extends Stock {
-  isInService: boolean;
+export interface Stock extends StockReport {
+  /** It has not reported for an hour while others have. */
+  isSilent: boolean;
+}
+
+/** By station id. A station keeps the same object until its stock changes, so one new count redraws one row. */
+export type StockTable = ReadonlyMap<string, Stock>;
+
+const UNKNOWN_STOCK: Stock = { charged: null, updatedAt: null, isInService: true, isSilent: false };
+
+export function stockOf(table: StockTable, { id }: Station): Stock {
+  return table.get(id) ?? UNKNOWN_STOCK;
 }
 
 export function placeName(place: { name: string; nameEn?: string | null }, language: Language): string {

@@ -1,47 +1,63 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import type { Point } from '../../domain/geo';
-import { nearestUsable } from '../../domain/stations/availability';
-import type { Station } from '../../domain/stations/station';
+import { useCallback, useMemo, useState } from 'react';
+import { nearest, type Point } from '../../domain/geo';
+import { whyUnusable } from '../../domain/stations/availability';
+import { stockOf, type Station } from '../../domain/stations/station';
 import { online } from '../services/connectionService';
-import { stationFeed } from '../services/stationService';
+import { followStation, refreshStations, stationNetwork } from '../services/stationService';
+import type { StationNetwork } from '../types/stations';
 import type { Surroundings } from '../types/surroundings';
+import { useAction } from './useAction';
 import { useNow } from './useNow';
 import { useObservable } from './useObservable';
 import { useBattery } from './useRecords';
 
-/** Null, and deaf to changes, while it is not needed. */
-export function useStockedIds(needed: boolean): ReadonlySet<string> | null {
-  const { subscribe, get } = stationFeed.stock.stockedIds;
-  return useSyncExternalStore(subscribe, () => (needed ? get() : null));
+// Paging and typing pass over many stations that are not worth a read.
+const SETTLE_MS = 300;
+
+export function useStationNetwork(): StationNetwork {
+  return useObservable(stationNetwork);
 }
 
-/** Keeps these stations live while the screen is in view. */
-export function useLiveStock(stations: readonly Station[]): void {
-  // A document id cannot hold a slash.
-  const ids = stations.map(({ id }) => id).join('/');
-  useFocusEffect(useCallback(() => (ids ? stationFeed.watchList.add(ids.split('/')) : undefined), [ids]));
+export function useStationRefresh(): { isRefreshing: boolean; refresh(): void } {
+  const { busy, run } = useAction();
+  return { isRefreshing: busy, refresh: () => void run(refreshStations) };
 }
 
-/** The nearest stations that are open and stocked, kept live. */
-export function useNearestUsable(from: Point | null, now: number, count: number): Station[] {
-  const stations = useObservable(stationFeed.stations);
-  const stockedIds = useStockedIds(from !== null);
-  const { usable, contenders } = useMemo(
-    () =>
-      stations && from && stockedIds
-        ? nearestUsable(stations, from, stockedIds, now, count)
-        : { usable: [], contenders: [] },
-    [stations, from, stockedIds, now, count],
+/** Keeps one station right to the second while the screen is in view. Only the server can say that it is gone. */
+export function useLiveStation(id: string | undefined): { isGone: boolean } {
+  const [goneId, setGoneId] = useState<string | null>(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (id === undefined) return undefined;
+      let stop: (() => void) | undefined;
+      const timer = setTimeout(
+        () => (stop = followStation(id, (isListed) => setGoneId(isListed ? null : id))),
+        SETTLE_MS,
+      );
+      return () => {
+        clearTimeout(timer);
+        stop?.();
+      };
+    }, [id]),
   );
-  useLiveStock(contenders);
+  return { isGone: id === goneId };
+}
+
+/** The nearest usable stations. The first is kept live. */
+export function useNearestUsable(from: Point | null, { position, now }: Surroundings, count: number): Station[] {
+  const { stations, stock } = useStationNetwork();
+  const usable = useMemo(() => {
+    if (!stations || !from) return [];
+    return nearest(stations, from, count, (station) => !whyUnusable(station, stockOf(stock, station), position, now));
+  }, [stations, stock, from, position, now, count]);
+  useLiveStation(usable[0]?.id);
   return usable;
 }
 
 export function useSurroundings(position: Point | null): Surroundings {
   const now = useNow();
-  const isOnline = useObservable(online);
-  const live = !useObservable(stationFeed.failing) && isOnline;
+  const live = useObservable(online);
   const rangeKm = useBattery().value?.estRangeKm ?? null;
-  return useMemo(() => ({ stock: stationFeed.stock, position, rangeKm, now, live }), [position, rangeKm, now, live]);
+  return useMemo(() => ({ position, rangeKm, now, live }), [position, rangeKm, now, live]);
 }

@@ -1,10 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { usePaymentRecheck } from '../hooks/usePaymentRecheck';
-import { usePreferenceSync } from '../hooks/usePreferenceSync';
-import { useHistory } from '../hooks/useRecords';
-import { useReminders } from '../hooks/useReminders';
+import { useBackgroundWork } from '../hooks/useBackgroundWork';
 import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { ProfileScreen } from '../screens/Profile';
@@ -21,12 +18,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 /** What goes on whichever screen is open. */
 function Background(): null {
-  usePreferenceSync();
-  usePaymentRecheck();
-  useReminders();
-  // Keeps their saved copies current for when the signal goes.
-  useHistory('rentals');
-  useHistory('swaps');
+  useBackgroundWork();
   return null;
 }
 

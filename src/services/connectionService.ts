@@ -46,10 +46,13 @@ export function onForeground(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function onBackground(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => state === 'background' && listener());
-  return () => subscription.remove();
-}
+export const isOnScreen: Observable<boolean> = {
+  get: () => AppState.currentState !== 'background',
+  subscribe(onChange) {
+    const subscription = AppState.addEventListener('change', onChange);
+    return () => subscription.remove();
+  },
+};
 
 /** Calls back whenever the app may have missed something: on its return to the screen, or to the network. */
 export function onResume(listener: () => void): () => void {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { savedPacks } from './SavedPack';
 
 const FORMAT_VERSION = 1;
 const PREFIX = 'saved/';
@@ -65,6 +66,8 @@ async function write(name: string, items: readonly unknown[], notes: unknown, li
     await removeKeys((key) => key.startsWith(`${PREFIX}${name}#`) && !rows.some(([kept]) => kept === key));
     return whole;
   } catch (error) {
+    // Stations and landmarks can be fetched again, so they give way to the rider's own records.
+    if (await savedPacks.stations.dropFarthestPart().catch(() => false)) return write(name, items, notes, limitBytes);
     if (bytes > DEFAULT_LIMIT_BYTES) return write(name, items, notes, bytes / 2);
     console.warn(`Could not save ${name}`, error);
     return false;

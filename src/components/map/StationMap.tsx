@@ -1,10 +1,10 @@
-import { memo, useEffect, useMemo, type ReactNode } from 'react';
-import type { Station } from '../../../domain/stations/station';
+import { memo, useMemo, type ReactNode } from 'react';
+import { stockOf, type Station, type StockTable } from '../../../domain/stations/station';
 import type { Surroundings } from '../../types/surroundings';
 import { useLatestCallback } from '../useLatestCallback';
 import { useReducedMotion } from '../useReducedMotion';
 import type { Aim, Frame } from './camera';
-import { groupStations, hiddenInView, splitCamera } from './clusters';
+import { groupStations, splitCamera } from './clusters';
 import { ClusterMarker, RiderDot, StationPin } from './markers';
 import type { MapSurface } from './surface';
 import { useCamera } from './useCamera';
@@ -13,8 +13,7 @@ export interface StationMapProps extends Frame {
   surface: MapSurface;
   /** Those that pass the search and the filters. */
   stations: readonly Station[];
-  /** Those that would, if they had stock. */
-  outOfStock: readonly Station[];
+  stock: StockTable;
   selected: Station | null;
   aim: Aim;
   surroundings: Surroundings;
@@ -23,13 +22,11 @@ export interface StationMapProps extends Frame {
   onSameSpot(stations: Station[]): void;
   onPress(): void;
   onLoaded(): void;
-  /** The stations whose stock can change what the map shows. */
-  onInView(stations: Station[]): void;
 }
 
 export const StationMap = memo(function StationMap(props: StationMapProps): ReactNode {
-  const { surface, stations, outOfStock, selected, aim, covered, width, height, top, bottom, onInView } = props;
-  const { position, stock, now } = props.surroundings;
+  const { surface, stations, stock, selected, aim, covered, width, height, top, bottom } = props;
+  const { position, now } = props.surroundings;
   const frame = useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
   const scene = useMemo(
     () => ({ aim, frame, stations, selected, position }),
@@ -41,10 +38,6 @@ export const StationMap = memo(function StationMap(props: StationMapProps): Reac
   // The list covers the map while the rider types, so typing never waits for clustering.
   const groups = useMemo(() => (covered ? [] : grouping(settled, frame)), [covered, grouping, settled, frame]);
   const pins = useMemo(() => groups.filter(({ size }) => size === 1).flatMap((group) => group.members()), [groups]);
-
-  useEffect(() => {
-    if (!covered) onInView([...pins, ...hiddenInView(outOfStock, groups, settled, frame)]);
-  }, [covered, pins, outOfStock, groups, settled, frame, onInView]);
 
   const openCluster = useLatestCallback((key: string) => {
     const members = groups.find((group) => group.key === key)?.members();
@@ -77,7 +70,7 @@ export const StationMap = memo(function StationMap(props: StationMapProps): Reac
         <StationPin
           key={station.id}
           station={station}
-          stock={stock}
+          stock={stockOf(stock, station)}
           now={now}
           selected={station.id === selected?.id}
           onSelect={props.onSelect}

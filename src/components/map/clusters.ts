@@ -2,13 +2,12 @@ import Supercluster from 'supercluster';
 import { isInside, nearestFirst, type Bounds, type Point } from '../../../domain/geo';
 import type { Station } from '../../../domain/stations/station';
 import { fitCamera, MAX_ZOOM, visibleBounds, type Camera, type Frame } from './camera';
-import { extentOf, toPixel, WORLD_SIZE } from './projection';
+import { extentOf, WORLD_SIZE } from './projection';
 import { MAX_GROUPS } from './surface';
 
 const RADIUS = 52;
 const OFFSCREEN_MARGIN = 48;
 const PATCH_MARGIN = 800;
-const MAX_HIDDEN_IN_CLUSTERS = 40;
 
 /** One station is drawn as a pin, and more as a cluster. */
 interface Group extends Point {
@@ -73,25 +72,4 @@ export function splitCamera(members: readonly Point[], current: Camera, frame: F
   if (splitsAt > MAX_ZOOM || current.zoom >= MAX_ZOOM) return null;
   const { center, zoom } = fitCamera(members, frame, MAX_ZOOM);
   return { center, zoom: Math.max(zoom, splitsAt) };
-}
-
-/** Stations in view that the stock filter hides. All that would come back as a pin, and the nearest of the rest. */
-export function hiddenInView(
-  hidden: readonly Station[],
-  groups: readonly Group[],
-  camera: Camera,
-  frame: Frame,
-): Station[] {
-  const bounds = visibleBounds(camera, frame, 0);
-  const clusters = groups.filter(({ size }) => size > 1).map((group) => toPixel(group, camera.zoom));
-  const alone: Station[] = [];
-  const inClusters: Station[] = [];
-  for (const station of nearestFirst(
-    hidden.filter((station) => isInside(station, bounds)),
-    camera.center,
-  )) {
-    const { x, y } = toPixel(station, camera.zoom);
-    (clusters.some((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < RADIUS) ? inClusters : alone).push(station);
-  }
-  return [...alone, ...inClusters.slice(0, MAX_HIDDEN_IN_CLUSTERS)];
 }

@@ -1,11 +1,9 @@
 import { memo, use, type ReactNode } from 'react';
 import type { Point } from '../../../domain/geo';
 import { isOpenAt } from '../../../domain/hours';
-import { placeName, type Station } from '../../../domain/stations/station';
+import { placeName, type Station, type Stock } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
-import type { StockSource } from '../../types/stations';
 import { describeCount } from '../stations/describe';
-import { useStock } from '../stations/useStock';
 import { markerImages } from './markerImages';
 import { clusterLook, imageBox, imageName, pinLook, RIDER_LOOK, type MarkerLook } from './pins';
 import { LAYERS, MapSurfaceContext, type MarkerProps } from './surface';
@@ -21,7 +19,7 @@ function Drawn({
 
 interface PinProps {
   station: Station;
-  stock: StockSource;
+  stock: Stock;
   now: number;
   selected: boolean;
   onSelect(station: Station): void;
@@ -29,7 +27,7 @@ interface PinProps {
 
 export const StationPin = memo(function StationPin({ station, stock, now, selected, onSelect }: PinProps): ReactNode {
   const { t, format } = useText();
-  const { charged } = useStock(stock, station.id);
+  const { charged } = stock;
   const closed = isOpenAt(station.hours, now) === false;
   return (
     <Drawn

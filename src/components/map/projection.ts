@@ -1,4 +1,4 @@
-import type { Bounds, Point } from '../../../domain/geo';
+import { boundsOf, type Point } from '../../../domain/geo';
 
 /** Web Mercator, as Google Maps counts zoom: the world is 256 points wide at zoom 0. */
 export const WORLD_SIZE = 256;
@@ -20,13 +20,7 @@ export function toPoint({ x, y }: Pixel, zoom: number): Point {
 
 /** The middle and the size, at zoom 0, of the box around the points. */
 export function extentOf(points: readonly Point[]): { center: Point; width: number; height: number } {
-  const box: Bounds = { south: 90, west: 180, north: -90, east: -180 };
-  for (const { lat, lng } of points) {
-    box.south = Math.min(box.south, lat);
-    box.north = Math.max(box.north, lat);
-    box.west = Math.min(box.west, lng);
-    box.east = Math.max(box.east, lng);
-  }
+  const box = boundsOf(points);
   const from = toPixel({ lat: box.north, lng: box.west }, 0);
   const to = toPixel({ lat: box.south, lng: box.east }, 0);
   return {

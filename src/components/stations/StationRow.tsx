@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SearchResult } from '../../../domain/search';
 import { areaOf } from '../../../domain/stations/area';
-import { stationAddress, placeName, type Station } from '../../../domain/stations/station';
+import { stationAddress, placeName, type Station, type Stock } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
 import { colors, radii, space } from '../../styles/theme';
 import type { Surroundings } from '../../types/surroundings';
@@ -17,6 +17,7 @@ type Highlight = SearchResult['highlight'];
 
 interface Props {
   station: Station;
+  stock: Stock;
   surroundings: Surroundings;
   highlight?: Highlight;
   closeMatch?: boolean;
@@ -42,13 +43,14 @@ function secondLine(
 
 export const StationRow = memo(function StationRow({
   station,
+  stock,
   surroundings,
   highlight = noHighlight,
   closeMatch,
   onPress,
 }: Props): ReactNode {
   const { t, format } = useText();
-  const { charged, opening, km, range, doubtful } = useStationFacts(station, surroundings);
+  const { charged, opening, km, range, doubtful } = useStationFacts(station, stock, surroundings);
   const name = placeName(station, format.language);
   const nameRanges = highlight(name);
   const area = areaOf(stationAddress(station, format.language));

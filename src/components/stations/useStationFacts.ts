@@ -4,7 +4,6 @@ import { openingAt, type Opening } from '../../../domain/hours';
 import { rangeWarning, type RangeWarning } from '../../../domain/rentals/swaps';
 import type { Station, Stock } from '../../../domain/stations/station';
 import type { Surroundings } from '../../types/surroundings';
-import { useStock } from './useStock';
 
 interface StationFacts extends Stock {
   opening: Opening;
@@ -15,12 +14,15 @@ interface StationFacts extends Stock {
   doubtful: boolean;
 }
 
-export function useStationFacts(station: Station, { stock, position, rangeKm, now, live }: Surroundings): StationFacts {
-  const { charged, updatedAt } = useStock(stock, station.id);
+export function useStationFacts(
+  station: Station,
+  stock: Stock,
+  { position, rangeKm, now, live }: Surroundings,
+): StationFacts {
+  const { charged, updatedAt } = stock;
   const km = position && distanceKm(position, station);
   return {
-    charged,
-    updatedAt,
+    ...stock,
     opening: openingAt(station.hours, now),
     km,
     range: km === null || rangeKm === null ? null : rangeWarning(km, rangeKm),

@@ -7,11 +7,9 @@ import { MapSurfaceContext } from '../../components/map/surface';
 import { Notice } from '../../components/Notice';
 import type { SheetFrame } from '../../components/Sheet';
 import { useLatestCallback } from '../../components/useLatestCallback';
-import { useObservable } from '../../hooks/useObservable';
-import { useSurroundings } from '../../hooks/useStations';
+import { useLiveStation, useStationNetwork, useSurroundings } from '../../hooks/useStations';
 import { useUiDispatch, useUiState } from '../../hooks/useStore';
 import { useLocationState } from '../../hooks/useLocationState';
-import { stationFeed } from '../../services/stationService';
 import { searchUsed } from '../../store/slices/finderSlice';
 import { colors, shadows, space } from '../../styles/theme';
 import type { TabProps } from '../../types/routes';
@@ -37,7 +35,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
   const filters = useUiState((state) => state.finder.filters);
   const view = useUiState((state) => state.finder.view);
   const [finder, send] = useFinder(screen);
-  const stations = useObservable(stationFeed.stations);
+  const { stations, stock } = useStationNetwork();
   const { position, status: location } = useLocationState('once');
   const surroundings = useSurroundings(position);
   const query = tidyTyped(finder.query);
@@ -60,7 +58,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
   const keepsList = finder.typing || !hasMap || view === 'list';
   const inList = keepsList && !(hasMap && hasSheet);
 
-  const stationGone = stations !== null && finder.selectedId !== undefined && !selected;
+  const stationGone = useLiveStation(finder.selectedId).isGone;
   const advice = useAdvice({ results, location, map, live: surroundings.live, stationGone, inList }, send);
 
   const [size, setSize] = useState<LayoutRectangle | null>(null);
@@ -103,7 +101,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
           top={layout.top}
           bottom={layout.sheetHeight || THUMB_BAR_HEIGHT}
           stations={results.shown}
-          outOfStock={results.outOfStock}
+          stock={stock}
           selected={selected}
           aim={finder.aim}
           surroundings={surroundings}

@@ -5,6 +5,8 @@ import { ScriptedRider } from '../../../dev/seed/ScriptedRider';
 import { writeStations } from '../../../dev/seed/stations';
 import { PROJECT_ID } from '../../../dev/stack/addresses';
 import { localAdmin } from '../../../dev/stack/admin';
+import { packCatalogue } from '../../../functions/src/packs/catalogue';
+import { packStations } from '../../../functions/src/packs/stations';
 import { emptyFirestore } from '../../support/emulator';
 import { away, station } from '../../support/places';
 import { button, field, option } from './fixtures';
@@ -21,6 +23,9 @@ export const SWAP_STATIONS = [
   station('far', { name: 'ตู้รังสิต', nameEn: 'Rangsit Far', ...away(25), chargedAvailable: 9 }),
 ];
 
+/** What the scheduled function does every 15 seconds. */
+export const repack = () => packStations(local.context);
+
 export async function resetBackend(stations = SWAP_STATIONS) {
   await emptyFirestore(PROJECT_ID);
   await Promise.all([
@@ -28,9 +33,10 @@ export async function resetBackend(stations = SWAP_STATIONS) {
     writeStationBatteries(db, SWAP_STATIONS),
     writeCatalogue(db, process.env.APP_URL, 1),
   ]);
+  await Promise.all([repack(), packCatalogue(local.context)]);
 }
 
-export const setStock = (id, chargedAvailable) => db.doc(`stations/${id}`).update({ chargedAvailable });
+export const setStock = (id, chargedAvailable) => db.doc(`stations/${id}`).update({ chargedAvailable }).then(repack);
 export const stored = async (name) =>
   (await db.collection(name).get()).docs.map((doc) => ({ id: doc.id, ...doc.data() }));
 export const sweepIn = (ms) => backendInProcess(localAdmin(), () => Date.now() + ms).backend.sweep();

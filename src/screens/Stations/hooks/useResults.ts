@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { nearestFirst, type Point } from '../../../../domain/geo';
 import { buildStationIndex, type SearchResult, type StationIndex } from '../../../../domain/search';
-import { notClosedAt, type Filters } from '../../../../domain/stations/filters';
+import { stationFilter, type Filters } from '../../../../domain/stations/filters';
 import { byName } from '../../../../domain/stations/order';
 import type { Station } from '../../../../domain/stations/station';
-import { useStockedIds } from '../../../hooks/useStations';
+import { useStationNetwork } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
 
 const INDEX_AFTER_MS = 400;
@@ -15,10 +15,7 @@ export interface Results {
   closeIds: ReadonlySet<string>;
   /** How many match the query, before the filters. */
   matchCount: number;
-  /** In order, before the stock filter. */
-  candidates: readonly Station[];
   shown: readonly Station[];
-  outOfStock: readonly Station[];
 }
 
 const indexes = new WeakMap<readonly Station[], StationIndex>();
@@ -37,8 +34,7 @@ export function useResults(
   now: number,
 ): Results {
   const { language } = useText().format;
-  const stockedIds = useStockedIds(filters.charged);
-  const openAt = filters.openNow ? now : null;
+  const { stock } = useStationNetwork();
 
   // After the first paint, and before the first keystroke.
   useEffect(() => {
@@ -54,14 +50,11 @@ export function useResults(
 
   return useMemo(() => {
     const matches = found?.hits.map((hit) => hit.station) ?? ordered;
-    const candidates = openAt === null ? matches : matches.filter(notClosedAt(openAt));
     return {
       found,
       closeIds: new Set(found?.hits.filter((hit) => hit.close).map((hit) => hit.station.id)),
       matchCount: matches.length,
-      candidates,
-      shown: stockedIds ? candidates.filter(({ id }) => stockedIds.has(id)) : candidates,
-      outOfStock: stockedIds ? candidates.filter(({ id }) => !stockedIds.has(id)) : [],
+      shown: matches.filter(stationFilter(filters, stock, now)),
     };
-  }, [found, ordered, openAt, stockedIds]);
+  }, [found, ordered, filters, stock, now]);
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { distanceKm } from '../../../../domain/geo';
-import type { Station } from '../../../../domain/stations/station';
+import { stockOf, type Station } from '../../../../domain/stations/station';
 import { StationRow } from '../../../components/stations/StationRow';
 import { Text } from '../../../components/Text';
-import { useNearestUsable } from '../../../hooks/useStations';
+import { useNearestUsable, useStationNetwork } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
 import type { Surroundings } from '../../../types/surroundings';
 
@@ -20,9 +20,10 @@ interface Props {
 
 export function Alternatives({ station, surroundings, onChoose }: Props): ReactNode {
   const { t } = useText();
-  const { position, now } = surroundings;
+  const { position } = surroundings;
+  const { stock } = useStationNetwork();
   const from = position && distanceKm(position, station) <= ON_THE_WAY_KM ? position : station;
-  const others = useNearestUsable(from, now, OFFERED + 1)
+  const others = useNearestUsable(from, surroundings, OFFERED + 1)
     .filter(({ id }) => id !== station.id)
     .slice(0, OFFERED);
   const title = from === station ? 'stations.nearStation' : 'stations.nearYou';
@@ -33,7 +34,13 @@ export function Alternatives({ station, surroundings, onChoose }: Props): ReactN
       </Text>
       <View>
         {others.map((other) => (
-          <StationRow key={other.id} station={other} surroundings={surroundings} onPress={onChoose} />
+          <StationRow
+            key={other.id}
+            station={other}
+            stock={stockOf(stock, other)}
+            surroundings={surroundings}
+            onPress={onChoose}
+          />
         ))}
       </View>
     </>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pending } from '../../../components/Pending';
-import { stationFeed } from '../../../services/stationService';
+import { useStationRefresh } from '../../../hooks/useStations';
 import { space } from '../../../styles/theme';
 
 export function FirstLoad({ failed }: { failed: boolean }): ReactNode {
+  const { refresh } = useStationRefresh();
   return (
     <View style={styles.pane}>
-      <Pending failed={failed} onRetry={() => void stationFeed.check()} />
+      <Pending failed={failed} onRetry={refresh} />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Station } from '../../../../domain/stations/station';
 import { ErrorBoundary } from '../../../components/ErrorBoundary';
 import { StationMap, type StationMapProps } from '../../../components/map/StationMap';
-import { useLiveStock } from '../../../hooks/useStations';
 import type { FinderEvent } from '../finderState';
 
 // Google's map may never say that its tiles have loaded.
@@ -17,9 +16,6 @@ interface Props extends Omit<StationMapProps, `on${string}`> {
 }
 
 export function MapPane({ send, onStatus, ...map }: Props): ReactNode {
-  const [inView, setInView] = useState<Station[]>([]);
-  useLiveStock(map.covered ? [] : inView);
-
   // A rider who keeps to the list never pays for loading the map.
   const [wanted, setWanted] = useState(false);
   if (!wanted && !map.covered) setWanted(true);
@@ -43,14 +39,7 @@ export function MapPane({ send, onStatus, ...map }: Props): ReactNode {
     <View testID="map" aria-hidden={map.covered} style={StyleSheet.absoluteFill}>
       <ErrorBoundary onError={() => onStatus('unavailable')}>
         {wanted && (
-          <StationMap
-            {...map}
-            onSelect={onSelect}
-            onSameSpot={onSameSpot}
-            onPress={onPress}
-            onLoaded={onLoaded}
-            onInView={setInView}
-          />
+          <StationMap {...map} onSelect={onSelect} onSameSpot={onSameSpot} onPress={onPress} onLoaded={onLoaded} />
         )}
       </ErrorBoundary>
     </View>

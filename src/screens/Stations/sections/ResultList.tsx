@@ -1,22 +1,18 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Refusal } from '../../../../domain/reasons';
-import type { Station } from '../../../../domain/stations/station';
+import { stockOf, type Station } from '../../../../domain/stations/station';
 import { EmptyState, type Advice } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { StationRow } from '../../../components/stations/StationRow';
 import { Text } from '../../../components/Text';
-import { useAction } from '../../../hooks/useAction';
-import { useLiveStock } from '../../../hooks/useStations';
+import { useStationNetwork, useStationRefresh } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
-import { stationFeed } from '../../../services/stationService';
 import { sizes, space } from '../../../styles/theme';
 import type { Surroundings } from '../../../types/surroundings';
 import type { Results } from '../hooks/useResults';
 import { useSteadyRows } from '../hooks/useSteadyRows';
-import { liveRows } from '../liveRows';
 
 // FlashList lays out every item that it is given, on every keystroke.
 const PAGE_ROWS = 60;
@@ -33,23 +29,17 @@ interface Props {
   children: ReactNode;
 }
 
-async function reloadStations(): Promise<void> {
-  await stationFeed.reload();
-  if (stationFeed.failing.get()) throw new Refusal('no_connection');
-}
-
 export function ResultList({ results, request, surroundings, whenEmpty, onChoose, children }: Props): ReactNode {
   const { t } = useText();
   const list = useRef<FlashListRef<Station>>(null);
   const { rows, finger } = useSteadyRows(results, request);
-  const { shown, candidates, found, closeIds } = rows;
-  const reloading = useAction();
-  const reload = (): void => void reloading.run(reloadStations);
+  const { shown, found, closeIds } = rows;
+  const { stock } = useStationNetwork();
+  const { isRefreshing, refresh } = useStationRefresh();
 
   const [firstVisible, setFirstVisible] = useState(0);
   const pages = Math.floor(firstVisible / PAGE_ROWS + 0.5) + 1;
   const data = useMemo(() => shown.slice(0, pages * PAGE_ROWS), [shown, pages]);
-  useLiveStock(useMemo(() => liveRows(candidates, shown, firstVisible), [candidates, shown, firstVisible]));
 
   const scrolledBy = useRef(0);
   useEffect(() => {
@@ -60,13 +50,14 @@ export function ResultList({ results, request, surroundings, whenEmpty, onChoose
     ({ item }) => (
       <StationRow
         station={item}
+        stock={stockOf(stock, item)}
         surroundings={surroundings}
         highlight={found?.highlight}
         closeMatch={closeIds.has(item.id)}
         onPress={onChoose}
       />
     ),
-    [surroundings, found, closeIds, onChoose],
+    [stock, surroundings, found, closeIds, onChoose],
   );
 
   const unsearchedOrder = surroundings.position ? 'distance' : 'name';
@@ -80,8 +71,8 @@ export function ResultList({ results, request, surroundings, whenEmpty, onChoose
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
-        refreshing={reloading.busy}
-        onRefresh={reload}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
         onScrollBeginDrag={finger.down}
         onScrollEndDrag={finger.up}
         onScroll={({ nativeEvent }) => {
@@ -103,8 +94,8 @@ export function ResultList({ results, request, surroundings, whenEmpty, onChoose
                   icon="refresh-outline"
                   color="secondary"
                   label={t('stations.refresh')}
-                  disabled={reloading.busy}
-                  onPress={reload}
+                  disabled={isRefreshing}
+                  onPress={refresh}
                 />
               )}
             </Row>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Station } from '../../../../domain/stations/station';
+import { stockOf, type Station } from '../../../../domain/stations/station';
 import { Sheet, type SheetFrame } from '../../../components/Sheet';
 import { StationRow } from '../../../components/stations/StationRow';
-import { useLiveStock } from '../../../hooks/useStations';
+import { useStationNetwork } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
 import type { Surroundings } from '../../../types/surroundings';
 
@@ -16,12 +16,18 @@ interface Props {
 
 export function SameSpotSheet({ stations, surroundings, frame, onChoose }: Props): ReactNode {
   const { t } = useText();
-  useLiveStock(stations);
+  const { stock } = useStationNetwork();
   return (
     <Sheet {...frame} title={t('stations.sameSpot', { size: stations.length })}>
       <View>
         {stations.map((station) => (
-          <StationRow key={station.id} station={station} surroundings={surroundings} onPress={onChoose} />
+          <StationRow
+            key={station.id}
+            station={station}
+            stock={stockOf(stock, station)}
+            surroundings={surroundings}
+            onPress={onChoose}
+          />
         ))}
       </View>
     </Sheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { closesBeforeArrival } from '../../../../domain/stations/availability';
-import { placeName, type Station } from '../../../../domain/stations/station';
+import { whyUnusable } from '../../../../domain/stations/availability';
+import { placeName, stockOf, type Station } from '../../../../domain/stations/station';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Sheet, type SheetFrame } from '../../../components/Sheet';
@@ -15,7 +15,7 @@ import {
 import { StockTile } from '../../../components/stations/StockTile';
 import { useStationFacts } from '../../../components/stations/useStationFacts';
 import { Text } from '../../../components/Text';
-import { useLiveStock } from '../../../hooks/useStations';
+import { useStationNetwork } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
 import type { Surroundings } from '../../../types/surroundings';
 import { Alternatives } from './Alternatives';
@@ -33,12 +33,12 @@ interface Props {
 export function StationSheet({ station, surroundings, frame, onChoose }: Props): ReactNode {
   const { t, format } = useText();
   const { now } = surroundings;
-  const facts = useStationFacts(station, surroundings);
+  const stock = stockOf(useStationNetwork().stock, station);
+  const facts = useStationFacts(station, stock, surroundings);
   const { charged, updatedAt, opening, km, range, doubtful } = facts;
-  useLiveStock([station]);
 
   const closed = opening.state === 'closed';
-  const closesFirst = km !== null && closesBeforeArrival(opening, km, now);
+  const obstacle = whyUnusable(station, stock, surroundings.position, now);
   const freshness = format.freshness(charged === null ? null : updatedAt, now, doubtful);
 
   return (
@@ -69,10 +69,8 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
         <StockTile charged={charged} closed={closed} />
       </Row>
       {range && <Notice tone={RANGE_TONES[range]} icon="battery-dead-outline" message={t(`stations.range.${range}`)} />}
-      {closesFirst && <Notice tone="warning" message={t('stations.closesFirst')} />}
-      {(closed || closesFirst || charged === 0) && (
-        <Alternatives station={station} surroundings={surroundings} onChoose={onChoose} />
-      )}
+      {obstacle === 'closesFirst' && <Notice tone="warning" message={t('stations.closesFirst')} />}
+      {obstacle && <Alternatives station={station} surroundings={surroundings} onChoose={onChoose} />}
       <StationAddress station={station} />
       <WeekHours hours={station.hours} now={now} />
     </Sheet>

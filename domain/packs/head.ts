@@ -1,0 +1,31 @@
+import type { Bounds } from '../geo';
+import type { Records } from '../records';
+import type { PartStock } from './stock';
+
+// A pack is a collection as phones read it: one head in `packs`, which lists its parts in `packParts`.
+
+export type PackName = 'stations' | 'landmarks';
+
+export const HEADS = 'packs';
+export const PARTS = 'packParts';
+
+export interface PartEntry {
+  /** A hash of its rows, so a part that a phone holds is never out of date, only no longer listed. */
+  id: string;
+  /** The sort key at which it starts. */
+  from: string;
+  bounds: Bounds;
+  /** Stations only. It is in the head because it changes all day, and the rows do not. */
+  stock?: PartStock;
+}
+
+export interface Head {
+  /** When the collection was read. */
+  readAt: number;
+  parts: PartEntry[];
+}
+
+export const CATALOGUE_COLLECTIONS = ['brands', 'models', 'plans', 'pickupPoints'] as const;
+
+/** Small enough to need no parts. */
+export type PackedCatalogue = { [Name in (typeof CATALOGUE_COLLECTIONS)[number]]: Records[Name][] };

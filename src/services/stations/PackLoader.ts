@@ -1,0 +1,118 @@
+import { distanceToBoundsKm, type Point } from '../../../domain/geo';
+import { unpack } from '../../../domain/packs/codec';
+import type { Head } from '../../../domain/packs/head';
+import type { SavedPack } from '../../storage/SavedPack';
+import { observable } from '../observable';
+
+// The first few parts hold the rider's surroundings. Later batches are larger, since each redraws the screen.
+const FIRST_BATCH = 4;
+const LATER_BATCH = 12;
+
+export interface PackState<Row> {
+  head: Head | null;
+  /** By id. One that the head no longer lists stays until all that it does list are here. */
+  parts: ReadonlyMap<string, readonly Row[]>;
+}
+
+export function missingParts({ head, parts }: PackState<unknown>): string[] {
+  return head?.parts.map(({ id }) => id).filter((id) => !parts.has(id)) ?? [];
+}
+
+/** Null when it is missing or damaged, which both end in fetching it again. */
+async function open<Value>(packed: string | null): Promise<Value | null> {
+  if (packed === null) return null;
+  // Unpacking is the slow step, so taps get a turn between parts.
+  await new Promise((resolve) => setTimeout(resolve));
+  try {
+    return unpack<Value>(packed);
+  } catch {
+    return null;
+  }
+}
+
+/** Holds one pack: first what the device saved, then whatever a head from the server lists beyond that. */
+export class PackLoader<Row> {
+  readonly state = observable<PackState<Row>>({ head: null, parts: new Map() });
+  private queue: Promise<unknown> = Promise.resolve();
+  private newestReadAt = 0;
+
+  constructor(
+    private readonly saved: SavedPack,
+    private readonly fetchPart: (id: string) => Promise<string | null>,
+    private readonly riderPosition: () => Point | null,
+  ) {}
+
+  restore(): Promise<void> {
+    return this.inTurn(async () => {
+      const head = await open<Head>(await this.saved.loadHead());
+      if (!this.state.get().head) this.state.set({ ...this.state.get(), head });
+      const untried = new Set(await this.saved.partIds());
+      await this.loadNearestFirst(untried, (id) => this.saved.loadPart(id));
+    });
+  }
+
+  /** Resolves when the parts that the head lists are here, or have failed to come. */
+  async accept(packedHead: string): Promise<void> {
+    const head = unpack<Head>(packedHead);
+    // The answer to a refresh can arrive after a newer head from the listener.
+    if (head.readAt >= this.newestReadAt) {
+      this.newestReadAt = head.readAt;
+      this.state.set({ ...this.state.get(), head });
+      void this.inTurn(() => this.saved.saveHead(packedHead));
+    }
+    await this.fetchMissing();
+  }
+
+  fetchMissing(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.loadNearestFirst(new Set(missingParts(this.state.get())), this.fetchPart, (id, packed) =>
+        this.saved.savePart(id, packed, this.nearestFirst()),
+      );
+      await this.dropUnlisted();
+    });
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const done = this.queue.then(work).catch((error: unknown) => console.warn('Could not open a pack', error));
+    this.queue = done;
+    return done;
+  }
+
+  private nearestFirst(): string[] {
+    const rider = this.riderPosition();
+    return (this.state.get().head?.parts ?? [])
+      .map(({ id, bounds }) => ({ id, km: rider ? distanceToBoundsKm(rider, bounds) : 0 }))
+      .sort((a, b) => a.km - b.km)
+      .map(({ id }) => id);
+  }
+
+  private async loadNearestFirst(
+    untried: Set<string>,
+    read: (id: string) => Promise<string | null>,
+    save?: (id: string, packed: string) => Promise<unknown>,
+  ): Promise<void> {
+    for (let size = FIRST_BATCH; untried.size > 0; size = LATER_BATCH) {
+      // Sorted again for each batch, since the first fix may have come meanwhile.
+      const batch = [...new Set([...this.nearestFirst(), ...untried])].filter((id) => untried.has(id)).slice(0, size);
+      const requests = new Map(batch.map((id) => [id, read(id).catch(() => null)]));
+      const parts = new Map(this.state.get().parts);
+      for (const [id, request] of requests) {
+        untried.delete(id);
+        const packed = await request;
+        const rows = await open<Row[]>(packed);
+        if (packed === null || !rows) continue;
+        parts.set(id, rows);
+        await save?.(id, packed);
+      }
+      if (parts.size > this.state.get().parts.size) this.state.set({ ...this.state.get(), parts });
+    }
+  }
+
+  private async dropUnlisted(): Promise<void> {
+    const { head, parts } = this.state.get();
+    if (!head || missingParts({ head, parts }).length > 0 || parts.size === head.parts.length) return;
+    const listed = new Set(head.parts.map(({ id }) => id));
+    this.state.set({ head, parts: new Map([...parts].filter(([id]) => listed.has(id))) });
+    await this.saved.removeParts((await this.saved.partIds()).filter((id) => !listed.has(id)));
+  }
+}
