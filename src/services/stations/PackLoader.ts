@@ -4,9 +4,9 @@ import type { Head } from '../../../domain/packs/head';
 import type { SavedPack } from '../../storage/SavedPack';
 import { observable } from '../observable';
 
-// The first few parts hold the rider's surroundings. Later batches are larger, since each redraws the screen.
-const FIRST_BATCH = 4;
-const LATER_BATCH = 12;
+// The parts around the rider come by themselves. The rest come in batches, since each batch redraws the screen.
+const SURROUNDINGS_KM = 2;
+const BATCH_SIZE = 8;
 
 export interface PackState<Row> {
   head: Head | null;
@@ -78,12 +78,21 @@ export class PackLoader<Row> {
     return done;
   }
 
-  private nearestFirst(): string[] {
+  private nearestFirst(withinKm = Infinity): string[] {
     const rider = this.riderPosition();
     return (this.state.get().head?.parts ?? [])
-      .map(({ id, bounds }) => ({ id, km: rider ? distanceToBoundsKm(rider, bounds) : 0 }))
+      .map(({ id, bounds }) => ({ id, km: rider ? distanceToBoundsKm(rider, bounds) : Number.MAX_VALUE }))
+      .filter(({ km }) => km <= withinKm)
       .sort((a, b) => a.km - b.km)
       .map(({ id }) => id);
+  }
+
+  /** Chosen afresh each time, since the first fix may have come meanwhile. */
+  private nextBatch(untried: Set<string>): string[] {
+    const around = this.nearestFirst(SURROUNDINGS_KM).filter((id) => untried.has(id));
+    if (around.length > 0) return around;
+    const listed = this.nearestFirst().filter((id) => untried.has(id));
+    return (listed.length > 0 ? listed : [...untried]).slice(0, BATCH_SIZE);
   }
 
   private async loadNearestFirst(
@@ -91,9 +100,8 @@ export class PackLoader<Row> {
     read: (id: string) => Promise<string | null>,
     save?: (id: string, packed: string) => Promise<unknown>,
   ): Promise<void> {
-    for (let size = FIRST_BATCH; untried.size > 0; size = LATER_BATCH) {
-      // Sorted again for each batch, since the first fix may have come meanwhile.
-      const batch = [...new Set([...this.nearestFirst(), ...untried])].filter((id) => untried.has(id)).slice(0, size);
+    while (untried.size > 0) {
+      const batch = this.nextBatch(untried);
       const requests = new Map(batch.map((id) => [id, read(id).catch(() => null)]));
       const parts = new Map(this.state.get().parts);
       for (const [id, request] of requests) {
