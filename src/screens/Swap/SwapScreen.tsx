@@ -8,13 +8,11 @@ import { Notice } from '../../components/Notice';
 import { Scanner } from '../../components/scanner/Scanner';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useObservable } from '../../hooks/useObservable';
 import { useOpenRental } from '../../hooks/useRecords';
-import { useLiveStock } from '../../hooks/useStations';
+import { useStationNetwork } from '../../hooks/useStations';
 import { useText } from '../../i18n/useText';
 import { sendAction } from '../../services/callService';
 import { requireConnection } from '../../services/connectionService';
-import { stationFeed } from '../../services/stationService';
 import type { StackProps } from '../../types/routes';
 import { Page } from '../shared/Page';
 
@@ -24,9 +22,8 @@ export function SwapScreen({ route, navigation }: StackProps<'Swap'>): ReactNode
   const { busy, run } = useAction();
   const [stationId, setStationId] = useState(route.params?.stationId);
   const rental = useOpenRental().value;
-  const stations = useObservable(stationFeed.stations);
+  const { stations } = useStationNetwork();
   const station = stations?.find(({ id }) => id === stationId);
-  useLiveStock(station ? [station] : []);
   const [stationCode, setStationCode] = useState<string | null>(null);
 
   async function take(code: string): Promise<void> {

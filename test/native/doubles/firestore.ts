@@ -1,3 +1,4 @@
+import { packedDocument } from './packs';
 import { events, phone, server } from './world';
 
 const isOffline = () => phone.isConnected === false || server.isStalled;
@@ -8,7 +9,7 @@ const until = (isMet) =>
 /** With no connection, the SDK's memory cache says that nothing exists, and reports no error. */
 function readDocument(path) {
   const [parent, id] = path.split('/');
-  const fields = isOffline() ? undefined : server.documents.get(path);
+  const fields = isOffline() ? undefined : (server.documents.get(path) ?? packedDocument(path));
   const ref = { path, parent: { id: parent } };
   return { id, fields, ref, data: () => fields, exists: () => fields !== undefined, metadata: metadata() };
 }
