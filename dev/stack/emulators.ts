@@ -41,3 +41,9 @@ export async function startEmulators(host: string): Promise<void> {
   const command = [...firebase, 'emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   await startService('emulators', command, /All emulators ready/, FOLDER);
 }
+
+export async function emptyFirestore(projectId: string): Promise<void> {
+  const url = `http://${LOOPBACK}:${EMULATOR_PORTS.firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`Could not empty ${projectId}: ${await response.text()}`);
+}

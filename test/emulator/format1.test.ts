@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 import { ScriptedRider } from '../../dev/seed/ScriptedRider';
+import { emptyFirestore } from '../../dev/stack/emulators';
 import { readRecord } from '../../domain/records';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { firestoreDocuments, FROZEN_AT, restoreFirestore } from '../fixtures/format1';
-import { emptyFirestore } from '../support/emulator';
 import { world } from '../support/world';
 
 const RIDER_RECORDS = /^(users|accounts|rentals|payments|refunds|swaps|co2Records)\//;

@@ -7,7 +7,7 @@ import { PROJECT_ID } from '../../../dev/stack/addresses';
 import { localAdmin } from '../../../dev/stack/admin';
 import { packCatalogue } from '../../../functions/src/packs/catalogue';
 import { packStations } from '../../../functions/src/packs/stations';
-import { emptyFirestore } from '../../support/emulator';
+import { emptyFirestore } from '../../../dev/stack/emulators';
 import { away, station } from '../../support/places';
 import { button, field, option } from './fixtures';
 

@@ -30,9 +30,19 @@ const TOWN = [
   place('twin-b', 'สยาม ข', 'Siam B', 'ปทุมวัน', away(1.5, -0.6), 5),
 ];
 
+/** Sets the page's clock, and has the server's agree with it from then on. */
+export async function setClocks(page, time) {
+  await page.clock.install({ time });
+  await page.route('**/getServerTime', async (route) => {
+    const now = await page.evaluate(() => Date.now()).catch(() => null);
+    const headers = { 'access-control-allow-origin': '*' };
+    await (now ? route.fulfill({ json: { result: { record: { now } } }, headers }) : route.abort());
+  });
+}
+
 export async function openStations(page, stations = TOWN) {
   await resetBackend(stations);
-  await page.clock.install({ time: EVENING });
+  await setClocks(page, EVENING);
   await signInNewRider(page);
   await tab(page, 'Stations').click();
 }
