@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { codeSchema } from './codes';
+import { codeSchema as code } from './codes';
 import { LANGUAGES } from './language';
 import type { Reason } from './reasons';
-import { PAYMENT_METHODS, PAYMENT_PURPOSES, type Payment, type Rental, type Swap } from './records/rider';
+import { isPosition } from './records/lenient';
+import { PAYMENT_METHODS, PAYMENT_PURPOSES, type Account, type Payment, type Rental, type Swap } from './records/rider';
 import { emailSchema } from './riders/email';
+import { payoutAccountSchema } from './riders/payout-account';
 import { phoneSchema, signInCodeSchema } from './riders/phone';
 import { idSchema as id } from './stored';
 
@@ -11,19 +13,49 @@ const requestId = z.string().regex(/^[\w-]{8,64}$/);
 const language = z.enum(LANGUAGES);
 /** `totalThb` is what the rider saw. The server sets the price, and refuses when the two differ. */
 const paying = { method: z.enum(PAYMENT_METHODS), totalThb: z.number().min(0) };
+/** Where the rider stands. GPS is never required, so one that makes no sense counts as none. */
+const position = z
+  .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
+  .refine(isPosition)
+  .nullable()
+  .catch(null)
+  .optional();
+const provedPhone = { challengeId: z.uuid(), phone: phoneSchema, code: signInCodeSchema };
+
+/** The callables that carry a request id, each with the collection of the record that it answers with. */
+export const ACTION_COLLECTIONS = {
+  createRental: 'rentals',
+  cancelRental: 'rentals',
+  confirmPickup: 'rentals',
+  reportBikeMissing: 'rentals',
+  returnRental: 'rentals',
+  swapBattery: 'swaps',
+  cancelSwap: 'swaps',
+  startPayment: 'payments',
+  abandonPayment: 'payments',
+} as const;
+
+export type ActionName = keyof typeof ACTION_COLLECTIONS;
 
 export const CALLABLE_INPUTS = {
   createRental: z.object({ requestId, planId: id, pickupPointId: id, startAt: z.int().nullable(), ...paying }),
   cancelRental: z.object({ requestId, rentalId: id }),
-  confirmPickup: z.object({ requestId, rentalId: id, code: codeSchema }),
-  returnRental: z.object({ requestId, rentalId: id, returnPointId: id, code: codeSchema }),
-  swapBattery: z.object({ requestId, stationId: id, stationCode: codeSchema, batteryCode: codeSchema }),
+  confirmPickup: z.object({ requestId, rentalId: id, code, position }),
+  reportBikeMissing: z.object({ requestId, rentalId: id, position }),
+  returnRental: z.object({ requestId, rentalId: id, returnPointId: id, code, position }),
+  /** The code says which station it is. `stationId` only saves looking for it. */
+  swapBattery: z.object({ requestId, stationId: id.nullish(), stationCode: code, batteryCode: code, position }),
+  cancelSwap: z.object({ requestId, swapId: id }),
   /** `targetId` is the swap's id for a swap fee, and otherwise the rental's. */
   startPayment: z.object({ requestId, purpose: z.enum(PAYMENT_PURPOSES), targetId: id, ...paying }),
+  abandonPayment: z.object({ requestId, paymentId: id }),
   recheckPayment: z.object({ paymentId: id }),
-  deleteAccount: z.object({}),
+  getRequestOutcome: z.object({ callable: z.enum(Object.keys(ACTION_COLLECTIONS) as ActionName[]), requestId }),
+  setPayoutAccount: z.object({ payoutAccount: payoutAccountSchema }),
+  deleteAccount: z.object({ payoutAccount: payoutAccountSchema.nullish() }),
   sendSignInCode: z.object({ phone: phoneSchema, language }),
-  checkSignInCode: z.object({ challengeId: z.uuid(), phone: phoneSchema, code: signInCodeSchema }),
+  checkSignInCode: z.object(provedPhone),
+  changePhone: z.object(provedPhone),
   sendPasswordReset: z.object({ email: emailSchema, language }),
   getServerTime: z.object({}),
 };
@@ -35,15 +67,22 @@ export interface Outputs {
   createRental: Rental;
   cancelRental: Rental;
   confirmPickup: Rental;
+  reportBikeMissing: Rental;
   returnRental: Rental;
   swapBattery: Swap;
+  cancelSwap: Swap;
   startPayment: Payment;
+  abandonPayment: Payment;
   recheckPayment: Payment;
+  getRequestOutcome: Rental | Swap | Payment | null;
+  setPayoutAccount: Account;
   deleteAccount: null;
   sendSignInCode: { challengeId: string };
   checkSignInCode: { token: string };
+  changePhone: { phone: string };
   sendPasswordReset: null;
   getServerTime: { now: number };
 }
 
-export type Answer<Name extends CallableName> = { record: Outputs[Name] } | { reason: Reason };
+/** A refusal by a limit says how long to wait. */
+export type Answer<Name extends CallableName> = { record: Outputs[Name] } | { reason: Reason; retryAfterMs?: number };

@@ -43,13 +43,31 @@ const REASONS = [
   'battery_taken',
   'swap_expired',
   'still_riding',
+  'point_closed',
+  'earliest_start_only',
+  'id_in_use',
+  'no_bike_refunded',
+  'too_many_swaps',
+  'too_many_payments',
+  'gateway_no_answer',
+  'station_out_of_service',
+  'station_not_ready',
+  'battery_not_ready',
+  'not_mobile',
+  'phone_in_use',
+  'session_revoked',
+  'payout_account_needed',
 ] as const;
 
 export type Reason = (typeof REASONS)[number];
 
 /** A request that was understood and turned down. The app has a sentence for every reason. */
 export class Refusal extends Error {
-  constructor(readonly reason: Reason) {
+  constructor(
+    readonly reason: Reason,
+    /** How long until a limit allows it. */
+    readonly retryAfterMs?: number,
+  ) {
     super(reason);
   }
 }

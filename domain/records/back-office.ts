@@ -63,8 +63,10 @@ export const vehicleSchema = z.object({
   status: lenientEnum(['available', 'reserved', 'rented', 'maintenance']),
   batteryId: orNull(id),
   odometerKm: orNull(lenientNumber(z.number())),
-  /** The rental that waits for it. The server writes this. */
+  /** The rental that waits for it, or whose return is unconfirmed. The server writes this. */
   reservedFor: orNull(id),
+  /** Set by the server. The bike is not offered, whatever its status, until the back office clears it. */
+  reviewFlag: orNull(z.enum(['reported_missing'])),
 });
 
 export const batterySchema = z.object({

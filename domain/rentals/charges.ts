@@ -8,16 +8,28 @@ interface ReturnCharges {
   extraFeeThb: number;
   refundThb: number;
   beyondDepositThb: number;
+  /** What is beyond the deposit is either owed or waived. */
+  owedThb: number;
+  waivedThb: number;
+}
+
+// Providers will not take less.
+const MIN_DEBT_THB = 20;
+
+export function waiveSmallDebt(debtThb: number): Pick<Rental, 'owedThb' | 'waivedThb'> {
+  return debtThb < MIN_DEBT_THB ? { owedThb: 0, waivedThb: debtThb } : { owedThb: debtThb, waivedThb: 0 };
 }
 
 export function returnCharges({ dueAt, lateFeePerDayThb, depositThb }: Rental, returnedAt: number): ReturnCharges {
   const daysLate = Math.max(0, Math.ceil((returnedAt - dueAt) / DAY_MS));
   const extraFeeThb = timesThb(lateFeePerDayThb, daysLate);
+  const beyondDepositThb = remainderThb(extraFeeThb, depositThb);
   return {
     daysLate,
     extraFeeThb,
     refundThb: remainderThb(depositThb, extraFeeThb),
-    beyondDepositThb: remainderThb(extraFeeThb, depositThb),
+    beyondDepositThb,
+    ...waiveSmallDebt(beyondDepositThb),
   };
 }
 

@@ -1,14 +1,18 @@
 import { sumThb } from '../money';
 import type { Factors } from '../records/back-office';
 import type { Rental, Savings } from '../records/rider';
-import { bangkokClock, bangkokMonth } from '../time';
+import { bangkokClock, bangkokMonth, DAY_MS } from '../time';
+
+const MAX_KM_A_DAY = 1000;
 
 const toThousandths = (value: number): number => Math.round(value * 1000) / 1000;
 
-/** Null when a reading is missing or the odometer ran backwards. */
-export function riddenKm({ odoStartKm, odoEndKm }: Pick<Rental, 'odoStartKm' | 'odoEndKm'>): number | null {
-  if (odoStartKm === null || odoEndKm === null || odoEndKm < odoStartKm) return null;
-  return toThousandths(odoEndKm - odoStartKm);
+/** Null when a reading is missing or the odometer ran backwards, or further than a bike can go. */
+export function riddenKm({ odoStartKm, odoEndKm, pickedUpAt, returnedAt }: Rental): number | null {
+  if (odoStartKm === null || odoEndKm === null || pickedUpAt === null || returnedAt === null) return null;
+  const km = toThousandths(odoEndKm - odoStartKm);
+  const daysStarted = Math.max(1, Math.ceil((returnedAt - pickedUpAt) / DAY_MS));
+  return km >= 0 && km <= daysStarted * MAX_KM_A_DAY ? km : null;
 }
 
 export function savingsOver(km: number, factors: Factors): Savings {
@@ -37,13 +41,13 @@ export interface MonthBar {
   kgAvoided: number;
 }
 
-const FEWEST_MONTHS = 6;
+const MIN_MONTHS = 6;
 
 /** Every Bangkok month from the first ride to now, the empty ones included. */
 export function monthBars(byMonth: Record<string, Savings>, now: number): MonthBar[] {
   const first = Object.keys(byMonth).sort()[0] ?? bangkokMonth(now);
   const bars: MonthBar[] = [];
-  for (let back = 0; back < FEWEST_MONTHS || (bars[0]?.month ?? first) > first; back++) {
+  for (let back = 0; back < MIN_MONTHS || (bars[0]?.month ?? first) > first; back++) {
     const month = bangkokClock(now).subtract(back, 'month').format('YYYY-MM');
     bars.unshift({ month, kgAvoided: byMonth[month]?.kgAvoided ?? 0 });
   }

@@ -3,7 +3,7 @@ import { isOpenAt } from '../hours';
 import type { Rental } from '../records/rider';
 import { MINUTE_MS } from '../time';
 
-export const CHARGED_PCT = 80;
+const CHARGED_PCT = 80;
 const LOW_PCT = 20;
 export const SWAP_HOLD_MS = 5 * MINUTE_MS;
 // Both the range and the road are estimates.
@@ -11,6 +11,10 @@ const COMFORTABLE_SHARE_OF_RANGE = 0.8;
 
 export function isLow({ chargePct }: { chargePct: number }): boolean {
   return chargePct < LOW_PCT;
+}
+
+export function isCharged({ chargePct }: { chargePct: number | null }): boolean {
+  return chargePct !== null && chargePct >= CHARGED_PCT;
 }
 
 export function swapsLeft({ includedSwaps, swapsUsed }: Rental): number {
@@ -29,6 +33,13 @@ export function stationObstacle(
 ): 'station_closed' | 'station_empty' | null {
   if (isOpenAt(hours, now) === false) return 'station_closed';
   return charged === 0 ? 'station_empty' : null;
+}
+
+export function swapObstacle(
+  { active, hours, chargedAvailable }: { active?: boolean | null; hours: string; chargedAvailable: number | null },
+  now: number,
+): 'station_out_of_service' | 'station_closed' | 'station_empty' | null {
+  return active === false ? 'station_out_of_service' : stationObstacle(hours, chargedAvailable, now);
 }
 
 export type RangeWarning = 'beyond' | 'barely';

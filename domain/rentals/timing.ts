@@ -1,4 +1,4 @@
-import type { Rental, RentalState } from '../records/rider';
+import type { Payment, Rental, RentalState } from '../records/rider';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 export const PAYMENT_WINDOW_MS = 15 * MINUTE_MS;
@@ -18,6 +18,10 @@ export function startHours(now: number): number[] {
     { length: FURTHEST_START_MS / HOUR_MS },
     (_, index) => now - (now % HOUR_MS) + (index + 1) * HOUR_MS,
   );
+}
+
+export function paymentExpiry({ expiresAt, createdAt }: Payment): number {
+  return expiresAt ?? createdAt + PAYMENT_WINDOW_MS;
 }
 
 export function dueAfter(startAt: number, days: number): number {

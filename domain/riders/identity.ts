@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { bareCode } from '../codes';
 import { tidyTyped } from '../typed-text';
 
-function hasThaiChecksum(digits: string): boolean {
+export function hasThaiChecksum(digits: string): boolean {
   const sum = [...digits.slice(0, 12)].reduce((total, digit, index) => total + Number(digit) * (13 - index), 0);
   return (11 - (sum % 11)) % 10 === Number(digits[12]);
 }

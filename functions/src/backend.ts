@@ -1,40 +1,45 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { CALLABLE_INPUTS, type Answer, type CallableName, type Input, type Outputs } from '../../domain/callables';
 import { Refusal } from '../../domain/reasons';
+import { changePhone } from './accounts/changePhone';
 import { deleteAccount } from './accounts/deleteAccount';
 import { sendPasswordReset } from './accounts/passwordReset';
 import { checkSignInCode, sendSignInCode } from './accounts/phoneSignIn';
-import type { Call, Context } from './context';
-import { recheckPayment, startPayment } from './payments/pay';
+import { getRequestOutcome, idempotent } from './accounts/runIdempotent';
+import type { Call, Caller, Context } from './context';
+import { abandonPayment, recheckPayment, startPayment } from './payments/pay';
 import { receiveWebhook } from './payments/webhook';
+import { setPayoutAccount } from './refunds/payoutAccounts';
 import { cancelRental } from './rentals/cancelRental';
-import { confirmPickup } from './rentals/confirmPickup';
 import { createRental } from './rentals/createRental';
+import { confirmPickup, reportBikeMissing } from './rentals/pickup';
 import { returnRental } from './rentals/returnRental';
-import { swapBattery } from './swaps/swapBattery';
+import { cancelSwap, swapBattery } from './swaps/swapBattery';
 import { sweep } from './sweep';
 
 const HANDLERS: { [Name in CallableName]: (call: Call, input: Input<Name>) => Promise<Outputs[Name]> } = {
   createRental,
-  cancelRental,
-  confirmPickup,
-  returnRental,
-  swapBattery,
+  cancelRental: idempotent('rentals', cancelRental),
+  confirmPickup: idempotent('rentals', confirmPickup),
+  reportBikeMissing: idempotent('rentals', reportBikeMissing),
+  returnRental: idempotent('rentals', returnRental),
+  swapBattery: idempotent('swaps', swapBattery),
+  cancelSwap: idempotent('swaps', cancelSwap),
   startPayment,
+  abandonPayment,
   recheckPayment,
+  getRequestOutcome,
+  setPayoutAccount,
   deleteAccount,
   sendSignInCode,
   checkSignInCode,
+  changePhone,
   sendPasswordReset,
   getServerTime: async ({ clock }) => ({ now: clock() }),
 };
 
 export interface Backend {
-  call<Name extends CallableName>(
-    name: Name,
-    data: unknown,
-    caller: Pick<Call, 'uid' | 'address'>,
-  ): Promise<Answer<Name>>;
+  call<Name extends CallableName>(name: Name, data: unknown, caller: Caller): Promise<Answer<Name>>;
   /** Resolves to the HTTP status. */
   webhook(rawBody: Buffer, headers: IncomingHttpHeaders): Promise<number>;
   sweep(): Promise<void>;
@@ -48,8 +53,9 @@ export function createBackend(context: Context): Backend {
       try {
         return { record: await HANDLERS[name]({ ...context, ...caller, name }, input.data as Input<typeof name>) };
       } catch (error) {
-        if (error instanceof Refusal) return { reason: error.reason };
-        throw error;
+        if (!(error instanceof Refusal)) throw error;
+        const { reason, retryAfterMs } = error;
+        return retryAfterMs ? { reason, retryAfterMs } : { reason };
       }
     },
     webhook: (rawBody, headers) => receiveWebhook(context, rawBody, headers),

@@ -7,6 +7,7 @@ import { CALLABLE_INPUTS, type CallableName } from '../../domain/callables';
 import { REGION } from '../../domain/region';
 import { createBackend, type Backend } from './backend';
 import type { Adapters } from './context';
+import { keepPacked } from './packs';
 
 // A new project's Cloud Run quota can refuse a function that asks for more, or sets no number.
 const MAX_INSTANCES = 10;
@@ -24,19 +25,22 @@ function callerAddress({ headers }: Request): string {
 export function cloudFunctions(
   adapters: (db: Firestore) => Adapters,
   secrets: string[] = [],
-): Record<CallableName | 'paymentWebhook' | 'sweep', unknown> {
+): Record<CallableName | 'paymentWebhook' | 'sweep' | 'packStations', unknown> {
   const app = initializeApp();
-  const db = getFirestore(app);
+  const services = { db: getFirestore(app), auth: getAuth(app), clock: Date.now };
   const options = { region: REGION, secrets, maxInstances: MAX_INSTANCES };
   let built: Backend | undefined;
   // Secrets exist only once a function runs, not while it is deployed.
-  const backend = (): Backend =>
-    (built ??= createBackend({ ...adapters(db), db, auth: getAuth(app), clock: Date.now }));
+  const backend = (): Backend => (built ??= createBackend({ ...adapters(services.db), ...services }));
 
   const callables = (Object.keys(CALLABLE_INPUTS) as CallableName[]).map((name) => [
     name,
     onCall(options, ({ auth, data, rawRequest }) =>
-      backend().call(name, data, { uid: auth?.uid, address: callerAddress(rawRequest) }),
+      backend().call(name, data, {
+        uid: auth?.uid,
+        signedInAt: (auth?.token?.auth_time ?? 0) * 1000,
+        address: callerAddress(rawRequest),
+      }),
     ),
   ]);
   return {
@@ -45,5 +49,9 @@ export function cloudFunctions(
       response.sendStatus(method === 'POST' && rawBody ? await backend().webhook(rawBody, headers) : 400);
     }),
     sweep: onSchedule({ ...options, schedule: 'every 1 minutes', timeoutSeconds: 180 }, () => backend().sweep()),
+    packStations: onSchedule(
+      { region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 240, memory: '1GiB', maxInstances: 2 },
+      () => keepPacked(services),
+    ),
   };
 }

@@ -14,11 +14,18 @@ export interface Context extends Adapters {
   db: Firestore;
   auth: Auth;
   clock(): number;
+  /** When given, each transaction waits here for its turn. */
+  queue?<Result>(transaction: () => Promise<Result>): Promise<Result>;
+}
+
+export interface Caller {
+  uid?: string;
+  /** When the session began, which a refreshed token does not change. */
+  signedInAt?: number;
+  address: string;
 }
 
 /** The context of one call. */
-export interface Call extends Context {
+export interface Call extends Context, Caller {
   name: string;
-  uid: string | undefined;
-  address: string;
 }

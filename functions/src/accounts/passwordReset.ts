@@ -3,9 +3,10 @@ import type { Language } from '../../../domain/language';
 import { Refusal } from '../../../domain/reasons';
 import type { Call } from '../context';
 import { logError } from '../logError';
+import { spendOrRefuse } from '../store/limits';
 import { transact } from '../store/UnitOfWork';
 import { nullIfNoUser } from './authUsers';
-import { spendSend } from './sendLimits';
+import { sendLimits } from './sendLimits';
 
 const MESSAGES: Record<Language, (link: string) => { subject: string; text: string }> = {
   en: (link) => ({
@@ -21,7 +22,7 @@ const MESSAGES: Record<Language, (link: string) => { subject: string; text: stri
 /** Answers the same whether or not the address is known, even when the sending fails. */
 export async function sendPasswordReset(call: Call, { email, language }: Input<'sendPasswordReset'>): Promise<null> {
   if (!call.mail) throw new Refusal('mail_unavailable');
-  await transact(call, (unit) => spendSend(unit, email, call.address));
+  await transact(call, (unit) => spendOrRefuse(unit, ...sendLimits(email, call.address)));
   if (!(await call.auth.getUserByEmail(email).catch(nullIfNoUser))) return null;
   try {
     await call.mail.send({ to: email, ...MESSAGES[language](await call.auth.generatePasswordResetLink(email)) });

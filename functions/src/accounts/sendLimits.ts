@@ -1,11 +1,12 @@
-import { checkRateLimit } from '../store/limits';
-import type { UnitOfWork } from '../store/UnitOfWork';
+import type { LimitKey } from '../store/limits';
 
-export async function spendSend(unit: UnitOfWork, recipient: string, callerAddress: string): Promise<void> {
-  const spends = [
-    await checkRateLimit(unit, 'sends', recipient),
-    await checkRateLimit(unit, 'dailySends', recipient),
-    await checkRateLimit(unit, 'sendsFromAddress', callerAddress),
+/** The limits on sending a code or a reset link. */
+export function sendLimits(recipient: string, callerAddress: string): LimitKey[] {
+  return [
+    ['sends', recipient],
+    ['dailySends', recipient],
+    ['dailySendsByOneCaller', `${recipient} ${callerAddress}`],
+    ['sendsFromAddress', callerAddress],
+    ['dailySendsFromAddress', callerAddress],
   ];
-  spends.forEach((spend) => spend());
 }

@@ -1,19 +1,23 @@
 import type { FailureReason, Payment } from '../../../domain/records/rider';
-import { PAYMENT_WINDOW_MS } from '../../../domain/rentals/timing';
+import { PAYMENT_WINDOW_MS, paymentExpiry } from '../../../domain/rentals/timing';
+import { MINUTE_MS } from '../../../domain/time';
 import type { UnitOfWork } from '../store/UnitOfWork';
+import type { AmountDue } from './PurposeHandler';
 
 // Leaves the callable time to reach the gateway before the sweep does.
 const FIRST_CHECK_MS = 30_000;
+// By then the rider, who saw the deadline pass, has stopped waiting and would rather have the money back.
+const MAX_NEWS_DELAY_MS = 10 * MINUTE_MS;
 
-export type Bill = Pick<Payment, 'userId' | 'rentalId' | 'swapId' | 'purpose' | 'amountThb'>;
+export const NO_PROMPT = { qrPayload: null, qrImageUrl: null, pageUrl: null };
 
-export const NO_PROMPT = { qrPayload: null, pageUrl: null };
-
-export function openAttempt(unit: UnitOfWork, bill: Bill, method: Payment['method']): Payment {
+export async function openAttempt(unit: UnitOfWork, due: AmountDue, method: Payment['method']): Promise<Payment> {
+  const last = await unit.get('payments', due.lastPaymentId);
   return unit.put('payments', {
-    ...bill,
+    ...due.bill,
     ...NO_PROMPT,
     id: unit.newId('payments'),
+    attempt: (last?.attempt ?? 0) + 1,
     method,
     status: 'pending',
     refundedThb: 0,
@@ -21,17 +25,37 @@ export function openAttempt(unit: UnitOfWork, bill: Bill, method: Payment['metho
     failureReason: null,
     unusedReason: null,
     createdAt: unit.now,
+    expiresAt: due.deadline ?? unit.now + PAYMENT_WINDOW_MS,
+    askedAt: null,
     checkAt: unit.now + FIRST_CHECK_MS,
   });
 }
 
-export function isExpired({ createdAt }: Payment, now: number): boolean {
-  return now >= createdAt + PAYMENT_WINDOW_MS;
+export function isExpired(payment: Payment, now: number): boolean {
+  return now >= paymentExpiry(payment);
+}
+
+/** A payment made before the deadline counts, even when the news of it comes a little after. */
+export function isPaidInTime(paidAt: number, deadline: number, now: number): boolean {
+  return now < deadline || (paidAt < deadline && now < deadline + MAX_NEWS_DELAY_MS);
 }
 
 export async function attemptInFlight(unit: UnitOfWork, paymentId: string | null): Promise<Payment | null> {
   const payment = await unit.get('payments', paymentId);
   return payment?.status === 'pending' && !isExpired(payment, unit.now) ? payment : null;
+}
+
+/** Ends a transaction that is about to expire something. `transactWithDeadlines` asks, and runs it again. */
+export class GatewayNotAsked extends Error {
+  constructor(readonly payment: Payment) {
+    super(`The gateway has not been asked about payments/${payment.id} since its deadline.`);
+  }
+}
+
+/** The rider may have paid in the last minute, with the webhook lost, so nothing expires before the gateway is asked. */
+export async function requireAskedSince(unit: UnitOfWork, paymentId: string | null, deadline: number): Promise<void> {
+  const payment = await unit.get('payments', paymentId);
+  if (payment?.checkAt && (payment.askedAt ?? 0) < deadline) throw new GatewayNotAsked(payment);
 }
 
 /** The gateway may still take the money. The sweep keeps asking, and a late success is never lost. */

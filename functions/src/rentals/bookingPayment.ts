@@ -1,10 +1,10 @@
 import { Refusal } from '../../../domain/reasons';
 import { totalThb } from '../../../domain/rentals/terms';
 import { requireLicence } from '../accounts/requireLicence';
-import { failAttempt } from '../payments/attempts';
+import { failAttempt, isPaidInTime } from '../payments/attempts';
 import type { PurposeHandler } from '../payments/PurposeHandler';
 import { releaseBike, secureBike } from './fleet';
-import { applyDeadlines, ownRental, secureBikeOrCancel } from './lifecycle';
+import { ownRental, secureBikeOrCancel } from './lifecycle';
 
 export const bookingPayment: PurposeHandler = {
   async amountDue(unit, account, rentalId) {
@@ -13,6 +13,7 @@ export const bookingPayment: PurposeHandler = {
       throw new Refusal(rental.state === 'cancelled' ? 'rental_ended' : 'nothing_to_pay');
     return {
       bill: { userId: account.id, rentalId, swapId: null, purpose: 'rental', amountThb: totalThb(rental) },
+      deadline: rental.paymentDeadline,
       lastPaymentId: rental.paymentId,
       async attach(payment) {
         await requireLicence(unit, account.id, rental.startAt);
@@ -22,9 +23,10 @@ export const bookingPayment: PurposeHandler = {
     };
   },
 
-  async deliver(unit, payment) {
-    const rental = await applyDeadlines(unit, await unit.getOrThrow('rentals', payment.rentalId));
+  async deliver(unit, payment, paidAt) {
+    const rental = await unit.getOrThrow('rentals', payment.rentalId);
     if (rental.state !== 'pending_payment') return rental.state === 'cancelled' ? 'too_late' : 'paid_twice';
+    if (!isPaidInTime(paidAt, rental.paymentDeadline, unit.now)) return 'too_late';
     // An earlier attempt that succeeds late takes the place of the one in flight.
     await failAttempt(unit, rental.paymentId, 'cancelled');
     unit.update('rentals', rental, { paymentId: payment.id });

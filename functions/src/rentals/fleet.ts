@@ -1,26 +1,45 @@
 import { randomInt } from 'node:crypto';
 import type { Rental } from '../../../domain/records/rider';
+import type { Bike } from '../store/collections';
+import { storedForms } from '../store/storedForms';
 import type { UnitOfWork } from '../store/UnitOfWork';
 
 const CANDIDATES = 10;
 
-export async function releaseBike(unit: UnitOfWork, rental: Rental): Promise<void> {
+/** The rentals say this, not the bike's status, which the back office may set during a ride. */
+async function isBeingRidden(unit: UnitOfWork, bike: Bike): Promise<boolean> {
+  const rides = await unit.find('rentals', (all) =>
+    all.where('vehicleId', '==', bike.id).where('state', 'in', ['active', 'overdue']).limit(1),
+  );
+  return rides.length > 0;
+}
+
+/** The bike, if this rental can have it. */
+export async function usableBike(unit: UnitOfWork, rental: Rental, vehicleId = rental.vehicleId): Promise<Bike | null> {
+  const bike = await unit.get('vehicles', vehicleId);
+  if (!bike?.plate || !bike.qrCode || bike.reviewFlag) return null;
+  if (bike.modelId !== rental.modelId || bike.pickupPointId !== rental.pickupPointId) return null;
+  const isFree = bike.status === 'available' && bike.reservedFor === null;
+  const isOwn = (bike.status === 'available' || bike.status === 'reserved') && bike.reservedFor === rental.id;
+  return (isFree || isOwn) && !(await isBeingRidden(unit, bike)) ? bike : null;
+}
+
+/** Lets others have the bike that this rental holds. A status that the back office has set stays. */
+export async function freeBike(unit: UnitOfWork, rental: Rental): Promise<void> {
   const bike = await unit.get('vehicles', rental.vehicleId);
-  if (bike?.reservedFor === rental.id) {
-    unit.update('vehicles', bike, {
-      reservedFor: null,
-      status: bike.status === 'reserved' ? 'available' : bike.status,
-    });
-  }
+  if (bike?.reservedFor !== rental.id) return;
+  unit.update('vehicles', bike, { reservedFor: null });
+  if (bike.status === 'reserved') unit.update('vehicles', bike, { status: 'available' });
+}
+
+export async function releaseBike(unit: UnitOfWork, rental: Rental): Promise<void> {
+  await freeBike(unit, rental);
   unit.update('rentals', rental, { vehicleId: null, plate: null });
 }
 
 async function reserve(unit: UnitOfWork, rental: Rental, vehicleId: string | null): Promise<boolean> {
-  const bike = await unit.get('vehicles', vehicleId);
-  if (bike?.modelId !== rental.modelId || bike.pickupPointId !== rental.pickupPointId) return false;
-  const isFree = bike.status === 'available' && bike.reservedFor === null;
-  const isOwn = ['available', 'reserved'].includes(bike.status) && bike.reservedFor === rental.id;
-  if (!isFree && !isOwn) return false;
+  const bike = await usableBike(unit, rental, vehicleId);
+  if (!bike) return false;
   unit.update('vehicles', bike, { status: 'reserved', reservedFor: rental.id });
   unit.update('rentals', rental, { vehicleId: bike.id, plate: bike.plate });
   return true;
@@ -32,9 +51,9 @@ export async function secureBike(unit: UnitOfWork, rental: Rental): Promise<bool
   await releaseBike(unit, rental);
   let page = unit.db
     .collection('vehicles')
-    .where('modelId', '==', rental.modelId)
-    .where('pickupPointId', '==', rental.pickupPointId)
-    .where('status', '==', 'available')
+    .where('modelId', 'in', storedForms(rental.modelId))
+    .where('pickupPointId', 'in', storedForms(rental.pickupPointId))
+    .where('status', 'in', ['available', 'Available', 'AVAILABLE'])
     .select()
     .limit(CANDIDATES);
   for (;;) {

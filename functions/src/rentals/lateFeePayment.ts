@@ -1,8 +1,22 @@
 import { Refusal } from '../../../domain/reasons';
+import type { Rental } from '../../../domain/records/rider';
 import { accountOf } from '../accounts/account';
+import { removeFromPerson } from '../accounts/people';
 import { failAttempt } from '../payments/attempts';
 import type { PurposeHandler } from '../payments/PurposeHandler';
-import { ownRental } from './lifecycle';
+import type { UnitOfWork } from '../store/UnitOfWork';
+import { clearReviewFlag, ownRental } from './lifecycle';
+
+export async function clearDebt(unit: UnitOfWork, rental: Rental): Promise<void> {
+  const [account] = await Promise.all([
+    accountOf(unit, rental.userId),
+    failAttempt(unit, rental.extraPaymentId, 'cancelled'),
+    removeFromPerson(unit, rental),
+  ]);
+  clearReviewFlag(unit, rental, 'debt_of_deleted_account');
+  unit.update('rentals', rental, { owedThb: 0 });
+  unit.update('accounts', account, { owedThb: 0, owedRentalId: null });
+}
 
 export const lateFeePayment: PurposeHandler = {
   async amountDue(unit, account, rentalId) {
@@ -10,21 +24,17 @@ export const lateFeePayment: PurposeHandler = {
     if (rental.owedThb === 0) throw new Refusal('nothing_to_pay');
     return {
       bill: { userId: account.id, rentalId, swapId: null, purpose: 'extra', amountThb: rental.owedThb },
+      deadline: null,
       lastPaymentId: rental.extraPaymentId,
       attach: async (payment) => unit.update('rentals', rental, { extraPaymentId: payment.id }),
     };
   },
 
   async deliver(unit, payment) {
-    const [rental, account] = await Promise.all([
-      unit.getOrThrow('rentals', payment.rentalId),
-      accountOf(unit, payment.userId),
-    ]);
+    const rental = await unit.getOrThrow('rentals', payment.rentalId);
     if (rental.owedThb === 0) return 'paid_twice';
-    await failAttempt(unit, rental.extraPaymentId, 'cancelled');
-    const reviewFlags = rental.reviewFlags.filter((flag) => flag !== 'debt_of_deleted_account');
-    unit.update('rentals', rental, { owedThb: 0, extraPaymentId: payment.id, reviewFlags });
-    unit.update('accounts', account, { owedThb: 0, owedRentalId: null });
+    await clearDebt(unit, rental);
+    unit.update('rentals', rental, { extraPaymentId: payment.id });
     return null;
   },
 };

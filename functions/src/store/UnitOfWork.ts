@@ -17,7 +17,8 @@ class RefusalAfterCommit extends Refusal {}
 export class UnitOfWork {
   private readonly reads = new Map<string, Promise<unknown>>();
   private readonly records = new Map<string, unknown>();
-  private readonly writes = new Map<string, Fields>();
+  /** Null deletes the document. */
+  private readonly writes = new Map<string, Fields | null>();
   private hasEnded = false;
 
   constructor(
@@ -65,12 +66,16 @@ export class UnitOfWork {
     record: Collections[Name],
     fields: Partial<Collections[Name]>,
   ): void {
-    const path = `${collection}/${record.id}`;
-    // A record from anywhere else is not locked, so changing it could undo another request's change.
-    if (this.records.get(path) !== record) throw new Error(`${path} was not read in this transaction.`);
+    const path = this.pathOf(collection, record);
     if (Object.entries(fields).every(([name, value]) => record[name as keyof typeof record] === value)) return;
     Object.assign(record, fields);
     this.writes.set(path, { ...this.writes.get(path), ...toStored(SCHEMAS[collection], fields) });
+  }
+
+  delete<Name extends CollectionName>(collection: Name, record: Collections[Name]): void {
+    const path = this.pathOf(collection, record);
+    this.records.set(path, null);
+    this.writes.set(path, null);
   }
 
   /** Refuses the request but keeps the changes made so far, such as a wrong guess counted. A `throw` keeps nothing. */
@@ -85,7 +90,17 @@ export class UnitOfWork {
   }
 
   flush(): void {
-    for (const [path, fields] of this.writes) this.transaction.set(this.db.doc(path), fields, { merge: true });
+    for (const [path, fields] of this.writes) {
+      if (fields) this.transaction.set(this.db.doc(path), fields, { mergeFields: Object.keys(fields) });
+      else this.transaction.delete(this.db.doc(path));
+    }
+  }
+
+  private pathOf(collection: CollectionName, record: { id: string }): string {
+    const path = `${collection}/${record.id}`;
+    // A record from anywhere else is not locked, so changing it could undo another request's change.
+    if (this.records.get(path) !== record) throw new Error(`${path} was not read in this transaction.`);
+    return path;
   }
 
   private async read(collection: CollectionName, path: string): Promise<void> {
@@ -96,20 +111,22 @@ export class UnitOfWork {
 
 /** Runs `body` in one transaction, again if another gets in its way. When it throws, nothing is written. */
 export async function transact<Result>(
-  { db, clock }: Context,
+  { db, clock, queue }: Context,
   body: (unit: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await db.runTransaction(
-    async (transaction) => {
-      const unit = new UnitOfWork(db, transaction, clock());
-      const result = await body(unit)
-        .catch((error: unknown) => (error instanceof RefusalAfterCommit ? error : Promise.reject(error)))
-        .finally(() => unit.endReads());
-      unit.flush();
-      return result;
-    },
-    { maxAttempts: MAX_ATTEMPTS },
-  );
+  const run = (): Promise<Result | RefusalAfterCommit> =>
+    db.runTransaction(
+      async (transaction) => {
+        const unit = new UnitOfWork(db, transaction, clock());
+        const result = await body(unit)
+          .catch((error: unknown) => (error instanceof RefusalAfterCommit ? error : Promise.reject(error)))
+          .finally(() => unit.endReads());
+        unit.flush();
+        return result;
+      },
+      { maxAttempts: MAX_ATTEMPTS },
+    );
+  const outcome = await (queue ? queue(run) : run());
   if (outcome instanceof RefusalAfterCommit) throw outcome;
   return outcome;
 }

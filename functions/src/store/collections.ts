@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { RECORD_SCHEMAS } from '../../../domain/records';
+import { batterySchema, vehicleSchema } from '../../../domain/records/back-office';
 import { readDocument, type Snapshot } from '../../../domain/records/documents';
-import { timeSchema as time } from '../../../domain/records/lenient';
+import { orNull, timeSchema as time } from '../../../domain/records/lenient';
+import { payoutAccountSchema } from '../../../domain/riders/payout-account';
 
 const id = z.string();
 /** Firestore removes the document some time after `expiresAt`. */
@@ -9,7 +11,7 @@ const expiring = { id, expiresAt: time };
 
 const eventSchema = z.object({
   id,
-  kind: z.enum(['pickup', 'return', 'swap']),
+  kind: z.enum(['pickup', 'return', 'swap', 'bike_missing']),
   userId: id,
   rentalId: id,
   vehicleId: id.nullable(),
@@ -18,13 +20,45 @@ const eventSchema = z.object({
   stationId: id.optional(),
   swapId: id.optional(),
   oldBatteryId: id.nullish(),
+  /** How far the rider's phone was from the point or the station. Null when it sent no position. */
+  distanceM: z.number().nullable().default(null),
   createdAt: time,
 });
+
+const payoutSchema = z.object({
+  id,
+  userId: id,
+  paymentId: id,
+  rentalId: id,
+  amountThb: z.number(),
+  /** The back office turns `due` into `paid` or `bounced`, and the server writes the rest. */
+  status: z.enum(['needs_account', 'due', 'paid', 'bounced', 'closed']),
+  destination: orNull(payoutAccountSchema),
+  createdAt: time,
+});
+
+// One bad field must not stop a bike being returned by its code, or a battery being handed in. So these are null when
+// malformed, and the bike or the battery is only not given out.
+const { modelId, plate, qrCode, status } = vehicleSchema.shape;
+const bikeSchema = vehicleSchema.extend({
+  modelId: orNull(modelId),
+  plate: orNull(plate),
+  qrCode: orNull(qrCode),
+  status: orNull(status),
+});
+const slotBatterySchema = batterySchema.extend({ chargePct: orNull(batterySchema.shape.chargePct) });
 
 /** With the collections that only the server reads. */
 export const SCHEMAS = {
   ...RECORD_SCHEMAS,
+  vehicles: bikeSchema,
+  batteries: slotBatterySchema,
   events: eventSchema,
+  payouts: payoutSchema,
+  /** By rider. `checkAt` is when the sweep next sees whether a deleted rider's can be erased. */
+  payoutAccounts: z.object({ id, destination: payoutAccountSchema, checkAt: time.nullable() }),
+  people: z.object({ id, rentalIds: z.array(id), refusedUserId: orNull(id) }),
+  scans: z.object({ id, lastId: id.nullable(), resumeAt: time }),
   requests: z.object({ ...expiring, inputHash: z.string(), recordId: id }),
   limits: z.object({ ...expiring, uses: z.array(z.number()) }),
   challenges: z.object({ ...expiring, codeHash: z.string(), guessesLeft: z.number() }),
@@ -32,6 +66,8 @@ export const SCHEMAS = {
 
 export type CollectionName = keyof typeof SCHEMAS;
 export type Collections = { [Name in CollectionName]: z.output<(typeof SCHEMAS)[Name]> };
+export type Bike = Collections['vehicles'];
+export type Payout = Collections['payouts'];
 export type RideEvent = Collections['events'];
 
 /** Null when the document is missing or malformed. */

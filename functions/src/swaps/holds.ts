@@ -1,15 +1,20 @@
 import type { Reason } from '../../../domain/reasons';
 import type { FailureReason, Swap } from '../../../domain/records/rider';
-import { CHARGED_PCT } from '../../../domain/rentals/swaps';
-import { failAttempt } from '../payments/attempts';
+import { isCharged, swapObstacle } from '../../../domain/rentals/swaps';
+import { failAttempt, requireAskedSince } from '../payments/attempts';
 import type { UnitOfWork } from '../store/UnitOfWork';
 
 /** Holds the swap's battery until its deadline, or says why the rider cannot have it. */
 export async function holdBattery(unit: UnitOfWork, swap: Swap): Promise<Reason | null> {
-  const battery = await unit.get('batteries', swap.newBatteryId);
+  const [station, battery] = await Promise.all([
+    unit.get('stations', swap.stationId),
+    unit.get('batteries', swap.newBatteryId),
+  ]);
+  const stationObstacle = station ? swapObstacle(station, unit.now) : 'station_out_of_service';
+  if (stationObstacle) return stationObstacle;
   if (battery?.stationId !== swap.stationId) return 'battery_taken';
   if (battery.heldFor !== swap.id && (battery.heldUntil ?? 0) > unit.now) return 'battery_taken';
-  if (battery.chargePct < CHARGED_PCT) return 'battery_low';
+  if (!isCharged(battery)) return battery.chargePct === null ? 'battery_not_ready' : 'battery_low';
   unit.update('batteries', battery, { heldFor: swap.id, heldUntil: swap.deadline });
   return null;
 }
@@ -27,12 +32,14 @@ export async function cancelUnpaidSwap(unit: UnitOfWork, swapId: string | null, 
     releaseBattery(unit, swap),
     failAttempt(unit, swap.paymentId, reason),
   ]);
-  unit.update('swaps', swap, { state: 'cancelled' });
+  unit.update('swaps', swap, { state: 'cancelled', distanceM: null });
   unit.update('rentals', rental, { pendingSwapId: null });
 }
 
-/** Applies the deadline if it has passed. */
+/** It needs `transactWithDeadlines`. */
 export async function applySwapDeadline(unit: UnitOfWork, swap: Swap): Promise<Swap> {
-  if (unit.now >= swap.deadline) await cancelUnpaidSwap(unit, swap.id, 'expired');
+  if (swap.state !== 'pending_payment' || unit.now < swap.deadline) return swap;
+  await requireAskedSince(unit, swap.paymentId, swap.deadline);
+  await cancelUnpaidSwap(unit, swap.id, 'expired');
   return swap;
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../domain/reasons';
 import { ownRecord } from '../accounts/account';
-import { failAttempt } from '../payments/attempts';
+import { failAttempt, isPaidInTime } from '../payments/attempts';
 import type { PurposeHandler } from '../payments/PurposeHandler';
 import { completeSwap } from './completeSwap';
 import { cancelUnpaidSwap, applySwapDeadline, holdBattery, releaseBattery } from './holds';
@@ -12,6 +12,7 @@ export const swapFeePayment: PurposeHandler = {
       throw new Refusal(swap.state === 'cancelled' ? 'swap_expired' : 'nothing_to_pay');
     return {
       bill: { userId: account.id, rentalId: swap.rentalId, swapId, purpose: 'swap_fee', amountThb: swap.feeThb },
+      deadline: swap.deadline,
       lastPaymentId: swap.paymentId,
       async attach(payment) {
         const obstacle = await holdBattery(unit, swap);
@@ -21,9 +22,10 @@ export const swapFeePayment: PurposeHandler = {
     };
   },
 
-  async deliver(unit, payment) {
-    const swap = await applySwapDeadline(unit, await unit.getOrThrow('swaps', payment.swapId));
+  async deliver(unit, payment, paidAt) {
+    const swap = await unit.getOrThrow('swaps', payment.swapId);
     if (swap.state !== 'pending_payment') return swap.state === 'cancelled' ? 'too_late' : 'paid_twice';
+    if (!isPaidInTime(paidAt, swap.deadline, unit.now)) return 'too_late';
     await failAttempt(unit, swap.paymentId, 'cancelled');
     unit.update('swaps', swap, { paymentId: payment.id });
     const obstacle = await holdBattery(unit, swap);

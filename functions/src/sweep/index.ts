@@ -1,18 +1,33 @@
 import type { Context } from '../context';
 import { logError } from '../logError';
-import { sweepJobs } from './jobs';
+import type { Job, Sweep } from './job';
+import { FOLLOW_UP_JOBS, JOBS } from './jobs';
 
 // The next sweep starts in a minute.
 const TIME_BUDGET_MS = 50_000;
 
-/** The jobs take turns, a page at a time, so that a backlog in one starves no other. */
+/** Two jobs often find the same rider, and their transactions would block each other for seconds. So they queue. */
+function riderQueues(context: Context): Sweep['forRider'] {
+  const lastInQueue = new Map<string, Promise<unknown>>();
+  return (uid) => ({
+    ...context,
+    queue(transaction) {
+      const result = (lastInQueue.get(uid) ?? Promise.resolve()).then(transaction, transaction);
+      lastInQueue.set(uid, result);
+      return result;
+    },
+  });
+}
+
+/** The jobs run side by side, so that a backlog in one delays no other. */
 export async function sweep(context: Context): Promise<void> {
   const stopAt = performance.now() + TIME_BUDGET_MS;
-  const unfinished = new Set(sweepJobs(context));
-  while (unfinished.size > 0 && performance.now() < stopAt) {
-    for (const nextPage of unfinished) {
-      const hasMore = await nextPage().catch((error: unknown) => logError('A sweep query failed', error));
-      if (!hasMore) unfinished.delete(nextPage);
-    }
+  const shared: Sweep = { ...context, hasTimeLeft: () => performance.now() < stopAt, forRider: riderQueues(context) };
+  const run = (job: Job): Promise<unknown> =>
+    job(shared).catch((error: unknown) => logError('A sweep job failed', error));
+
+  const hasFoundWork = (await Promise.all(JOBS.map(run))).some(Boolean);
+  for (const job of FOLLOW_UP_JOBS) {
+    if (hasFoundWork && shared.hasTimeLeft()) await run(job);
   }
 }

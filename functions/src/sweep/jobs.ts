@@ -1,96 +1,169 @@
-import type { Query } from 'firebase-admin/firestore';
+import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { removeSignIn } from '../accounts/deleteAccount';
-import type { Context } from '../context';
-import { logError } from '../logError';
-import { recheck } from '../payments/pay';
-import { sendRefund } from '../payments/refunds';
+import { recheck } from '../payments/charge';
+import { transactWithDeadlines } from '../payments/transactWithDeadlines';
+import { eraseOrKeep } from '../refunds/payoutAccounts';
+import { followPayoutMark } from '../refunds/payouts';
+import { sendRefund } from '../refunds/sendRefund';
 import { recordCo2 } from '../rentals/co2';
-import { applyDeadlines, secureBikeOrCancel } from '../rentals/lifecycle';
-import { recordsOf, type CollectionName, type Collections } from '../store/collections';
-import { transact, type UnitOfWork } from '../store/UnitOfWork';
+import { applyDeadlines, replaceLostBike } from '../rentals/lifecycle';
+import { releaseReturn } from '../rentals/returnHold';
+import { upgradeRental } from '../rentals/upgradeRental';
+import type { CollectionName, Collections } from '../store/collections';
+import { readNow } from '../store/readNow';
+import type { UnitOfWork } from '../store/UnitOfWork';
 import { applySwapDeadline } from '../swaps/holds';
+import { dueJob, type Job, type JobSpec } from './job';
+import { scanJob } from './scanJob';
 
-const PAGE_SIZE = 50;
+type Handler<Name extends CollectionName> = JobSpec<Name>['handle'];
 
-/** Handles one page, and resolves to whether there may be more. */
-type Job = () => Promise<boolean>;
-
-async function replaceWithdrawnBike(unit: UnitOfWork, { reservedFor }: Collections['vehicles']): Promise<void> {
-  const rental = await unit.get('rentals', reservedFor);
-  if (rental?.state === 'paid') await secureBikeOrCancel(unit, rental);
+/** Reads the record again in a transaction of its own, so that two sweeps can overlap. */
+function inTransaction<Name extends CollectionName>(
+  collection: Name,
+  apply: (unit: UnitOfWork, record: Collections[Name]) => Promise<unknown>,
+): Handler<Name> {
+  return (sweep, found) =>
+    transactWithDeadlines(sweep.forRider('userId' in found ? found.userId : found.id), async (unit) => {
+      const record = await unit.get(collection, found.id);
+      if (record) await apply(unit, record);
+    });
 }
 
-export function sweepJobs(context: Context): Job[] {
-  const now = new Date(context.clock());
+const checkBike = inTransaction('rentals', replaceLostBike);
 
-  function job<Name extends CollectionName>(
-    collection: Name,
-    due: (all: Query) => Query,
-    handle: (record: Collections[Name]) => Promise<unknown>,
-  ): Job {
-    let page = due(context.db.collection(collection)).limit(PAGE_SIZE);
-    return async () => {
-      const { docs } = await page.get();
-      const records = recordsOf(collection, docs);
-      await Promise.all(
-        records.map((record) =>
-          handle(record).catch((error: unknown) => logError(`The sweep skipped ${collection}/${record.id}`, error)),
-        ),
-      );
-      if (docs.length < PAGE_SIZE) return false;
-      page = page.startAfter(docs.at(-1));
-      return true;
-    };
-  }
+const BIKE_JOBS = [
+  dueJob({
+    collection: 'vehicles',
+    where: (all) => all.where('status', 'in', ['maintenance', 'available']).where('reservedFor', '>', ''),
+    async handle(sweep, { reservedFor }) {
+      const rental = await readNow(sweep, 'rentals', reservedFor);
+      if (rental?.state === 'paid') await checkBike(sweep, rental);
+    },
+  }),
+  // That query misses a bike that was deleted, moved or given a status of the back office's own.
+  scanJob(
+    { name: 'paidBookings', maxRecordsASweep: 100 },
+    { collection: 'rentals', where: (all) => all.where('state', '==', 'paid'), handle: checkBike },
+  ),
+];
 
-  /** Reads each record again in its own transaction, so that two sweeps can overlap. */
-  function transacted<Name extends CollectionName>(
-    collection: Name,
-    due: (all: Query) => Query,
-    apply: (unit: UnitOfWork, record: Collections[Name]) => Promise<unknown>,
-  ): Job {
-    return job(collection, due, ({ id }) =>
-      transact(context, async (unit) => apply(unit, await unit.getOrThrow(collection, id))),
-    );
-  }
+const DEADLINE_JOBS = [
+  dueJob({
+    collection: 'rentals',
+    where: (all, now) => all.where('state', '==', 'pending_payment').where('paymentDeadline', '<=', now),
+    handle: inTransaction('rentals', applyDeadlines),
+    callsGateway: true,
+  }),
+  dueJob({
+    collection: 'rentals',
+    where: (all, now) => all.where('state', 'in', ['paid', 'active']).where('dueAt', '<=', now),
+    handle: inTransaction('rentals', applyDeadlines),
+  }),
+  dueJob({
+    collection: 'swaps',
+    where: (all, now) => all.where('state', '==', 'pending_payment').where('deadline', '<=', now),
+    handle: inTransaction('swaps', applySwapDeadline),
+    callsGateway: true,
+  }),
+];
 
-  return [
-    transacted(
-      'vehicles',
-      (all) => all.where('status', 'in', ['maintenance', 'available']).where('reservedFor', '>', ''),
-      replaceWithdrawnBike,
-    ),
-    transacted(
-      'rentals',
-      (all) => all.where('state', '==', 'pending_payment').where('paymentDeadline', '<=', now),
-      applyDeadlines,
-    ),
-    transacted(
-      'rentals',
-      (all) => all.where('state', 'in', ['paid', 'active']).where('dueAt', '<=', now),
-      applyDeadlines,
-    ),
-    transacted(
-      'swaps',
-      (all) => all.where('state', '==', 'pending_payment').where('deadline', '<=', now),
-      applySwapDeadline,
-    ),
-    transacted('rentals', (all) => all.where('co2Pending', '==', true), recordCo2),
-    job(
-      'accounts',
-      (all) => all.where('closing', '==', true),
-      ({ id }) => removeSignIn(context, id),
-    ),
-    job(
-      'payments',
-      (all) => all.where('checkAt', '<=', now),
-      (payment) => recheck(context, payment),
-    ),
-    // Last, so that it sends the refunds that the others have just caused.
-    job(
-      'refunds',
-      (all) => all.where('status', '==', 'pending'),
-      (refund) => sendRefund(context, refund),
-    ),
-  ];
-}
+const writeMissingCo2 = dueJob({
+  collection: 'rentals',
+  where: (all) => all.where('co2Pending', '==', true),
+  handle: inTransaction('rentals', recordCo2),
+});
+
+const RETURN_JOBS: Job[] = [
+  dueJob({
+    collection: 'rentals',
+    where: (all, now) => all.where('returnCheck', '==', 'unconfirmed').where('returnHeldUntil', '<=', now),
+    handle: inTransaction('rentals', releaseReturn),
+  }),
+  dueJob({
+    collection: 'rentals',
+    where: (all) => all.where('returnCheck', '==', 'confirmed').where('returnHeldUntil', '>', new Date(0)),
+    handle: inTransaction('rentals', releaseReturn),
+  }),
+  async (sweep) => {
+    if (await readNow(sweep, 'config', 'factors')) return writeMissingCo2(sweep);
+    console.error('config/factors is missing or malformed, so no CO2 is being recorded');
+    return false;
+  },
+];
+
+const MONEY_JOBS = [
+  dueJob({
+    collection: 'payments',
+    where: (all, now) => all.where('checkAt', '<=', now),
+    handle: (sweep, payment) => recheck(sweep.forRider(payment.userId), payment),
+    callsGateway: true,
+  }),
+  dueJob({
+    collection: 'payouts',
+    where: (all) => all.where('status', 'in', ['paid', 'bounced']),
+    handle: inTransaction('payouts', followPayoutMark),
+  }),
+];
+
+const finishDeletions = dueJob({
+  collection: 'accounts',
+  where: (all) => all.where('closing', '==', true),
+  handle: (sweep, { id }) => removeSignIn(sweep, id),
+});
+
+const upgradeIfOld: Handler<'rentals'> = async (sweep, rental) => {
+  if (rental.personId === null) await inTransaction('rentals', upgradeRental)(sweep, rental);
+};
+
+/** Format 1 lacks fields that the other jobs go by. These repeat, since old code can still write during a deploy. */
+const UPGRADE_JOBS = [
+  scanJob(
+    { name: 'pendingRefunds', restMs: HOUR_MS },
+    {
+      collection: 'refunds',
+      where: (all) => all.where('status', '==', 'pending'),
+      async handle(sweep, refund) {
+        if (refund.checkAt === null) await sendRefund(sweep.forRider(refund.userId), refund);
+      },
+      callsGateway: true,
+    },
+  ),
+  scanJob(
+    { name: 'openRentals', restMs: DAY_MS },
+    {
+      collection: 'rentals',
+      where: (all) => all.where('state', 'in', ['pending_payment', 'paid', 'active', 'overdue']),
+      handle: upgradeIfOld,
+    },
+  ),
+  scanJob(
+    { name: 'debts', restMs: DAY_MS },
+    { collection: 'rentals', where: (all) => all.where('owedThb', '>', 0), handle: upgradeIfOld },
+  ),
+];
+
+/** The other jobs make work for these, so a sweep ends by running them once more. */
+export const FOLLOW_UP_JOBS = [
+  dueJob({
+    collection: 'refunds',
+    where: (all, now) => all.where('checkAt', '<=', now),
+    handle: (sweep, refund) => sendRefund(sweep.forRider(refund.userId), refund),
+    callsGateway: true,
+  }),
+  dueJob({
+    collection: 'payoutAccounts',
+    where: (all, now) => all.where('checkAt', '<=', now),
+    handle: inTransaction('payoutAccounts', eraseOrKeep),
+  }),
+];
+
+export const JOBS = [
+  ...BIKE_JOBS,
+  ...DEADLINE_JOBS,
+  ...RETURN_JOBS,
+  ...MONEY_JOBS,
+  finishDeletions,
+  ...UPGRADE_JOBS,
+  ...FOLLOW_UP_JOBS,
+];

@@ -1,0 +1,22 @@
+import type { Context } from '../context';
+import { transact, type UnitOfWork } from '../store/UnitOfWork';
+import { GatewayNotAsked } from './attempts';
+import { recheck } from './charge';
+
+/**
+ * `transact`, for work that applies deadlines. The gateway cannot be called inside a transaction, so when the work
+ * meets an overdue payment, it stops, the gateway is asked, and it runs again on what was learnt.
+ */
+export async function transactWithDeadlines<Result>(
+  context: Context,
+  body: (unit: UnitOfWork) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await transact(context, body);
+  } catch (error) {
+    if (!(error instanceof GatewayNotAsked)) throw error;
+    // This notes the asking even when no answer comes, so each payment stops the work once.
+    await recheck(context, error.payment);
+    return transactWithDeadlines(context, body);
+  }
+}

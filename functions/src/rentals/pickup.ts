@@ -1,0 +1,80 @@
+import type { Input } from '../../../domain/callables';
+import { namesBike } from '../../../domain/codes';
+import { isOpenAt } from '../../../domain/hours';
+import { Refusal } from '../../../domain/reasons';
+import type { Account, Rental } from '../../../domain/records/rider';
+import { isRiding, pickupOpensAt } from '../../../domain/rentals/timing';
+import { addToPerson, personIdOf, removeFromPerson, requireNothingOpen } from '../accounts/people';
+import { requireLicence } from '../accounts/requireLicence';
+import { checkLimits, refuseWrongScan, trySpend } from '../store/limits';
+import type { UnitOfWork } from '../store/UnitOfWork';
+import { appendEvent, metresFrom } from './events';
+import { usableBike } from './fleet';
+import { cancelBooking, flagForReview, ownRental, replaceLostBike } from './lifecycle';
+
+async function rentalToPickUp(unit: UnitOfWork, account: Account, rentalId: string): Promise<Rental> {
+  const rental = await ownRental(unit, account, rentalId);
+  if (isRiding(rental)) throw new Refusal('already_picked_up');
+  if (rental.state !== 'paid') throw new Refusal(rental.state === 'pending_payment' ? 'not_paid' : 'rental_ended');
+  if (unit.now < pickupOpensAt(rental)) throw new Refusal('too_early');
+  return rental;
+}
+
+/** The profile can change after booking, and the person who counts is the one who rides. */
+async function requireFitToRide(unit: UnitOfWork, rental: Rental): Promise<void> {
+  const user = await requireLicence(unit, rental.userId, unit.now);
+  const personId = await personIdOf(unit, user.idNumber);
+  if (personId === rental.personId) return;
+  if (rental.personId !== null) await requireNothingOpen(unit, personId, user.id);
+  await removeFromPerson(unit, rental);
+  await addToPerson(unit, rental, personId);
+}
+
+export async function confirmPickup(
+  unit: UnitOfWork,
+  account: Account,
+  input: Input<'confirmPickup'>,
+): Promise<Rental> {
+  const rental = await rentalToPickUp(unit, account, input.rentalId);
+  const expectedBikeId = rental.vehicleId;
+  await checkLimits(unit, ['wrongScans', account.id]);
+  await requireFitToRide(unit, rental);
+  await replaceLostBike(unit, rental);
+
+  const bike = await unit.get('vehicles', rental.vehicleId);
+  if (!bike) return unit.commitThenRefuse('no_bike_refunded');
+  if (!namesBike(input.code, bike)) {
+    if (bike.id !== expectedBikeId) return unit.commitThenRefuse('bike_withdrawn');
+    return refuseWrongScan(unit, account.id, 'wrong_bike');
+  }
+
+  const { batteryId, odometerKm } = bike;
+  unit.update('vehicles', bike, { status: 'rented', reservedFor: null });
+  unit.update('rentals', rental, { state: 'active', pickedUpAt: unit.now, odoStartKm: odometerKm, batteryId });
+  unit.update('accounts', account, { batteryId });
+  const distanceM = metresFrom(rental.pickupPoint, input.position);
+  appendEvent(unit, rental, { kind: 'pickup', pointId: rental.pickupPointId, distanceM });
+  return rental;
+}
+
+/** Answers with the rental, which then has another bike or is cancelled and refunded whole. */
+export async function reportBikeMissing(
+  unit: UnitOfWork,
+  account: Account,
+  input: Input<'reportBikeMissing'>,
+): Promise<Rental> {
+  const rental = await rentalToPickUp(unit, account, input.rentalId);
+  // It may only be behind the shutters.
+  if (isOpenAt(rental.pickupPoint.hours, unit.now) === false) throw new Refusal('point_closed');
+  const bike = await usableBike(unit, rental);
+  if (bike) {
+    unit.update('vehicles', bike, { status: 'maintenance', reviewFlag: 'reported_missing' });
+    flagForReview(unit, rental, 'bike_missing');
+    const distanceM = metresFrom(rental.pickupPoint, input.position);
+    appendEvent(unit, rental, { kind: 'bike_missing', pointId: rental.pickupPointId, distanceM });
+  }
+  // Past the limit the rider gets their money, so that one booking cannot withdraw a point's whole fleet.
+  const mayHaveAnother = await trySpend(unit, ['replacementBikes', account.id]);
+  await (mayHaveAnother ? replaceLostBike(unit, rental) : cancelBooking(unit, rental, 'no_bike'));
+  return rental;
+}
