@@ -27,6 +27,11 @@ export async function makeLate(db: Firestore, rentalId: string, days: number): P
   await rental.ref.update(Object.fromEntries(moved));
 }
 
+/** So that cancelling it counts as a long hold. */
+export async function ageBooking(db: Firestore, rentalId: string, hours: number): Promise<void> {
+  await db.doc(`rentals/${rentalId}`).update({ createdAt: new Date(Date.now() - hours * HOUR_MS) });
+}
+
 export async function recharge(db: Firestore, stationId: string): Promise<void> {
   const { docs } = await db.collection('batteries').where('stationId', '==', stationId).get();
   await writeAll(

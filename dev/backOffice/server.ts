@@ -3,33 +3,14 @@ import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { z } from 'zod';
 import { buildStationIndex } from '../../domain/search';
 import type { Station } from '../../domain/stations/station';
-import { FakeGateway, OUTCOMES } from '../backend/FakeGateway';
 import { LOOPBACK } from '../stack/addresses';
-import { makeLate, recharge, rideBike } from './bikes';
+import { obey } from './commands';
 import { renderPage } from './page';
 
 const STATIONS_SHOWN = 3;
 const FONT = require.resolve('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf');
-
-const amount = z.coerce.number().positive();
-const commandSchema = z.union([
-  z.object({ next: z.enum(OUTCOMES) }),
-  z.object({ paymentId: z.string(), finish: z.enum(['succeed', 'decline']) }),
-  z.object({ rentalId: z.string(), rideKm: amount }),
-  z.object({ rentalId: z.string(), lateDays: amount }),
-  z.object({ recharge: z.string() }),
-]);
-
-function obey(db: Firestore, command: z.output<typeof commandSchema>): Promise<void> {
-  if ('next' in command) return new FakeGateway(db).setNextOutcome(command.next);
-  if ('finish' in command) return new FakeGateway(db).finish(command.paymentId, command.finish);
-  if ('rideKm' in command) return rideBike(db, command.rentalId, command.rideKm);
-  if ('lateDays' in command) return makeLate(db, command.rentalId, command.lateDays);
-  return recharge(db, command.recharge);
-}
 
 export async function serveBackOffice(db: Firestore, stations: readonly Station[], port: number): Promise<Server> {
   const index = buildStationIndex(stations);
@@ -38,7 +19,7 @@ export async function serveBackOffice(db: Firestore, stations: readonly Station[
     const { pathname, search, searchParams } = new URL(request.url ?? '/', 'http://localhost');
     if (pathname === '/font.ttf') return createReadStream(FONT).pipe(response);
     if (request.method === 'POST') {
-      await obey(db, commandSchema.parse(Object.fromEntries(new URLSearchParams(await text(request)))));
+      await obey(db, new URLSearchParams(await text(request)));
       return response.writeHead(303, { location: `/${search}` }).end();
     }
     const query = searchParams.get('station') ?? '';

@@ -1,15 +1,34 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { createHmac } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import type { PaymentMethod, PaymentPurpose } from '../../domain/records/rider';
-import { DAY_MS } from '../../domain/time';
-import type { GatewayResult, GatewayStatus, PaymentGateway } from '../../functions/src/interfaces/PaymentGateway';
+import { toDataURL } from 'qrcode';
+import { z } from 'zod';
+import type { PaymentPurpose } from '../../domain/records/rider';
+import { DAY_MS, HOUR_MS } from '../../domain/time';
+import type {
+  GatewayResult,
+  GatewayStatus,
+  PaymentGateway,
+  PaymentRequest,
+  RefundRequest,
+  RefundResult,
+} from '../../functions/src/interfaces/PaymentGateway';
 import { functionUrl } from '../stack/addresses';
 
 const SIGNATURE_HEADER = 'x-fake-gateway-signature';
+const SHORT_REFUND_SHARE = 0.6;
 
-export const OUTCOMES = ['succeed', 'decline', 'hang'] as const;
-type Outcome = (typeof OUTCOMES)[number];
+/** The ways in which real providers differ. `hang` waits for the rider, with a QR or a card page. */
+export const gatewaySettingsSchema = z.object({
+  next: z.enum(['succeed', 'decline', 'hang']).default('succeed'),
+  refunds: z.enum(['succeed', 'cards only', 'short', 'fail', 'time out']).default('succeed'),
+  qr: z.enum(['payload', 'image']).default('payload'),
+  expiry: z.enum(['kept', 'ignored']).default('kept'),
+  searchById: z.enum(['at once', 'an hour late']).default('at once'),
+});
+
+export type GatewaySettings = z.output<typeof gatewaySettingsSchema>;
+type Outcome = GatewaySettings['next'];
 
 interface LedgerEntry {
   paymentId: string;
@@ -18,6 +37,8 @@ interface LedgerEntry {
   movedSatang: number;
   result: GatewayResult;
   keySeenMs: number;
+  /** A payment's. */
+  request?: PaymentRequest;
 }
 
 type Webhook = [rawBody: Buffer<ArrayBuffer>, headers: Record<string, string>];
@@ -32,6 +53,12 @@ export function signedWebhook(paymentId: string, result: GatewayResult): Webhook
 const postToEmulator = ([body, headers]: Webhook): Promise<unknown> =>
   fetch(functionUrl('paymentWebhook'), { method: 'POST', body, headers });
 
+async function promptFor({ paymentId, method }: PaymentRequest, { qr }: GatewaySettings): Promise<object> {
+  if (method === 'card') return { pageUrl: `${functionUrl('fakeCardPage')}?payment=${paymentId}` };
+  const qrPayload = `fake-promptpay:${paymentId}`;
+  return qr === 'image' ? { qrImageUrl: await toDataURL(qrPayload, { width: 480 }) } : { qrPayload };
+}
+
 /** Its ledger is in Firestore, because the emulator's function workers share no memory. */
 export class FakeGateway implements PaymentGateway {
   constructor(
@@ -40,75 +67,79 @@ export class FakeGateway implements PaymentGateway {
     private readonly clock = Date.now,
   ) {}
 
-  async nextOutcome(): Promise<Outcome> {
-    return (await this.db.doc('devSettings/gateway').get()).get('next') ?? 'succeed';
+  async settings(): Promise<GatewaySettings> {
+    return gatewaySettingsSchema.parse((await this.db.doc('devSettings/gateway').get()).data() ?? {});
   }
 
-  async setNextOutcome(next: Outcome): Promise<void> {
-    await this.db.doc('devSettings/gateway').set({ next });
+  async configure(changes: Partial<GatewaySettings>): Promise<void> {
+    await this.db.doc('devSettings/gateway').set(changes, { merge: true });
   }
 
-  async start(
-    askedSatang: number,
-    _: PaymentPurpose,
-    { paymentId, method }: { paymentId: string; method: PaymentMethod },
-  ): Promise<GatewayResult> {
-    const prompt = method === 'promptpay' && { qrPayload: `fake-promptpay:${paymentId}` };
+  setNextOutcome(next: Outcome): Promise<void> {
+    return this.configure({ next });
+  }
+
+  async entryOf(id: string): Promise<LedgerEntry | undefined> {
+    return (await this.entry(id).get()).data() as LedgerEntry | undefined;
+  }
+
+  async start(askedSatang: number, _: PaymentPurpose, request: PaymentRequest): Promise<GatewayResult> {
+    const { paymentId } = request;
+    const settings = await this.settings();
+    const prompt = await promptFor(request, settings);
     const result: GatewayResult = { status: 'pending', providerRef: `fake_${paymentId.slice(0, 10)}`, ...prompt };
-    const earlier = await this.update(
-      paymentId,
-      (entry) => entry ?? { paymentId, askedSatang, movedSatang: 0, result, keySeenMs: this.clock() },
-    );
-    if (earlier) return earlier.result;
-    const outcome = await this.nextOutcome();
-    if (outcome !== 'succeed') await this.setNextOutcome('succeed');
-    if (outcome !== 'hang') await this.finish(paymentId, outcome);
+    const fresh = { paymentId, askedSatang, movedSatang: 0, result, keySeenMs: this.clock(), request };
+    const entry = await this.update(paymentId, (earlier) => earlier ?? fresh);
+    if (entry !== fresh) return entry.result;
+    if (settings.next !== 'succeed') await this.setNextOutcome('succeed');
+    if (settings.next !== 'hang') await this.finish(paymentId, settings.next);
     return result;
   }
 
-  /** As the rider's bank would. A declined charge can still succeed, but money once taken stays taken. */
+  /** As the rider's bank would. A declined or expired charge can still succeed, but money once taken stays taken. */
   async finish(paymentId: string, outcome: Exclude<Outcome, 'hang'>): Promise<void> {
-    await this.update(paymentId, (entry) => {
+    const finished = await this.update(paymentId, (entry): LedgerEntry | undefined => {
       if (!entry || entry.result.status === 'succeeded') return entry;
       const { providerRef } = entry.result;
-      return outcome === 'decline'
-        ? { ...entry, result: { status: 'failed', providerRef, reason: 'insufficient_funds' } }
-        : {
-            ...entry,
-            movedSatang: entry.askedSatang,
-            result: { status: 'succeeded', providerRef, amountSatang: entry.askedSatang },
-          };
+      if (outcome === 'decline')
+        return { ...entry, result: { status: 'failed', providerRef, reason: 'insufficient_funds' } };
+      const amountSatang = entry.askedSatang;
+      return {
+        ...entry,
+        movedSatang: amountSatang,
+        result: { status: 'succeeded', providerRef, amountSatang, paidAt: this.clock() },
+      };
     });
-    const result = await this.status(paymentId);
-    if (result.status !== 'unknown') await this.deliver(signedWebhook(paymentId, result));
+    if (finished) await this.deliver(signedWebhook(paymentId, finished.result));
   }
 
-  async status(id: string): Promise<GatewayStatus> {
-    return (await this.entry(id).get()).get('result') ?? { status: 'unknown' };
+  async status(id: string, knownRef: string | null): Promise<GatewayStatus> {
+    const [entry, { expiry, searchById }] = await Promise.all([this.entryOf(id), this.settings()]);
+    if (!entry) return { status: 'unknown' };
+    const { result, request, keySeenMs } = entry;
+    const isSearchable = searchById === 'at once' || this.clock() >= keySeenMs + HOUR_MS;
+    if (knownRef !== result.providerRef && !isSearchable) return { status: 'unknown' };
+    const hasExpired = result.status === 'pending' && expiry === 'kept' && request && this.clock() >= request.expiresAt;
+    return hasExpired ? { status: 'failed', providerRef: result.providerRef, reason: 'expired' } : result;
   }
 
-  async refund(
-    amountSatang: number,
-    { refundId, paymentId }: { refundId: string; paymentId: string },
-  ): Promise<GatewayResult> {
+  async refund(askedSatang: number, { refundId, paymentId, method }: RefundRequest): Promise<RefundResult> {
+    const [charge, { refunds }] = await Promise.all([this.entryOf(paymentId), this.settings()]);
+    if (refunds === 'time out') throw new Error('The fake gateway is set to time out.');
     const providerRef = `fake_${refundId}`;
-    const charge = await this.status(paymentId);
-    if (charge.status !== 'succeeded' || amountSatang > charge.amountSatang)
-      return { status: 'failed', providerRef, reason: 'declined' };
-    const result: GatewayResult = { status: 'succeeded', providerRef, amountSatang };
-    // Like many real gateways, it forgets a key after a day and pays again.
-    await this.update(refundId, (entry) =>
-      entry && this.clock() - entry.keySeenMs < DAY_MS
-        ? entry
-        : {
-            paymentId,
-            askedSatang: amountSatang,
-            movedSatang: (entry?.movedSatang ?? 0) - amountSatang,
-            result,
-            keySeenMs: this.clock(),
-          },
-    );
-    return result;
+    const fails = refunds === 'fail' || askedSatang > (charge?.movedSatang ?? 0);
+    const amountSatang = fails ? 0 : Math.round(askedSatang * (refunds === 'short' ? SHORT_REFUND_SHARE : 1));
+    const result: GatewayResult = fails
+      ? { status: 'failed', providerRef, reason: 'declined' }
+      : { status: 'succeeded', providerRef, amountSatang };
+    const entry = await this.update(refundId, (earlier) => {
+      // Like many real gateways, it replays a key's answer for a day, a failure too, and then forgets it and pays again.
+      if (earlier && this.clock() - earlier.keySeenMs < DAY_MS) return earlier;
+      if (refunds === 'cards only' && method !== 'card') return undefined;
+      const movedSatang = (earlier?.movedSatang ?? 0) - amountSatang;
+      return { paymentId, askedSatang, movedSatang, result, keySeenMs: this.clock() };
+    });
+    return entry?.result ?? { status: 'cannot_refund' };
   }
 
   readWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): ReturnType<PaymentGateway['readWebhook']> {
@@ -119,16 +150,16 @@ export class FakeGateway implements PaymentGateway {
     return this.db.collection('devLedger').doc(id);
   }
 
-  /** Resolves to the entry as it was before. */
-  private update(
+  /** Resolves to what `change` returned. */
+  private update<After extends LedgerEntry | undefined>(
     id: string,
-    change: (entry: LedgerEntry | undefined) => LedgerEntry | undefined,
-  ): Promise<LedgerEntry | undefined> {
+    change: (entry?: LedgerEntry) => After,
+  ): Promise<After> {
     return this.db.runTransaction(async (transaction) => {
       const before = (await transaction.get(this.entry(id))).data() as LedgerEntry | undefined;
       const after = change(before);
       if (after && after !== before) transaction.set(this.entry(id), after);
-      return before;
+      return after;
     });
   }
 }

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Answer, CallableName, Outputs } from '../../domain/callables';
 import { sumThb } from '../../domain/money';
 import type { Payment, PaymentPurpose, Rental, Swap } from '../../domain/records/rider';
 import type { LocalBackend } from '../backend/inProcess';
-import { PLANS } from './catalogue';
+import { PICKUP_POINTS, PLANS } from './catalogue';
 import { bikeCode } from './fleet';
 import { stationCode } from './stations';
 
@@ -17,6 +17,11 @@ export const SAMPLE_PROFILE = {
   notifications: true,
 };
 
+/** A passport number of the rider's own, since one person can have only one rental. */
+export function idNumberOf(uid: string): string {
+  return `P1${createHash('sha256').update(uid).digest('hex').slice(0, 7).toUpperCase()}`;
+}
+
 /** Does what a rider does in the app, for the seed, the tests and the benchmarks. A step that is refused throws its reason. */
 export class ScriptedRider {
   constructor(
@@ -28,7 +33,13 @@ export class ScriptedRider {
     const { db, clock } = this.local.context;
     await db
       .doc(`users/${this.uid}`)
-      .set({ ...SAMPLE_PROFILE, authUid: this.uid, createdAt: new Date(clock()), ...changes });
+      .set({
+        ...SAMPLE_PROFILE,
+        idNumber: idNumberOf(this.uid),
+        authUid: this.uid,
+        createdAt: new Date(clock()),
+        ...changes,
+      });
     return this;
   }
 
@@ -36,7 +47,7 @@ export class ScriptedRider {
     const answer: Answer<Name> = await this.local.backend.call(
       name,
       { requestId: randomUUID(), ...input },
-      { uid: this.uid, address: this.uid },
+      { uid: this.uid, signedInAt: Date.now(), address: this.uid },
     );
     if ('reason' in answer) throw new Error(answer.reason);
     return answer.record;
@@ -68,14 +79,17 @@ export class ScriptedRider {
     return this.pickUp(await this.book(planId));
   }
 
-  swap(stationId: string, batteryCode: string): Promise<Swap> {
-    return this.send('swapBattery', { stationId, stationCode: stationCode(stationId), batteryCode });
+  swap(stationId: string, batteryCode: string, code = stationCode(stationId)): Promise<Swap> {
+    return this.send('swapBattery', { stationId, stationCode: code, batteryCode });
   }
 
-  giveBack({ id, vehicleId, pickupPointId }: Rental, changes: object = {}): Promise<Rental> {
+  /** Stands at the return point, unless `changes` has another `position`. */
+  giveBack({ id, vehicleId, pickupPoint }: Rental, changes: { returnPointId?: string } = {}): Promise<Rental> {
+    const { lat, lng } = PICKUP_POINTS.find((point) => point.id === changes.returnPointId) ?? pickupPoint;
     return this.send('returnRental', {
       rentalId: id,
-      returnPointId: pickupPointId,
+      returnPointId: pickupPoint.id,
+      position: { lat, lng },
       code: bikeCode(vehicleId),
       ...changes,
     });

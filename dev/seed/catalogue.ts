@@ -75,7 +75,8 @@ const SHOPS = [
     addressEn: '199 Sukhumvit Rd, Watthana, Bangkok 10110',
     lat: 13.7372,
     lng: 100.5604,
-    hours: '07:00-21:00',
+    // So that a newcomer can ride at any hour.
+    hours: '24/7',
   },
   {
     city: 'chiangmai',

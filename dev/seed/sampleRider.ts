@@ -1,4 +1,4 @@
-import { stationObstacle } from '../../domain/rentals/swaps';
+import { swapObstacle } from '../../domain/rentals/swaps';
 import { DAY_MS } from '../../domain/time';
 import { backendInProcess } from '../backend/inProcess';
 import { recharge, rideBike } from '../backOffice/bikes';
@@ -31,12 +31,10 @@ export async function writeSampleRider(stations: readonly SeedStation[]): Promis
     const rental = await rider.startRiding(ride.planId);
     await rideBike(db, rental.id, ride.km);
     now += 1.5 * DAY_MS;
-    const station = [...unvisited].find(
-      ({ hours, chargedAvailable }) => !stationObstacle(hours, chargedAvailable, now),
-    );
+    const station = [...unvisited].find((each) => !swapObstacle(each, now));
     if (station) {
       unvisited.delete(station);
-      await rider.swap(station.id, slotSerial(station.id, 2));
+      await rider.swap(station.id, slotSerial(station.id, 2), station.qrCode);
       await recharge(db, station.id);
     }
     if (ride === RIDES.at(-1)) await rideBike(db, rental.id, 30);
