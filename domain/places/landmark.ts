@@ -1,3 +1,5 @@
+import type { Point } from '../geo';
+
 /** A named spot to search near: built in, or loaded by the operator. */
 export interface Landmark {
   /** One of `LANDMARK_KINDS`. Any other text is kept, and treated as a plain place. */
@@ -38,4 +40,9 @@ export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
 export function knownKind(kind: string): LandmarkKind {
   return LANDMARK_KINDS.find((known) => known === kind) ?? 'place';
+}
+
+/** A pasted or long-pressed point, named by its coordinates. `areaLine` says what it is near. */
+export function placeAt({ lat, lng }: Point): Landmark {
+  return { kind: 'place', name: `${lat.toFixed(5)}, ${lng.toFixed(5)}`, lat, lng };
 }

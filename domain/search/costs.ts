@@ -2,97 +2,137 @@ import { Flaw, LONGEST_FRAGMENT } from './matchers/matcher';
 import type { Run } from './runs';
 import type { Corpus } from './text/corpus';
 
-/** A cost is a tier plus points, and the lowest ranks first. */
-export const Tier = { exact: 0, close: 0x10000, guess: 0x30000 } as const;
-export const NOT_FOUND = 0x40000;
-const TIER_BITS = Tier.guess;
-const POINT_BITS = Tier.close - 1;
+// A cost is one number, and the lowest ranks first. From its top bits down it holds a tier, points and two flags.
 
-/** More than all the other points of a query, so that fewer runs always win within a tier. */
-const RUN = 512;
-const ADDRESS = 24;
-const PART_OF_FIELD = 1;
-const ENDS_INSIDE_WORD = 2;
-const STARTS_INSIDE_WORD = 5;
+export const Tier = { exact: 0, close: 0x1000000, guess: 0x3000000 } as const;
+export const NOT_FOUND = 0x4000000;
+
+/** The match is not the whole of a name. */
+const PARTIAL = 1;
+/** The match may be of other words than those that were meant. */
+const DOUBTFUL = 2;
+const POINT_BITS = Tier.close - 1 - PARTIAL - DOUBTFUL;
+
+// Small points tell apart matches of the same words, and count only where there is no distance to go by.
+const ENDS_INSIDE_WORD = 4;
+const OTHER_SPELLING = 8;
+const KIND_WORD_MISSING = 12;
+
+/** More than all the small points of a query. */
+const GRADE = 2048;
+const STARTS_INSIDE_WORD = GRADE;
+/** ข้าว and ขาว are different words, where a long name with another tone mark is the same name. */
+const SHORT_WITH_OTHER_MARKS = GRADE;
+const ADDRESS = 4 * GRADE;
 /** More than ADDRESS: "Bang Na" is the district บางนา sooner than the start of a name บางนางลี่. */
-const LOOSE_ENDS_INSIDE_WORD = 26;
+const LOOSE_ENDS_INSIDE_WORD = 5 * GRADE;
 /** More than the other points of a run. */
-const SLIP = 80;
-/** From this many Thai letters, a sound is the word that was meant even with no space before it. */
+const SLIP = 16 * GRADE;
+/** More than all the other points of a query, so that fewer runs always win within a tier. */
+const RUN = 128 * GRADE;
+
+/** From this many letters, a sound is the word that was meant even with no space around it. */
 const SHORTEST_UNMISTAKABLE = 6;
+const CLOSE = Tier.close;
+const UNSURE = Tier.close | DOUBTFUL;
+const GUESS = Tier.guess | DOUBTFUL;
 
 const FLAW_COSTS: [flaw: number, cost: number][] = [
-  [Flaw.otherMarks, 4],
-  [Flaw.otherForm, 4],
-  [Flaw.kindWordMissing, 6],
-  [Flaw.everydaySound, Tier.close + 4],
-  [Flaw.respaced, Tier.close + SLIP],
-  [Flaw.slip, Tier.close + SLIP],
-  [Flaw.partOfNumber, Tier.guess],
+  [Flaw.otherMarks, OTHER_SPELLING],
+  [Flaw.otherForm, OTHER_SPELLING],
+  [Flaw.kindWordMissing, KIND_WORD_MISSING],
+  [Flaw.everydaySound, CLOSE + OTHER_SPELLING],
+  [Flaw.respaced, UNSURE + SLIP],
+  [Flaw.slip, UNSURE + SLIP],
+  [Flaw.guess, GUESS],
 ];
+const { officialSound: OFFICIAL_SOUND, otherMarks: OTHER_MARKS, slip: SLIPPED } = Flaw;
 const BY_EAR = Flaw.officialSound | Flaw.everydaySound;
-const LOOSE = BY_EAR | Flaw.slip;
-const OFFICIAL_SOUND = Flaw.officialSound;
 
-/** Exact, or all in one run with no slip: reading the query more loosely would find nothing likelier. */
-export function isConvincing(cost: number): boolean {
-  return cost < Tier.close || (cost < NOT_FOUND && (cost & POINT_BITS) < RUN + SLIP);
+/** The words that were typed are there, in some script and spelling. */
+export function isSure(cost: number): boolean {
+  return cost < NOT_FOUND && !(cost & DOUBTFUL);
 }
 
+export function isWholeName(cost: number): boolean {
+  return cost < Tier.guess && !(cost & PARTIAL);
+}
+
+/** The words stand together in a name. */
+export function isInName(cost: number): boolean {
+  return isSure(cost) && (cost & POINT_BITS) < RUN + ADDRESS;
+}
+
+/** Exact, or sure and all in one run: reading the query more loosely would find nothing likelier. */
+export function isConvincing(cost: number): boolean {
+  return cost < CLOSE || (isSure(cost) && (cost & POINT_BITS) < 2 * RUN);
+}
+
+/** Matches of the same words have the same grade, whatever their script, spelling or spacing. Below GRADES. */
+export function gradeOf(cost: number): number {
+  return Math.floor((cost & DOUBTFUL ? cost : cost & POINT_BITS) / GRADE);
+}
+export const GRADES = NOT_FOUND / GRADE;
+
 /**
- * The cost from which a station is not worth showing beside the best one: a close match in more runs than the
+ * The cost from which a match is not worth showing beside the best one: a close match in more runs than the
  * best needed, or a guess when there is anything else.
  */
 export function costLimit(best: number): number {
   if (best >= Tier.guess) return NOT_FOUND;
-  return Tier.close + RUN * (Math.floor((best & POINT_BITS) / RUN) + 1);
+  return CLOSE + RUN * (Math.floor((best & POINT_BITS) / RUN) + 1);
 }
 
 export function withOneMoreRun(cost: number): number {
   return cost + RUN;
 }
 
-/** The worse tier, and the sum of the points. */
-export function addCosts(a: number, b: number): number {
-  return ((a | b) & TIER_BITS) | (((a & POINT_BITS) + (b & POINT_BITS)) & POINT_BITS);
+/** The worse tier, the sum of the points, and the flags of both. */
+function addCosts(a: number, b: number): number {
+  return ((a | b) & ~POINT_BITS) | (((a & POINT_BITS) + (b & POINT_BITS)) & POINT_BITS);
 }
 
-// The second half of a word that was cut in two is a repair, like a slip, and not one more run.
-const COST_OF_FLAWS = Int32Array.from({ length: 2 * Flaw.partOfNumber }, (_, flaws) =>
-  FLAW_COSTS.reduce((sum, [flaw, cost]) => (flaws & flaw ? addCosts(sum, cost) : sum), flaws & Flaw.respaced ? 0 : RUN),
-);
+const COST_OF_FLAWS = new Int32Array(2 * Flaw.guess);
+
+function costOfFlaws(flaws: number): number {
+  // The second half of a word that was cut in two is a repair, like a slip, and not one more run.
+  const base = flaws & Flaw.respaced ? 0 : RUN;
+  COST_OF_FLAWS[flaws] = FLAW_COSTS.reduce((sum, [flaw, cost]) => (flaws & flaw ? addCosts(sum, cost) : sum), base);
+  return COST_OF_FLAWS[flaws];
+}
 
 const LAST_DIGIT = '9'.charCodeAt(0);
 const LAST_LATIN = 'z'.charCodeAt(0);
 
-/**
- * Prices runs. `endsQuery` says that no term follows them. `hasEnglish` says whether a Thai field comes with an
- * English one: where it does not, its official spelling is its English name, and as good as exact.
- */
-export function runPricer(
-  { letters, edges, fieldStarts, namesEnd }: Corpus,
-  endsQuery: boolean,
-  hasEnglish: (field: number) => boolean,
-): (run: Run) => number {
-  return ({ field, start, end, flaws, firstTerm }) => {
-    let cost = COST_OF_FLAWS[flaws] ?? 0;
+/** Prices a run together with the terms before it. `endsQuery` says that no term follows. */
+export function runPricer(corpus: Corpus, endsQuery: boolean): (run: Run) => number {
+  const { letters, edges, namesEnd, isTranslated } = corpus;
+  const fieldStarts = corpus.fields.starts;
+  return ({ field, start, end, flaws, firstTerm, costBefore }) => {
+    let cost = COST_OF_FLAWS[flaws] || costOfFlaws(flaws);
     const firstCode = letters.charCodeAt(start);
     const startsWord = edges[start];
     const endsWord = edges[end];
-    const startsByChance =
-      !startsWord && (firstCode <= LAST_LATIN || (flaws & BY_EAR && end - start < SHORTEST_UNMISTAKABLE));
+    const isShort = end - start < SHORTEST_UNMISTAKABLE;
+    const isShortSound = isShort && flaws & BY_EAR;
+    const startsByChance = !startsWord && (firstCode <= LAST_LATIN || isShortSound);
 
-    if (start >= namesEnd) cost += ADDRESS;
-    else if (start !== fieldStarts[field] || end + 1 !== fieldStarts[field + 1]) cost += PART_OF_FIELD;
-    if (!endsWord) cost += flaws & LOOSE ? LOOSE_ENDS_INSIDE_WORD : ENDS_INSIDE_WORD;
+    if (start >= namesEnd) cost += ADDRESS + PARTIAL;
+    else if (firstTerm > 0 || start !== fieldStarts[field] || end + 1 !== fieldStarts[field + 1]) cost += PARTIAL;
+    if (!endsWord) cost += isShortSound || flaws & SLIPPED ? LOOSE_ENDS_INSIDE_WORD : ENDS_INSIDE_WORD;
     if (startsByChance) cost += STARTS_INSIDE_WORD;
-    if (flaws & OFFICIAL_SOUND && (startsByChance || !endsWord || hasEnglish(field))) cost |= Tier.close;
-
+    if (isShort && flaws & OTHER_MARKS) cost += SHORT_WITH_OTHER_MARKS;
+    if (isShortSound && !(startsWord && endsWord)) cost |= UNSURE;
+    // The road-sign spelling of Thai with no English is its English name, and as good as exact.
+    if (flaws & OFFICIAL_SOUND && (!endsWord || isTranslated[field])) cost |= CLOSE;
     if (firstTerm === 0 && endsQuery) return cost;
-    if (firstCode <= LAST_LATIN && !(startsWord && (endsWord || endsQuery))) cost |= Tier.close;
-    if (end - start > LONGEST_FRAGMENT) return cost;
-    // A number away from the word that it followed is likelier a house number than the soi that was meant.
-    if (firstCode <= LAST_DIGIT) return firstTerm > 0 ? cost | Tier.guess : cost;
-    return end - start === 1 || startsByChance || flaws & Flaw.slip ? cost | Tier.guess : cost;
+
+    if (firstCode <= LAST_LATIN && !(startsWord && (endsWord || endsQuery))) cost |= UNSURE;
+    if (end - start <= LONGEST_FRAGMENT) {
+      // A number away from the word that it followed is likelier a house number than the soi that was meant.
+      const isStray = firstCode <= LAST_DIGIT ? firstTerm > 0 : end - start === 1 || startsByChance || flaws & SLIPPED;
+      if (isStray) cost |= GUESS;
+    }
+    return costBefore ? addCosts(costBefore, cost) : cost;
   };
 }

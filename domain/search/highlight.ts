@@ -1,9 +1,15 @@
 import { costLimit, runPricer, withOneMoreRun } from './costs';
-import { findMatches, nextRuns, type Run, type SoughtTerm } from './runs';
-import { buildCorpus, type Corpus } from './text/corpus';
-import { foldWords } from './text/fold';
+import type { Interpretation } from './interpret';
+import type { SoughtTerm } from './query/term-matchers';
+import { continueRuns, findMatches, startRuns, type Run } from './runs';
+import { NO_SCORES } from './scores';
+import { addFields, createCorpus, type Corpus } from './text/corpus';
+import { foldFields } from './text/fold';
 
 type Range = [start: number, end: number];
+
+/** The sorted ranges of a displayed name or address that the query matched. */
+export type Highlight = (text: string) => Range[];
 
 /** Signs drawn on the letter before them. ำ is one too, also when it is typed as ํ and า. */
 const CLUSTER =
@@ -13,13 +19,12 @@ const CLUSTER =
  * For each term, the run that explains it best: the one with the most terms, then the cheapest. A run too loose to
  * be part of any hit is left out, as the แม่ of a name when "Chiang Mai" is in the address.
  */
-function bestRuns(corpus: Corpus, sought: SoughtTerm[], best: number): Run[] {
-  const terms = sought.map(({ term }) => term);
+function bestRuns(corpus: Corpus, terms: SoughtTerm[], best: number): Run[] {
   let runs: Run[] = [];
-  const candidates = sought.flatMap(({ term, matchers }, lastTerm) => {
-    const matches = matchers.map((matcher) => findMatches(corpus, matcher));
-    runs = nextRuns(corpus, terms.slice(0, lastTerm), runs, { term, matchers, matches });
-    const price = runPricer(corpus, lastTerm === terms.length - 1, () => false);
+  const candidates = terms.flatMap((term, lastTerm) => {
+    const matches = term.matchers.flatMap((matcher) => findMatches(corpus, matcher));
+    runs = continueRuns(corpus, runs, term.matchers).concat(startRuns(corpus, terms.slice(0, lastTerm), term, matches));
+    const price = runPricer(corpus, lastTerm === terms.length - 1);
     return runs.map((run) => ({ run, first: run.firstTerm, last: lastTerm, cost: price(run) }));
   });
   candidates.sort((a, b) => b.last - b.first - (a.last - a.first) || a.cost - b.cost);
@@ -34,10 +39,11 @@ function bestRuns(corpus: Corpus, sought: SoughtTerm[], best: number): Run[] {
 }
 
 /** Finds the terms in one displayed text, by searching it as a corpus of its own. */
-export function highlightRanges(text: string, splits: SoughtTerm[][], best: number): Range[] {
-  const corpus = buildCorpus([text], []);
+function highlightRanges(text: string, splits: SoughtTerm[][], best: number): Range[] {
+  const corpus = createCorpus(1);
+  addFields(corpus, 'names', [{ item: 0, text, isTranslated: false }]);
   const origins: number[] = [];
-  foldWords(text, origins);
+  foldFields([text], origins);
   const matched = new Uint8Array(text.length);
   for (const { start, end } of splits.flatMap((sought) => bestRuns(corpus, sought, best))) {
     matched.fill(1, origins[start], (origins[end - 1] ?? 0) + 1);
@@ -52,4 +58,10 @@ export function highlightRanges(text: string, splits: SoughtTerm[][], best: numb
     else ranges.push([start, end]);
   }
   return ranges;
+}
+
+/** The first scores of the interpretation must be the stations'. */
+export function highlighter({ splits, scores: [stations = NO_SCORES] }: Interpretation): Highlight {
+  const { best } = stations;
+  return (text) => highlightRanges(text, splits, best);
 }

@@ -1,41 +1,33 @@
 import type { Point } from '../geo';
 import type { Station } from '../stations/station';
-import { Tier } from './costs';
-import { highlightRanges } from './highlight';
+import { highlighter, type Highlight } from './highlight';
 import { interpret } from './interpret';
-import { createRanker, type SearchHit } from './ranking';
-import { createScorer } from './scorer';
-import { indexFields } from './station-fields';
+import { rankByReach } from './ranking';
+import { createStationIndex } from './station-index';
 
 export interface SearchResult {
-  /** Every match, best first. */
-  hits: SearchHit[];
-  /** The query as re-read through the other keyboard layout, when that is what was searched. */
+  hits: { station: Station; close: boolean }[];
   reading: string | null;
-  /** The sorted ranges of a displayed name or address that the query matched. */
-  highlight(text: string): [start: number, end: number][];
+  highlight: Highlight;
 }
 
 export interface StationIndex {
-  /** Among equal matches the nearest comes first, or with no `near` the first in the list. */
   search(query: string, near?: Point | null): SearchResult;
 }
 
-/** Room for a pasted name and address. The rest of a longer paste is not read. */
-const LONGEST_QUERY = 160;
-
 export function buildStationIndex(stations: readonly Station[]): StationIndex {
-  const fields = indexFields(stations);
-  const scorer = createScorer(fields);
-  const rank = createRanker(stations);
-
+  const index = createStationIndex(stations);
+  while (!index.building.next().done);
   return {
     search(query, near) {
-      scorer.beginSearch();
-      const typed = query.trimStart().slice(0, LONGEST_QUERY);
-      const { scores, splits, reading = null, shortened } = interpret(scorer, fields.corpus, typed);
-      const hits = rank(scores, shortened ? Tier.exact : Tier.close, near);
-      return { hits, reading, highlight: (text) => highlightRanges(text, splits, scores.best) };
+      index.scorer.beginSearch();
+      const found = interpret([index.scorer], query);
+      const hits = rankByReach(index, found, near ?? null).first(Infinity);
+      return {
+        hits: hits.map(({ station, isClose }) => ({ station, close: isClose })),
+        reading: found.reading ?? null,
+        highlight: highlighter(found),
+      };
     },
   };
 }

@@ -1,65 +1,84 @@
 import { isConvincing, Tier } from './costs';
 import { otherLayoutReadings } from './query/keyboard';
 import { repairs } from './query/repairs';
+import { seek, type SoughtTerm } from './query/term-matchers';
 import { isTiny, typedTerms, withKnownForms, type Term } from './query/terms';
 import { startsDispensable } from './query/word-forms';
-import type { SoughtTerm } from './runs';
 import type { Scorer } from './scorer';
-import { mergeScores, type Scores } from './scores';
-import type { Corpus } from './text/corpus';
+import { mergeScores, NO_SCORES, type Scores } from './scores';
+import { usesOf } from './text/corpus';
 
-interface Interpretation {
-  scores: Scores;
+/** One reading of a query, across several corpora. */
+export interface Interpretation {
+  /** The terms before any repair. */
+  terms: Term[];
+  /** For each scorer, in their order. */
+  scores: Scores[];
   /** Each way of splitting the query into terms that went into the scores. */
   splits: SoughtTerm[][];
   /** The query on the other keyboard layout, if that was searched. */
   reading?: string;
   /** The word that was barely begun was left out. */
-  shortened?: boolean;
+  isShortened?: boolean;
 }
 
+/** Room for a pasted name and address. The rest of a longer paste is not read. */
+const LONGEST_QUERY = 160;
 /** Shorter words turn up by chance between the punctuation of Thai typed on the US layout. */
 const SHORTEST_TRUSTED_WORD = 3;
+
+function bestOf({ scores }: Interpretation): number {
+  return Math.min(...scores.map(({ best }) => best));
+}
 
 function isBarelyBegun(term: Term): boolean {
   return !term.finished && (isTiny(term) || startsDispensable(term.letters));
 }
 
-function readPlainly(scorer: Scorer, typed: Term[]): Interpretation {
-  const { scores, sought } = scorer.score(withKnownForms(typed));
-  return { scores, splits: [sought] };
+export function readPlainly(scorers: readonly Scorer[], terms: Term[]): Interpretation {
+  const sought = seek(terms);
+  return { terms, scores: scorers.map((scorer) => scorer.score(sought)), splits: [sought] };
 }
 
-function readOnOtherLayout(scorer: Scorer, corpus: Corpus, query: string): Interpretation | null {
-  const isKnownWord = (chunk: string): boolean => corpus.usesOf(chunk.toLowerCase()).length > 0;
+function readOnOtherLayout(scorers: readonly Scorer[], query: string): Interpretation | null {
+  const isKnownWord = (chunk: string): boolean =>
+    scorers.some(({ corpus }) => usesOf(corpus, chunk.toLowerCase()).length > 0);
   for (const reading of otherLayoutReadings(query, isKnownWord)) {
-    const switched = readPlainly(scorer, typedTerms(reading));
-    if (isConvincing(switched.scores.best)) return { ...switched, reading: reading.trim() };
+    const switched = readPlainly(scorers, withKnownForms(typedTerms(reading)));
+    if (isConvincing(bestOf(switched))) return { ...switched, reading: reading.trim() };
   }
   return null;
 }
 
-function withRepairs(scorer: Scorer, corpus: Corpus, typed: Term[], plain: Interpretation): Interpretation {
-  if (isConvincing(plain.scores.best)) return plain;
-  return repairs(typed, corpus).reduce((sofar, terms) => {
-    const { scores, sought } = scorer.score(terms);
-    if (scores.best >= Tier.guess) return sofar;
-    return { scores: mergeScores(sofar.scores, scores), splits: [...sofar.splits, sought] };
-  }, plain);
+export function withRepairs(scorers: readonly Scorer[], typed: Term[], plain: Interpretation): Interpretation {
+  if (isConvincing(bestOf(plain))) return plain;
+  const scores = [...plain.scores];
+  const splits = new Set(plain.splits);
+  const corpora = scorers.map(({ corpus }) => corpus);
+  for (const sought of repairs(typed, corpora).map(seek)) {
+    scorers.forEach((scorer, at) => {
+      const repaired = scorer.score(sought);
+      if (repaired.best >= Tier.guess) return;
+      scores[at] = mergeScores(scores[at] ?? NO_SCORES, repaired);
+      splits.add(sought);
+    });
+  }
+  return { terms: plain.terms, scores, splits: [...splits] };
 }
 
 /** Reads a query as typed, and turns to the other keyboard layout and then to repairs only when that fails. */
-export function interpret(scorer: Scorer, corpus: Corpus, query: string): Interpretation {
+export function interpret(scorers: readonly Scorer[], wholeQuery: string): Interpretation {
+  const query = wholeQuery.trimStart().slice(0, LONGEST_QUERY);
   const typed = typedTerms(query);
-  const plain = readPlainly(scorer, typed);
-  const isTrusted = typed.some((term) => term.letters.length >= SHORTEST_TRUSTED_WORD);
-  if (isTrusted && isConvincing(plain.scores.best)) return plain;
+  const plain = readPlainly(scorers, withKnownForms(typed));
+  const isTrusted = plain.terms.some((term) => term.letters.length >= SHORTEST_TRUSTED_WORD);
+  if (isTrusted && isConvincing(bestOf(plain))) return plain;
 
-  const looser = readOnOtherLayout(scorer, corpus, query) ?? withRepairs(scorer, corpus, typed, plain);
+  const looser = readOnOtherLayout(scorers, query) ?? withRepairs(scorers, typed, plain);
   const last = typed.at(-1);
-  if (looser.scores.best < Tier.guess || !isTrusted || !last || !isBarelyBegun(last)) return looser;
+  if (bestOf(looser) < Tier.guess || !isTrusted || !last || !isBarelyBegun(last)) return looser;
 
   // The list would otherwise go blank for the first letters of each new word.
   const shorter = typed.slice(0, -1);
-  return { ...withRepairs(scorer, corpus, shorter, readPlainly(scorer, shorter)), shortened: true };
+  return { ...withRepairs(scorers, shorter, readPlainly(scorers, withKnownForms(shorter))), isShortened: true };
 }

@@ -1,56 +1,64 @@
-import { distanceKm, type Point } from '../geo';
-import type { Station } from '../stations/station';
-import { costLimit, NOT_FOUND } from './costs';
-import type { Scores } from './scores';
+import FlatQueue from 'flatqueue';
+import type { Point } from '../geo';
+import { costLimit, gradeOf, GRADES, isInName, isSure, isWholeName, Tier } from './costs';
+import type { Interpretation } from './interpret';
+import { kmFrom, MAX_KM, REACH_KM } from './positions';
+import type { Term } from './query/terms';
+import { otherForms } from './query/word-forms';
+import { NO_SCORES, type Scores } from './scores';
+import type { StationIndex } from './station-index';
+import { lazyList, type StationList } from './station-list';
 
-export interface SearchHit {
-  station: Station;
-  /** Found by a slip or by sound, not as typed. */
-  close: boolean;
+/** Words that are in the names of this many stations are those of a chain, listed or not. */
+const FEWEST_IN_CHAIN = 8;
+/** More than the rank of any grade and distance. */
+export const SECTION = GRADES * MAX_KM;
+
+/** "Big C" and "hospital" ask for the nearest one, even where one station or landmark has just that name. */
+export function isCommonName(terms: readonly Term[], { costs, found }: Scores): boolean {
+  const [word, ...others] = terms.filter((term) => !term.optional);
+  if (word && others.length === 0 && otherForms(word.letters).length > 0) return true;
+  let inNames = 0;
+  return found.some((at) => isInName(costs[at] ?? 0) && ++inNames === FEWEST_IN_CHAIN);
 }
 
-/** `closeFrom` is the cost from which a hit is marked as close. */
-type Ranker = (scores: Scores, closeFrom: number, near?: Point | null) => SearchHit[];
-
-const HALF_EARTH_KM = 20_100;
+/** The stations whose own name is the query, and which no other station matches better. */
+export function namedInFull(terms: readonly Term[], scores: Scores): number[] {
+  const { costs, found, best } = scores;
+  if (!isWholeName(best) || isCommonName(terms, scores)) return [];
+  return found.filter((at) => isWholeName(costs[at] ?? 0) && gradeOf(costs[at] ?? 0) <= gradeOf(best));
+}
 
 /**
- * Orders the stations found by cost, then distance, then their place in the list. The three are packed into one
- * number, because a typed array sorts far faster than a comparison function runs without a JIT.
+ * Orders the stations of an interpretation, whose first scores must be theirs: any that is named in full, then those
+ * within reach, then the rest, each by grade and then distance. With no position, by cost and then name.
  */
-export function createRanker(stations: readonly Station[]): Ranker {
-  const count = stations.length;
-  const distanceSteps = Math.floor(Number.MAX_SAFE_INTEGER / NOT_FOUND / count);
-  const costUnit = distanceSteps * count;
-  const tieBreaks = new Float64Array(count);
-  let origin: Point | null = null;
+export function rankByReach(index: StationIndex, found: Interpretation, rider: Point | null): StationList {
+  const [scores = NO_SCORES] = found.scores;
+  const { costs } = scores;
+  const limit = costLimit(scores.best);
+  const named = namedInFull(found.terms, scores);
+  const kmTo = rider && kmFrom(index.positions, rider);
+  const queue = new FlatQueue<number>();
+  const members: number[] = [];
 
-  const measure = (station: number): number => {
-    const place = stations[station];
-    // The square root spends the steps on the nearest stations, where metres matter.
-    const share = origin && place ? Math.sqrt(distanceKm(origin, place) / HALF_EARTH_KM) || 0 : 0;
-    return (tieBreaks[station] = Math.floor(share * distanceSteps) * count + station);
-  };
+  for (const at of scores.found) {
+    const cost = costs[at] ?? 0;
+    if (cost >= limit) continue;
+    if (kmTo) {
+      const km = kmTo(at);
+      if (named.length > 0 && named.includes(at)) queue.push(at, km - MAX_KM);
+      else if (km <= REACH_KM) queue.push(at, gradeOf(cost) * MAX_KM + km);
+      else if (isSure(cost)) queue.push(at, SECTION + gradeOf(cost) * MAX_KM + km);
+      else continue;
+    } else queue.push(at, cost * index.stations.length + (index.nameOrder()[at] ?? 0));
+    members.push(at);
+  }
 
-  return ({ costs, found, best }, closeFrom, near) => {
-    if (near?.lat !== origin?.lat || near?.lng !== origin?.lng) tieBreaks.fill(0);
-    origin = near ? { lat: near.lat, lng: near.lng } : null;
-    const limit = costLimit(best);
-    const keys = new Float64Array(found.length);
-    let kept = 0;
-    found.forEach((station) => {
-      const cost = costs[station] ?? 0;
-      if (cost < limit) keys[kept++] = cost * costUnit + (tieBreaks[station] || measure(station));
-    });
-    const hits: SearchHit[] = [];
-    keys
-      .subarray(0, kept)
-      .sort()
-      .forEach((key) => {
-        const at = key % count;
-        const station = stations[at];
-        if (station) hits.push({ station, close: (costs[at] ?? 0) >= closeFrom });
-      });
-    return hits;
-  };
+  return lazyList(index.stations, members, queue, (station, at, rank) => ({
+    station,
+    isClose: found.isShortened === true || (costs[at] ?? 0) >= Tier.close,
+    isFar: rider !== null && rank >= SECTION,
+    isOutside: false,
+  }));
 }

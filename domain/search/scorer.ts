@@ -1,20 +1,14 @@
-import { addCosts, runPricer } from './costs';
 import type { Matcher } from './matchers/matcher';
-import { matchersFor } from './query/term-matchers';
-import { anchorOf, type Term } from './query/terms';
+import type { SoughtTerm } from './query/term-matchers';
+import { anchorOf } from './query/terms';
 import { createRecentCache } from './recent-cache';
-import { areOptional, findMatches, nextRuns, type Run, type SoughtTerm } from './runs';
-import { emptyScores, lowerCost, type Scores } from './scores';
-import type { StationFields } from './station-fields';
-
-/** What the cheapest way to find all the terms costs in each station. */
-interface Scored {
-  scores: Scores;
-  sought: SoughtTerm[];
-}
+import { areOptional, continueRuns, findMatches, startRuns, type Run } from './runs';
+import { NO_SCORES, scoreRuns, type Scores } from './scores';
+import type { Corpus } from './text/corpus';
 
 export interface Scorer {
-  score(terms: readonly Term[]): Scored;
+  corpus: Corpus;
+  score(terms: readonly SoughtTerm[]): Scores;
   /** Drops the work that the last search did not use. The rest spares the next keystroke all but its last word. */
   beginSearch(): void;
 }
@@ -25,61 +19,53 @@ interface Step {
   scores: Scores;
 }
 
-const FIRST_STEP: Step = { runs: [], scores: emptyScores(0) };
+const FIRST_STEP: Step = { runs: [], scores: NO_SCORES };
 
-function priceRuns(fields: StationFields, runs: Run[], endsQuery: boolean): Scores {
-  const { corpus, stationOf, stationCount, hasEnglish } = fields;
-  const price = runPricer(corpus, endsQuery, hasEnglish);
-  const scores = emptyScores(stationCount);
-  runs.forEach((run) => {
-    lowerCost(scores, stationOf[run.field] ?? 0, run.costBefore ? addCosts(run.costBefore, price(run)) : price(run));
-  });
-  return scores;
-}
-
-/** 1 for each station that has the term. */
-function stationsWith({ stationOf, stationCount }: StationFields, { matches }: SoughtTerm): Int32Array {
-  const marked = new Int32Array(stationCount);
-  matches.forEach((found) => found.forEach(({ field }) => (marked[stationOf[field] ?? 0] = 1)));
-  return marked;
-}
-
-export function createScorer(fields: StationFields): Scorer {
-  const { corpus, stationOf } = fields;
-  const searches = createRecentCache<{ matcher: Matcher; matches: Run[] }>();
+export function createScorer(corpus: Corpus): Scorer {
+  const searches = createRecentCache<Run[]>();
   const steps = createRecentCache<Step>();
+  let searchedLength = 0;
 
-  function seek(term: Term, before: Term | undefined): SoughtTerm {
-    const done = matchersFor(term, before).map((matcher) =>
-      searches.get(matcher.key, () => ({ matcher, matches: findMatches(corpus, matcher) })),
-    );
-    return { term, matchers: done.map(({ matcher }) => matcher), matches: done.map(({ matches }) => matches) };
+  const matchesOf = (matcher: Matcher): Run[] => searches.get(matcher.key, () => findMatches(corpus, matcher));
+
+  /** 1 for each item that has the term. */
+  function itemsWith({ matchers }: SoughtTerm): Int32Array {
+    const { itemOf, itemCount } = corpus;
+    const marked = new Int32Array(itemCount);
+    for (const matcher of matchers) for (const { field } of matchesOf(matcher)) marked[itemOf[field] ?? 0] = 1;
+    return marked;
   }
 
-  function score(terms: readonly Term[]): Scored {
-    // Common words such as "soi" are followed up only in the stations that have the query's most telling word.
-    const anchorTerm = anchorOf(terms);
-    const anchor = anchorTerm && seek(anchorTerm, terms[terms.indexOf(anchorTerm) - 1]);
-    const sought: SoughtTerm[] = [];
+  function score(terms: readonly SoughtTerm[]): Scores {
+    if (corpus.letters === '') return NO_SCORES;
+    if (corpus.letters.length > searchedLength) {
+      searchedLength = corpus.letters.length;
+      searches.clear();
+      steps.clear();
+    }
+    // Common words such as "soi" are followed up only in the items that have the query's most telling word.
+    const anchor = anchorOf(terms);
     let step = FIRST_STEP;
-    let key = JSON.stringify([anchorTerm]);
-    for (const [at, term] of terms.entries()) {
-      const next = anchor?.term === term ? anchor : seek(term, terms[at - 1]);
+    let key = anchor?.key ?? '';
+    terms.every((term, at) => {
       const endsQuery = at === terms.length - 1;
       const earlier = terms.slice(0, at);
-      const isSkippable = areOptional([...earlier, term]);
-      sought.push(next);
-      step = steps.get((key += JSON.stringify([term, endsQuery])), () => {
-        const costs = areOptional(earlier) ? anchor && stationsWith(fields, anchor) : step.scores.costs;
-        const runs = nextRuns(corpus, earlier, step.runs, next, costs && { costs, stationOf });
-        return { runs, scores: priceRuns(fields, isSkippable ? [] : runs, endsQuery) };
+      const opens = areOptional(earlier);
+      const isSkippable = opens && term.optional;
+      key += `|${term.key}${endsQuery ? '$' : ''}`;
+      step = steps.get(key, () => {
+        const allowed = opens ? anchor && itemsWith(anchor) : step.scores.costs;
+        const started = term.matchers.map((matcher) => startRuns(corpus, earlier, term, matchesOf(matcher), allowed));
+        const runs = continueRuns(corpus, step.runs, term.matchers).concat(...started);
+        return { runs, scores: isSkippable ? NO_SCORES : scoreRuns(corpus, runs, endsQuery) };
       });
-      if (step.runs.length === 0 && !isSkippable) break;
-    }
-    return { scores: step.scores, sought };
+      return step.runs.length > 0 || isSkippable;
+    });
+    return step.scores;
   }
 
   return {
+    corpus,
     score,
     beginSearch() {
       searches.nextRound();

@@ -1,29 +1,39 @@
-import { NOT_FOUND } from './costs';
+import { NOT_FOUND, runPricer } from './costs';
+import type { Run } from './runs';
+import type { Corpus } from './text/corpus';
 
+/** What the cheapest way to find all the terms costs in each item. */
 export interface Scores {
-  /** By station; 0 where a term is missing. */
+  /** By item; 0 where a term is missing. */
   costs: Int32Array;
-  /** The stations that have every term. */
+  /** The items that have every term. */
   found: number[];
   best: number;
 }
 
-export function emptyScores(stationCount: number): Scores {
-  return { costs: new Int32Array(stationCount), found: [], best: NOT_FOUND };
-}
+export const NO_SCORES: Scores = { costs: new Int32Array(0), found: [], best: NOT_FOUND };
 
-export function lowerCost(scores: Scores, station: number, cost: number): void {
-  const known = scores.costs[station];
-  if (!known) scores.found.push(station);
+function lowerCost(scores: Scores, item: number, cost: number): void {
+  const known = scores.costs[item];
+  if (!known) scores.found.push(item);
   else if (known <= cost) return;
-  scores.costs[station] = cost;
+  scores.costs[item] = cost;
   if (cost < scores.best) scores.best = cost;
 }
 
-/** Each station at the lower of its two costs. */
+export function scoreRuns(corpus: Corpus, runs: readonly Run[], endsQuery: boolean): Scores {
+  if (runs.length === 0) return NO_SCORES;
+  const { itemOf, itemCount } = corpus;
+  const price = runPricer(corpus, endsQuery);
+  const scores: Scores = { costs: new Int32Array(itemCount), found: [], best: NOT_FOUND };
+  for (const run of runs) lowerCost(scores, itemOf[run.field] ?? 0, price(run));
+  return scores;
+}
+
+/** Each item at the lower of its two costs. */
 export function mergeScores(a: Scores, b: Scores): Scores {
   if (a.found.length === 0) return b;
   const merged: Scores = { costs: a.costs.slice(), found: a.found.slice(), best: a.best };
-  b.found.forEach((station) => lowerCost(merged, station, b.costs[station] ?? 0));
+  for (const item of b.found) lowerCost(merged, item, b.costs[item] ?? 0);
   return merged;
 }

@@ -1,10 +1,10 @@
 import { fillerEnd } from '../query/word-forms';
 import { Role } from '../text/alphabet';
-import type { Corpus } from '../text/corpus';
+import { usesOf, type Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
 import { forEachOccurrence } from '../text/occurrences';
 import type { Report } from '../text/vocabulary';
-import { Flaw, type Matcher } from './matcher';
+import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
 const { none: NO_FLAW, otherMarks: OTHER_MARKS } = Flaw;
 
@@ -48,7 +48,7 @@ export function wholeWord(letters: string, flaws: number): Matcher {
   return {
     key: `word ${flaws} ${letters}`,
     findAll(corpus, report) {
-      corpus.usesOf(letters).forEach((start) => report(start, start + length, flaws));
+      usesOf(corpus, letters).forEach((start) => report(start, start + length, flaws));
     },
     findAt({ letters: text, edges }, start, report) {
       if (!edges[start] || !text.startsWith(letters, start)) return;
@@ -62,7 +62,7 @@ export function numberStart(digits: string): Matcher {
   const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
     const end = start + digits.length;
     if (!edges[start] || !letters.startsWith(digits, start)) return;
-    if (edges.indexOf(1, start + 1) > end) report(start, end, Flaw.partOfNumber);
+    if (edges.indexOf(1, start + 1) > end) report(start, end, Flaw.guess);
   };
   return {
     key: `number ${digits}`,
@@ -85,6 +85,28 @@ export function otherForm(form: string, flaws: number): Matcher {
     findAt({ letters, edges }, start, report) {
       if (!letters.startsWith(form, start)) return;
       if (length > 2 || edges[start + length]) report(start, start + length, flaws);
+    },
+  };
+}
+
+/** One spelling of a chain, however it is spaced: "Big C", "BigC" and "BigCExtra" are all Big C. */
+export function chainSpelling(spelling: string, flaws: number): Matcher {
+  const { length } = spelling;
+  const isLatin = /^[a-z\d]/.test(spelling);
+  const isNumber = /^\d+$/.test(spelling);
+  const reportAt = ({ edges, namesEnd }: Corpus, start: number, report: Report): void => {
+    const end = start + length;
+    if (isLatin && !edges[start]) return;
+    // PT may be the start of PTT. 7/11 in an address is a house number, and 71/1 is a soi.
+    const isCutShort = isLatin && length <= LONGEST_FRAGMENT && !edges[end];
+    const isOtherNumber = isNumber && (start >= namesEnd || edges[end - 1]);
+    report(start, end, isCutShort || isOtherNumber ? Flaw.guess : flaws);
+  };
+  return {
+    key: `chain ${flaws} ${spelling}`,
+    findAll: (corpus, report) => forEachOccurrence(corpus.letters, spelling, (at) => reportAt(corpus, at, report)),
+    findAt(corpus, start, report) {
+      if (corpus.letters.startsWith(spelling, start)) reportAt(corpus, start, report);
     },
   };
 }

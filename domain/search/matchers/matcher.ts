@@ -11,7 +11,8 @@ export const Flaw = {
   everydaySound: 16,
   slip: 32,
   respaced: 64,
-  partOfNumber: 128,
+  /** Such as the first digits of a longer number. */
+  guess: 128,
 } as const;
 
 /** Up to this many letters, a piece of a Latin word or of a sound turns up by chance. */

@@ -1,8 +1,7 @@
 import { Role } from '../text/alphabet';
-import type { Word } from '../text/fold';
+import { BREAK, type Word } from '../text/fold';
 import { forEachOccurrence } from '../text/occurrences';
-import { BREAK } from '../text/sections';
-import type { Report } from '../text/vocabulary';
+import { GAP, spread, type Report, type Vocabulary } from '../text/vocabulary';
 import { Flaw, type Matcher } from './matcher';
 
 /** Below this, a word is one slip away from too much. A Latin one may still stand for a whole word. */
@@ -24,7 +23,7 @@ export function endAfterSlip(text: string, start: number, typed: string): number
 
   const at = start + same;
   const rest = typed.slice(same + 1);
-  if (at < text.length && text[at] !== BREAK) {
+  if (at < text.length && text[at] !== BREAK && text[at] !== GAP) {
     if (text[at + 1] === typed[same] && text.startsWith(rest, at + 2)) return start + length + 1;
     const isSwap = text[at] === rest[0] && text[at + 1] === typed[same] && text.startsWith(rest.slice(1), at + 2);
     if (isSwap) return start + length;
@@ -50,14 +49,20 @@ function findSlips(text: string, typed: string, visit: (start: number, end: numb
 }
 
 /** One slip leaves a word's first letter in place, or all from its third on. */
-function findShortWordSlips(text: string, typed: string, visit: (start: number, end: number) => void): void {
+function findWholeWordSlips(text: string, typed: string, visit: (start: number, end: number) => void): void {
   const tryWordAt = (inside: number): void => {
-    const start = text.lastIndexOf(BREAK, inside) + BREAK.length;
-    const end = text.indexOf(BREAK, start);
+    const start = text.lastIndexOf(GAP, inside) + GAP.length;
+    const end = text.indexOf(GAP, start);
     if (Math.abs(end - start - typed.length) <= 1 && endAfterSlip(text, start, typed) === end) visit(start, end);
   };
-  forEachOccurrence(text, BREAK + typed.charAt(0), tryWordAt);
-  if (typed.length > 2) forEachOccurrence(text, typed.slice(2) + BREAK, tryWordAt);
+  forEachOccurrence(text, GAP + typed.charAt(0), tryWordAt);
+  if (typed.length > 2) forEachOccurrence(text, typed.slice(2) + GAP, tryWordAt);
+}
+
+export function wordsOneSlipAway({ letters }: Vocabulary, typed: string): string[] {
+  const words: string[] = [];
+  findWholeWordSlips(letters, typed, (start, end) => words.push(letters.slice(start, end)));
+  return words;
 }
 
 /** Text that is one slip of the finger away from the word. */
@@ -70,12 +75,14 @@ export function slip({ letters, script }: Word): Matcher {
         const isUnspaced = !isLatin && (letters.length >= SHORTEST_INSIDE_WORD || corpus.edges[end]);
         if (corpus.edges[start] || isUnspaced) report(start, end, flaws);
       };
-      const vocabulary = isLatin ? corpus.latin : corpus.thai;
-      const spread = (start: number, end: number): void => vocabulary.spread(start, end, Flaw.slip, fromWordStart);
       if (letters.length >= SHORTEST_ACROSS_WORDS) {
         findSlips(corpus.letters, letters, (start, end) => fromWordStart(start, end, Flaw.slip));
-      } else if (letters.length >= SHORTEST_PART) findSlips(vocabulary.letters, letters, spread);
-      else if (letters.length > 1) findShortWordSlips(vocabulary.letters, letters, spread);
+      } else if (letters.length > 1) {
+        const find = letters.length >= SHORTEST_PART ? findSlips : findWholeWordSlips;
+        for (const vocabulary of isLatin ? corpus.latin : corpus.thai) {
+          find(vocabulary.letters, letters, (start, end) => spread(vocabulary, start, end, Flaw.slip, fromWordStart));
+        }
+      }
     },
     findAt(corpus, start, report) {
       const end = endAfterSlip(corpus.letters, start, letters);

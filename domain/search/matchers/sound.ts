@@ -1,12 +1,13 @@
 import { kindWordEnd } from '../query/word-forms';
+import { latinPattern } from '../sound/latin-pattern';
 import { soundPattern, unfinishedSoundPattern } from '../sound/pattern';
-import { thaiSounds } from '../sound/thai-sounds';
-import { thaiCode } from '../text/alphabet';
+import { Role, thaiCode } from '../text/alphabet';
 import type { Word } from '../text/fold';
-import { forEachOccurrence, stickyTest } from '../text/occurrences';
-import type { Report, Vocabulary } from '../text/vocabulary';
+import { forEachOccurrence, scanner, stickyTest } from '../text/occurrences';
+import { GAP, spread, type Report, type Vocabulary } from '../text/vocabulary';
 import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
+const FIRST_THAI = thaiCode('ก');
 /** The consonant after this vowel always closes its syllable, so no word starts there. */
 const MAI_HAN_AKAT = thaiCode('\u0e31');
 
@@ -18,9 +19,9 @@ function canBeName({ letters, sounds }: Vocabulary, start: number, end: number):
 /** Thai text that sounds like a Latin word. */
 export function latinSound(letters: string, finished: boolean): Matcher {
   let source: string | undefined;
-  let everyday: RegExp | undefined;
   const pattern = (): string =>
     (source ??= finished ? soundPattern(letters, 'everyday') : unfinishedSoundPattern(letters));
+  const scan = scanner(pattern);
   const everydayEnd = stickyTest(pattern);
   const officialEnd = stickyTest(() => soundPattern(letters, 'official'));
   const grade = (sounds: string, start: number, end: number, report: Report): void => {
@@ -32,38 +33,82 @@ export function latinSound(letters: string, finished: boolean): Matcher {
   return {
     key: `latin sound ${finished} ${letters}`,
     findAll({ thai, edges, namesEnd }, report) {
-      const scanner = (everyday ??= new RegExp(pattern(), 'g'));
-      let limit = Infinity;
-      const atEachUse: Report = (start, end, flaws) => thai.spread(start, end, flaws, report, limit);
-      for (let match = scanner.exec(thai.sounds); match; match = scanner.exec(thai.sounds)) {
-        const start = match.index;
-        const end = scanner.lastIndex;
-        scanner.lastIndex = start + 1;
-        const firstUse = thai.firstUse(start);
-        // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
-        limit = letters.length > LONGEST_FRAGMENT || edges[firstUse] ? Infinity : namesEnd;
-        if (firstUse < limit && canBeName(thai, start, end)) grade(thai.sounds, start, end, atEachUse);
+      // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
+      const asSyllable: Report = (start, end, flaws) => {
+        if (start < namesEnd || edges[start]) report(start, end, flaws);
+      };
+      const atUse = letters.length > LONGEST_FRAGMENT ? report : asSyllable;
+      for (const vocabulary of thai) {
+        const atEachUse: Report = (start, end, flaws) => spread(vocabulary, start, end, flaws, atUse);
+        scan(vocabulary.sounds, (start, end) => {
+          if (canBeName(vocabulary, start, end)) grade(vocabulary.sounds, start, end, atEachUse);
+        });
       }
     },
     findAt({ sounds }, start, report) {
-      const end = everydayEnd(sounds, start);
+      const end = sounds.charCodeAt(start) < FIRST_THAI ? -1 : everydayEnd(sounds, start);
       if (end >= 0) grade(sounds, start, end, report);
     },
   };
 }
 
-/** Thai text that sounds like a Thai word spelled by ear: สาธร for สาทร. */
-export function thaiSound({ letters, marks }: Word): Matcher {
-  const sounds = thaiSounds(letters, marks);
+/** Thai text with no English that sounds like what a mistyped Latin word was meant as. */
+export function mendedSound(letters: string): Matcher {
+  const pattern = (): string => soundPattern(letters, 'everyday');
+  const scan = scanner(pattern);
+  const soundEnd = stickyTest(pattern);
   return {
-    key: `thai sound ${sounds}`,
-    findAll({ thai }, report) {
-      forEachOccurrence(thai.sounds, sounds, (at) => {
-        if (!thai.letters.startsWith(letters, at)) thai.spread(at, at + sounds.length, Flaw.everydaySound, report);
+    key: `mended sound ${letters}`,
+    findAll({ thai: [untranslated] }, report) {
+      scan(untranslated.sounds, (start, end) => {
+        if (canBeName(untranslated, start, end)) spread(untranslated, start, end, Flaw.slip, report);
       });
     },
-    findAt(corpus, start, report) {
-      if (corpus.sounds.startsWith(sounds, start)) report(start, start + sounds.length, Flaw.everydaySound);
+    findAt({ sounds }, start, report) {
+      const end = sounds.charCodeAt(start) < FIRST_THAI ? -1 : soundEnd(sounds, start);
+      if (end >= 0) report(start, end, Flaw.slip);
     },
+  };
+}
+
+/** Thai text that sounds like a Thai word spelled by ear: สาธร for สาทร. */
+export function thaiSound({ letters, sounds }: Word): Matcher {
+  const { length } = sounds;
+  return {
+    key: `thai sound ${letters} ${sounds}`,
+    findAll({ thai }, report) {
+      for (const vocabulary of thai) {
+        forEachOccurrence(vocabulary.sounds, sounds, (at) => {
+          if (!vocabulary.letters.startsWith(letters, at))
+            spread(vocabulary, at, at + length, Flaw.everydaySound, report);
+        });
+      }
+    },
+    findAt(corpus, start, report) {
+      if (corpus.sounds.startsWith(sounds, start)) report(start, start + length, Flaw.everydaySound);
+    },
+  };
+}
+
+/** Latin text with no Thai that spells a Thai word: Lat Phrao for ลาดพร้าว, ICONSIAM for ไอคอนสยาม. */
+export function latinSpelling({ sounds }: Word): Matcher {
+  let source: string | undefined;
+  const pattern = (): string => (source ??= latinPattern(sounds));
+  const scanFirstWords = scanner(() => GAP + pattern());
+  const spellingEnd = stickyTest(pattern);
+  const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
+    if (edges[start] ? edges[start] !== Role.latin : letters.charCodeAt(start) >= FIRST_THAI) return;
+    const end = spellingEnd(letters, start);
+    // The า of บางนา may be spelled "ar", and so takes the first letter of the "Road" after it.
+    if (end > start + 1) report(start, !edges[end] && edges[end - 1] ? end - 1 : end, Flaw.everydaySound);
+  };
+  return {
+    key: `latin spelling ${sounds}`,
+    findAll(corpus, report) {
+      const [untranslated] = corpus.latin;
+      const tryAt = (start: number): void => findAt(corpus, start, report);
+      scanFirstWords(untranslated.letters, (gap, end) => spread(untranslated, gap + GAP.length, end, Flaw.none, tryAt));
+    },
+    findAt,
   };
 }

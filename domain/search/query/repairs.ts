@@ -1,6 +1,7 @@
 import { Role } from '../text/alphabet';
 import type { Corpus } from '../text/corpus';
 import { sliceWord } from '../text/fold';
+import { mendedSpellings } from './mend';
 import { joinTerms, withKnownForms, type Term } from './terms';
 
 const SHORTEST_HALF = 4;
@@ -17,16 +18,17 @@ function longestKnownStart(text: string, letters: string): number {
 }
 
 /** Ways to read an unknown word as two known ones, typed with no space between: บางนาโลตัส. */
-function cutsInTwo(term: Term, { thai, latin }: Corpus): Term[][] {
+function cutsInTwo(term: Term, corpora: readonly Corpus[]): Term[][] {
   const { letters } = term;
   if (term.script === Role.digit || letters.length < 2 * SHORTEST_HALF) return [];
-  const text = term.script === Role.thai ? thai.letters : latin.letters;
-  const known = longestKnownStart(text, letters);
+  const texts = corpora.flatMap(({ thai, latin }) => (term.script === Role.thai ? thai : latin));
+  const isKnown = (part: string): boolean => texts.some((text) => text.letters.includes(part));
+  const known = Math.max(...texts.map((text) => longestKnownStart(text.letters, letters)));
   if (known === letters.length) return [];
 
   const cuts: Term[][] = [];
   let cut = Math.min(known, letters.length - SHORTEST_HALF);
-  for (; cut >= SHORTEST_HALF - 1 && cuts.length < MAX_CUTS && text.includes(letters.slice(cut)); cut--) {
+  for (; cut >= SHORTEST_HALF - 1 && cuts.length < MAX_CUTS && isKnown(letters.slice(cut)); cut--) {
     cuts.push([
       { ...sliceWord(term, 0, cut), finished: true },
       { ...sliceWord(term, cut), finished: term.finished, respaced: true },
@@ -35,21 +37,24 @@ function cutsInTwo(term: Term, { thai, latin }: Corpus): Term[][] {
   return cuts;
 }
 
-function doubted(terms: Term[]): Term[] {
-  return terms.map((term) => ({ ...term, doubtful: term.script === Role.latin || term.script === Role.thai }));
+function doubted(terms: Term[], corpora: readonly Corpus[]): Term[] {
+  return terms.map((term) => {
+    if (term.script === Role.latin) return { ...term, doubtful: true, mended: mendedSpellings(term, corpora) };
+    return term.script === Role.thai ? { ...term, doubtful: true } : term;
+  });
 }
 
 /** Looser readings of a query that found nothing convincing: other spacing, and slips of the finger. */
-export function repairs(typed: Term[], corpus: Corpus): Term[][] {
+export function repairs(typed: Term[], corpora: readonly Corpus[]): Term[][] {
   const split = withKnownForms(typed);
   const joined = joinTerms(typed);
   const cut = typed.flatMap((term, at) =>
-    cutsInTwo(term, corpus).map((halves) => [...typed.slice(0, at), ...halves, ...typed.slice(at + 1)]),
+    cutsInTwo(term, corpora).map((halves) => [...typed.slice(0, at), ...halves, ...typed.slice(at + 1)]),
   );
   return [
-    doubted(split),
+    doubted(split, corpora),
     // A slip may have made or broken a known form, and then the split is in the wrong place.
-    ...(split.length > typed.length ? [doubted(typed)] : []),
+    ...(split.length > typed.length ? [doubted(typed, corpora)] : []),
     ...(joined.length < typed.length ? [joined] : []),
     ...cut.slice(0, MAX_CUTS),
   ];

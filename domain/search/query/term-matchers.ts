@@ -1,6 +1,7 @@
 import {
   afterFiller,
   anywhere,
+  chainSpelling,
   LEFT_OUT,
   numberStart,
   otherForm,
@@ -9,11 +10,19 @@ import {
 } from '../matchers/literal';
 import { Flaw, LONGEST_FRAGMENT, onlyFollowing, type Matcher } from '../matchers/matcher';
 import { endAfterSlip, slip } from '../matchers/slip';
-import { latinSound, thaiSound } from '../matchers/sound';
+import { latinSound, latinSpelling, mendedSound, thaiSound } from '../matchers/sound';
 import { Role } from '../text/alphabet';
 import { isTiny, type Term } from './terms';
-import { KNOWN_FORMS, otherForms, otherReignForms } from './word-forms';
+import { isChain, KNOWN_FORMS, otherForms, otherReignForms } from './word-forms';
 
+/** A term and the ways to find it. */
+export interface SoughtTerm extends Term {
+  /** Terms with the same key find the same text. */
+  key: string;
+  matchers: Matcher[];
+}
+
+const MAX_REMEMBERED = 100;
 /** From this length, the start of a known form, or a slip in one, stands for it. */
 const SHORTEST_HINT = 5;
 const SHORTEST_POSTCODE_START = 3;
@@ -27,6 +36,7 @@ function numberMatchers({ letters, finished }: Term): Matcher[] {
 }
 
 function literalMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
+  if (isChain(term.letters)) return [chainSpelling(term.letters, Flaw.none)];
   if (term.script === Role.digit) return numberMatchers(term);
   const isFragment = term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT && !isOnlyTerm;
   if (!isFragment && !isTiny(term)) return [anywhere(term)];
@@ -51,22 +61,30 @@ function formMatchers(term: Term, wordBefore: string): Matcher[] {
     ...otherReignForms(term.letters, wordBefore).map((form) => onlyFollowing(otherForm(form, Flaw.otherForm))),
     ...formsMeant(term).flatMap((meant) => {
       const flaws = meant.startsWith(term.letters) ? Flaw.otherForm : Flaw.slip;
-      return otherForms(meant).map((form) => otherForm(form, flaws));
+      return otherForms(meant).map((form) => (isChain(form) ? chainSpelling(form, flaws) : otherForm(form, flaws)));
     }),
   ];
 }
 
 function soundMatchers(term: Term): Matcher[] {
   const shortest = term.doubtful ? LONGEST_FRAGMENT : LONGEST_FRAGMENT + 1;
-  if (term.script === Role.thai) return term.letters.length >= shortest ? [thaiSound(term)] : [];
-  if (term.script !== Role.latin || term.letters.length > LONGEST_BY_SOUND) return [];
+  const { length } = term.letters;
+  if (isChain(term.letters)) return [];
+  if (term.script === Role.thai) {
+    const inLatin = length >= LONGEST_FRAGMENT ? latinSpelling(term) : onlyFollowing(latinSpelling(term));
+    return [
+      ...(length >= shortest ? [thaiSound(term)] : []),
+      ...(length > LONGEST_BY_SOUND || term.optional ? [] : [inLatin]),
+    ];
+  }
+  if (term.script !== Role.latin || length > LONGEST_BY_SOUND) return [];
   const matcher = latinSound(term.letters, term.finished);
   const isSyllable = /[aeiouy]/.test(term.letters) && (term.finished || !isTiny(term));
   return [isSyllable ? matcher : onlyFollowing(matcher)];
 }
 
 /** Every way in which a term may be found, strictest first. */
-export function matchersFor(term: Term, before: Term | undefined): Matcher[] {
+function matchersFor(term: Term, before: Term | undefined): Matcher[] {
   const isOnlyTerm = !before && !term.finished;
   const maySlip = term.doubtful && !(isOnlyTerm && term.letters.length <= LONGEST_FRAGMENT);
   return [
@@ -74,6 +92,22 @@ export function matchersFor(term: Term, before: Term | undefined): Matcher[] {
     ...formMatchers(term, before?.letters ?? ''),
     ...soundMatchers(term),
     ...(maySlip ? [slip(term)] : []),
+    ...(term.mended ?? []).map(mendedSound),
     ...(term.optional ? [LEFT_OUT] : []),
   ];
+}
+
+// Matchers hold compiled patterns, and each keystroke repeats all the terms but one.
+const remembered = new Map<string, SoughtTerm>();
+
+export function seek(terms: readonly Term[]): SoughtTerm[] {
+  if (remembered.size > MAX_REMEMBERED) remembered.clear();
+  return terms.map((term, at) => {
+    const before = terms[at - 1];
+    const { marks, finished, attached, optional, doubtful, respaced, mended } = term;
+    const key = [marks, before?.letters, finished, attached, optional, doubtful, respaced, mended].join();
+    const sought = remembered.get(key) ?? { ...term, key, matchers: matchersFor(term, before) };
+    remembered.set(key, sought);
+    return sought;
+  });
 }

@@ -1,7 +1,7 @@
 import { LONGEST_FRAGMENT } from '../matchers/matcher';
 import { Role } from '../text/alphabet';
 import { foldLetters, foldWords, sliceWord, type Word } from '../text/fold';
-import { isDispensable, KNOWN_FORMS } from './word-forms';
+import { isChain, isDispensable, KNOWN_FORMS } from './word-forms';
 
 /** A word of the query, and what may be assumed about it. */
 export interface Term extends Word {
@@ -13,16 +13,19 @@ export interface Term extends Word {
   optional?: boolean;
   /** It may hold a slip of the finger. */
   doubtful?: boolean;
+  /** What a doubtful Latin word may have been meant as, to be looked for by sound. */
+  mended?: string[];
   /** It was cut out of a longer word. */
   respaced?: boolean;
 }
 
 const MAX_WORDS = 24;
 const MAX_USES_OF_WORD = 3;
+const MAX_WORDS_IN_CHAIN = 3;
 
 // Longest first, so that กรุงเทพมหานคร is not cut after กรุงเทพ. Of the short forms, only two start no other word.
 const LONG_FORMS = KNOWN_FORMS.filter((form) => /^[^a-z]{3}/.test(form)).sort((a, b) => b.length - a.length);
-const KNOWN_THAI_FORM = new RegExp(`(${LONG_FORMS.join('|')}|^${foldLetters('รพ')}|^${foldLetters('รร')})`);
+const KNOWN_THAI_FORM = new RegExp(`(${LONG_FORMS.join('|')}|^${foldLetters(['รพ', 'รร']).join('|^')})`);
 
 /** Too short to say which station is meant. */
 export function isTiny({ script, letters }: Word): boolean {
@@ -42,7 +45,7 @@ function rulesOut(term: Term): boolean {
  * The longest term that every match must hold, unless the search starts with it anyway. The last term is taken only
  * when no other will do, since each keystroke changes it.
  */
-export function anchorOf(terms: readonly Term[]): Term | undefined {
+export function anchorOf<Sought extends Term>(terms: readonly Sought[]): Sought | undefined {
   const [longest] = terms
     .slice(0, -1)
     .filter(rulesOut)
@@ -64,6 +67,11 @@ export function typedTerms(query: string): Term[] {
   const words = untilRepetitive(foldWords(query).slice(0, MAX_WORDS));
   const endsInGap = /[\s.,]$/.test(query);
   return words.map((word, at) => ({ ...word, finished: endsInGap || at < words.length - 1 }));
+}
+
+function joinTwo(first: Term, second: Term): Term {
+  const { letters, marks, sounds } = second;
+  return { ...second, letters: first.letters + letters, marks: first.marks + marks, sounds: first.sounds + sounds };
 }
 
 function splitAtKnownForms(term: Term): Term[] {
@@ -93,17 +101,35 @@ function joinInitials(terms: Term[]): Term[] {
   return terms;
 }
 
-/** A dispensable word may be missing only when a name is left to search for, and at most two in a row. */
+/** "Big C", "7-11" and "Lotus's" each become one term. */
+function joinChains(terms: Term[]): Term[] {
+  for (let start = 0; start < terms.length - 1; start++) {
+    for (let end = Math.min(terms.length, start + MAX_WORDS_IN_CHAIN); end > start + 1; end--) {
+      const parts = terms.slice(start, end);
+      // Soi 71/1 has the digits of 7-11.
+      if (!isChain(parts.map(({ letters }) => letters).join('')) || parts[0]?.letters === '71') continue;
+      return [...terms.slice(0, start), parts.reduce(joinTwo), ...joinChains(terms.slice(end))];
+    }
+  }
+  return terms;
+}
+
+/** Says more than a kind word, a number or a letter or two can. */
+export function isName(term: Term): boolean {
+  return isChain(term.letters) || !(isDispensable(term.letters) || isTiny(term) || term.script === Role.digit);
+}
+
+/** A dispensable word may be missing only when a name is left to search for, and at most three in a row. */
 function markOptional(terms: Term[]): Term[] {
+  if (!terms.some(isName)) return terms;
   const mayGo = terms.map((term) => isDispensable(term.letters) && (term.finished || term.letters.length > 1));
-  const hasName = terms.some((term, at) => !mayGo[at] && !isTiny(term) && term.script !== Role.digit);
-  if (!hasName) return terms;
-  return terms.map((term, at) => (mayGo[at] && !(mayGo[at - 1] && mayGo[at - 2]) ? { ...term, optional: true } : term));
+  const isFourthInRow = (at: number): boolean => Boolean(mayGo[at - 1] && mayGo[at - 2] && mayGo[at - 3]);
+  return terms.map((term, at) => (mayGo[at] && !isFourthInRow(at) ? { ...term, optional: true } : term));
 }
 
 /** Makes each word that has other forms a term of its own: ซอยอารีย์ becomes ซอย and อารีย์. */
 export function withKnownForms(terms: Term[]): Term[] {
-  return markOptional(joinInitials(terms).flatMap(splitAtKnownForms));
+  return markOptional(joinChains(joinInitials(terms)).flatMap(splitAtKnownForms));
 }
 
 /** Drops the spaces between words of one script. Numbers stay apart. */
@@ -112,7 +138,7 @@ export function joinTerms(terms: Term[]): Term[] {
   for (const term of terms) {
     const last = joined.at(-1);
     if (last?.script !== term.script || term.script === Role.digit) joined.push(term);
-    else joined[joined.length - 1] = { ...term, letters: last.letters + term.letters, marks: last.marks + term.marks };
+    else joined[joined.length - 1] = joinTwo(last, term);
   }
   return joined;
 }

@@ -1,9 +1,10 @@
 import { foldLetters } from '../text/fold';
 import { stickyTest } from '../text/occurrences';
-import { BREAK } from '../text/sections';
+import { GAP } from '../text/vocabulary';
+import { CHAIN_SPELLINGS } from './chains';
 
 function groups(lines: string[]): string[][] {
-  return lines.map((line) => line.split(' ').map(foldLetters));
+  return lines.map((line) => foldLetters(line.split(' ')));
 }
 
 /** Words that say what kind of place a name is. Addresses often leave them out. */
@@ -18,10 +19,12 @@ const KINDS = groups([
   'สาขา branch',
 ]);
 
-/** Words that riders put around the name of a place, and that few stations have. */
-const ASIDES = groups(['สถานี station ปั๊ม แถว ใกล้ near ประเทศไทย thailand']).flat();
+const RAIL_WORDS = 'bts mrt arl srt บีทีเอส เอ็มอาร์ที รถไฟฟ้า skytrain';
 
-/** Short forms, and English words and brands that cannot be told from the sound of the Thai. */
+/** Words that riders put around the name of a place, and that few stations have. */
+const ASIDES = groups(['สถานี station ปั๊ม แถว ใกล้ near ประเทศไทย thailand', RAIL_WORDS]).flat();
+
+/** Short forms, and English words that cannot be told from the sound of the Thai. */
 const SAME_MEANING = groups([
   'กรุงเทพมหานคร กรุงเทพ กทม bangkok bkk',
   'นครราชสีมา โคราช korat khorat',
@@ -48,14 +51,8 @@ const SAME_MEANING = groups([
   'ท่าเรือ pier',
   'อาคาร building bldg',
   'อนุสาวรีย์ monument',
-  'ปตท ptt',
-  'เชลล์ shell',
-  'คาลเท็กซ์ caltex',
-  'เซ็นทรัล central',
-  'โลตัส lotus',
-  'แม็คโคร makro',
-  'โฮมโปร homepro',
-  'โรบินสัน robinson',
+  'หาด beach',
+  'เกาะ ko koh',
   'มอลล์ mall',
   'พลาซ่า plaza',
   'บีทีเอส bts',
@@ -83,13 +80,19 @@ function byForm(all: string[][]): Map<string, string[]> {
   return found;
 }
 
-const OTHER_FORMS = byForm([...KINDS, ...SAME_MEANING]);
+const CHAINS = groups(CHAIN_SPELLINGS);
+const CHAIN_FORMS = new Set(CHAINS.flat());
+const OTHER_FORMS = byForm([...KINDS, ...SAME_MEANING, ...CHAINS]);
 const OTHER_REIGN_FORMS = byForm(REIGNS);
 const DISPENSABLE = [...KINDS.flat(), ...ASIDES];
 
 export const KNOWN_FORMS: readonly string[] = [...new Set([...OTHER_FORMS.keys(), ...ASIDES])];
 /** Words that are written with no space before the name of a place. */
 export const PLACE_PREFIXES: readonly string[] = groups(['ซอย ถนน ตำบล แขวง อำเภอ เขต จังหวัด เมือง สาขา']).flat();
+
+export function isChain(letters: string): boolean {
+  return CHAIN_FORMS.has(letters);
+}
 
 export function isDispensable(letters: string): boolean {
   return DISPENSABLE.includes(letters);
@@ -103,7 +106,7 @@ export function startsDispensable(letters: string): boolean {
 export const kindWordEnd = stickyTest(() =>
   KINDS.flat()
     .filter((word) => !/[a-z]/.test(word))
-    .map((word) => (word.length > 1 ? word : `${word}(?=${BREAK})`))
+    .map((word) => (word.length > 1 ? word : `${word}(?=${GAP})`))
     .join('|'),
 );
 

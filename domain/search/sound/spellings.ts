@@ -20,7 +20,7 @@ function table(rows: Row[]): Spellings {
   return spellings;
 }
 
-// The Thai below is in the reduced alphabet of thaiSounds.
+// The Thai below is in the reduced alphabet of thai-sounds.ts.
 
 /** Consonants that open a syllable. Of a pair, one letter is silent or the two make one sound. */
 export const ONSETS = table([

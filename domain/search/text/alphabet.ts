@@ -1,9 +1,10 @@
 import { tidyTyped } from '../../typed-text';
 
-export const Role = { gap: 1, invisible: 2, mark: 3, digit: 4, latin: 5, thai: 6, otherScript: 7 } as const;
+export const Role = { gap: 1, invisible: 2, ring: 3, mark: 4, digit: 5, latin: 6, thai: 7, otherScript: 8 } as const;
 
 // Thai is kept at its TIS-620 codes: one byte a letter, which engines store and scan faster.
 const THAI_SHIFT = 0x0e00 - 0xa0;
+export const MARK_SHIFT = 8;
 export const ROLE_SHIFT = 16;
 
 const ROLES: [RegExp, number][] = [
@@ -11,7 +12,8 @@ const ROLES: [RegExp, number][] = [
   [/[a-z]/, Role.latin],
   [/[\u0e01-\u0e2e\u0e30-\u0e39\u0e40-\u0e45]/, Role.thai],
   [/[\u0e47-\u0e4c]/, Role.mark],
-  [/^$|[\u0300-\u036f]|\u0e3a|\u0e4d|\u0e4e/, Role.invisible],
+  [/\u0e4d/, Role.ring],
+  [/^$|[\u0300-\u036f]|\u0e3a|\u0e4e/, Role.invisible],
   [/[\u0100-\u02af\u0370-\u0dff\u0e80-\u1fff\u3040-\ud7ff]/, Role.otherScript],
 ];
 

@@ -1,85 +1,130 @@
 import { PLACE_PREFIXES } from '../query/word-forms';
-import { thaiSounds } from '../sound/thai-sounds';
 import { Role } from './alphabet';
-import { foldWords, type Word } from './fold';
+import { BREAK, foldFields, type Folded, type FoldedFields } from './fold';
 import { forEachOccurrence } from './occurrences';
-import { BREAK, sectionsByOffset } from './sections';
-import { buildVocabulary, type Entry, type Vocabulary } from './vocabulary';
+import { addSection, createSections, type Sections } from './sections';
+import { addUse, createVocabulary, type Vocabulary } from './vocabulary';
 
-/** Every field, folded and without spaces, end to end. The strings, `edges` and `fieldAt` share their offsets. */
-export interface Corpus {
-  letters: string;
-  marks: string;
-  sounds: string;
-  /** 1 where a word starts or ends. */
+/** A name or an address of one item, which is a station or a landmark. */
+export interface Field {
+  item: number;
+  text: string;
+  /** The item says the same in the other script, so this text need not be reached from there. */
+  isTranslated: boolean;
+}
+
+type Vocabularies = [untranslated: Vocabulary, translated: Vocabulary];
+
+/** Every field, folded and without spaces, end to end. It only grows, and can be searched at any size. */
+export interface Corpus extends Folded {
+  /** Set where a word starts or ends. */
   edges: Uint8Array;
-  fieldAt: Int32Array;
-  fieldStarts: number[];
+  fields: Sections;
+  /** By field. */
+  itemOf: number[];
+  isTranslated: boolean[];
+  itemCount: number;
   /** The names come before this offset, and the addresses from it on. */
   namesEnd: number;
-  /** Where a whole word without tone marks is used. */
-  usesOf(letters: string): readonly number[];
-  thai: Vocabulary;
-  latin: Vocabulary;
+  thai: Vocabularies;
+  /** With numbers and any other script. */
+  latin: Vocabularies;
 }
 
 const LONGEST_FIELD = 1000;
-const FIELD_END: Entry = { script: Role.gap, letters: BREAK, marks: BREAK, sounds: BREAK, uses: [] };
+/** Takes about 2 ms in Hermes on a laptop. */
+const LETTERS_IN_SLICE = 6000;
 
-function enter(entries: Map<string, Entry>, { script, letters, marks }: Word): Entry {
-  const key = marks === letters ? letters : letters + BREAK + marks;
-  let entry = entries.get(key);
-  if (!entry) {
-    entry = { script, letters, marks, sounds: script === Role.thai ? thaiSounds(letters, marks) : letters, uses: [] };
-    entries.set(key, entry);
-  }
-  return entry;
-}
-
-/** Addresses repeat their districts and roads, so each distinct chunk between spaces is folded only once. */
-function readFields(fields: readonly string[], entries: Map<string, Entry>): Entry[] {
-  const chunks = new Map<string, Entry[]>();
-  const sequence: Entry[] = [];
-  const toEntry = (word: Word): Entry => enter(entries, word);
-  const readChunk = (chunk: string): void => {
-    let words = chunks.get(chunk);
-    if (!words) chunks.set(chunk, (words = foldWords(chunk).map(toEntry)));
-    sequence.push(...words);
-  };
-  fields.forEach((field) => {
-    if (field) field.slice(0, LONGEST_FIELD).split(' ').forEach(readChunk);
-    sequence.push(FIELD_END);
-  });
-  return sequence;
-}
-
-export function buildCorpus(names: readonly string[], addresses: readonly string[]): Corpus {
-  const entries = new Map<string, Entry>();
-  const sequence = readFields(names.concat(addresses), entries);
-  const letters = sequence.map((entry) => entry.letters).join('');
-  const edges = new Uint8Array(letters.length);
-  const fieldStarts = [0];
-  let offset = 0;
-  sequence.forEach((entry) => {
-    edges[offset] = 1;
-    if (entry === FIELD_END) fieldStarts.push(offset + BREAK.length);
-    else entry.uses.push(offset);
-    offset += entry.letters.length;
-  });
-  // Thai leaves no space in เขตบางนา, yet a word starts at บางนา.
-  for (const prefix of PLACE_PREFIXES) forEachOccurrence(letters, prefix, (at) => (edges[at + prefix.length] = 1));
-
-  const distinct = Array.from(entries.values());
+export function createCorpus(itemCount: number): Corpus {
   return {
-    letters,
-    marks: sequence.map((entry) => entry.marks).join(''),
-    sounds: sequence.map((entry) => entry.sounds).join(''),
-    edges,
-    fieldStarts,
-    namesEnd: fieldStarts[names.length] ?? 0,
-    fieldAt: sectionsByOffset(fieldStarts),
-    usesOf: (word) => entries.get(word)?.uses ?? [],
-    thai: buildVocabulary(distinct.filter((entry) => entry.script === Role.thai)),
-    latin: buildVocabulary(distinct.filter((entry) => entry.script === Role.latin)),
+    letters: '',
+    marks: '',
+    sounds: '',
+    edges: new Uint8Array(0),
+    fields: createSections(),
+    itemOf: [],
+    isTranslated: [],
+    itemCount,
+    namesEnd: 0,
+    thai: [createVocabulary(), createVocabulary()],
+    latin: [createVocabulary(), createVocabulary()],
   };
+}
+
+function appendText(corpus: Corpus, { letters, marks, sounds, edges }: FoldedFields): void {
+  const offset = corpus.letters.length;
+  // Thai leaves no space in เขตบางนา, yet a word starts at บางนา.
+  for (const prefix of PLACE_PREFIXES) {
+    forEachOccurrence(letters, prefix, (at) => (edges[at + prefix.length] ||= Role.thai));
+  }
+  if (corpus.edges.length < offset + edges.length) {
+    const larger = new Uint8Array(2 * offset + edges.length);
+    larger.set(corpus.edges);
+    corpus.edges = larger;
+  }
+  corpus.edges.set(edges, offset);
+  corpus.letters += letters;
+  corpus.marks += marks;
+  corpus.sounds += sounds;
+}
+
+/** All the names must be added before the first address. */
+export function addFields(corpus: Corpus, part: 'names' | 'addresses', fields: readonly Field[]): void {
+  const folded = foldFields(fields.map(({ text }) => text.slice(0, LONGEST_FIELD)));
+  const { edges, starts } = folded;
+  const offset = corpus.letters.length;
+  let word = 0;
+  for (const { item, isTranslated } of fields) {
+    const thai = corpus.thai[isTranslated ? 1 : 0];
+    const latin = corpus.latin[isTranslated ? 1 : 0];
+    let start = starts[word++] ?? 0;
+    while (edges[start] !== Role.gap) {
+      const end = starts[word++] ?? 0;
+      addUse(edges[start] === Role.thai ? thai : latin, folded, start, end, offset + start);
+      start = end;
+    }
+    addSection(corpus.fields, offset + start + BREAK.length);
+    corpus.itemOf.push(item);
+    corpus.isTranslated.push(isTranslated);
+  }
+  appendText(corpus, folded);
+  if (part === 'names') corpus.namesEnd = corpus.letters.length;
+}
+
+const THAI_LETTER = /[ก-ฮ]/;
+
+/** A text and its English, either of which may be missing. The first need not be in Thai. */
+export function fieldPair(item: number, text: string | undefined, english: string | undefined): Field[] {
+  const fields: Field[] = [];
+  if (text && text !== english) fields.push({ item, text, isTranslated: Boolean(english) });
+  if (english) fields.push({ item, text: english, isTranslated: text !== english && THAI_LETTER.test(text ?? '') });
+  return fields;
+}
+
+/** Adds the fields of every item, and pauses after each slice of the work. */
+export function* addInSlices<Item>(
+  corpus: Corpus,
+  part: 'names' | 'addresses',
+  items: readonly Item[],
+  fieldsOf: (item: Item, at: number) => Field[],
+): Generator<void> {
+  let next = 0;
+  const nextSlice = (): Field[] => {
+    const slice: Field[] = [];
+    let letters = 0;
+    for (let item = items[next]; item && letters < LETTERS_IN_SLICE; item = items[++next], letters++) {
+      for (const field of fieldsOf(item, next)) {
+        slice.push(field);
+        letters += field.text.length;
+      }
+    }
+    return slice;
+  };
+  while (next < items.length) yield addFields(corpus, part, nextSlice());
+}
+
+/** Where a whole word without tone marks is used. */
+export function usesOf({ thai, latin }: Corpus, letters: string): number[] {
+  const [untranslated, translated] = letters >= '\x80' && letters < '\u0100' ? thai : latin;
+  return (untranslated.usesByMarks.get(letters) ?? []).concat(translated.usesByMarks.get(letters) ?? []);
 }

@@ -1,75 +1,132 @@
-import { CLASSIFIED, classify, Role, ROLE_SHIFT, thaiCode } from './alphabet';
+import { respellBySound } from '../sound/thai-sounds';
+import { CLASSIFIED, classify, MARK_SHIFT, Role, ROLE_SHIFT, thaiCode } from './alphabet';
 
-/** A stretch of one script, or of digits, with case, accents, tone marks and look-alikes evened out. */
-export interface Word {
-  script: number;
+/** Text with case, accents, look-alikes and spaces evened out. The three strings share their offsets. */
+export interface Folded {
+  /** Without tone marks. */
   letters: string;
-  /** The same as `letters`, except that a letter that carried a mark is replaced by the mark. */
+  /** The same, except that a letter that carried a mark holds it from MARK_SHIFT up. */
   marks: string;
+  /** The same, except that Thai is respelled as it is spoken. */
+  sounds: string;
 }
 
-const { gap: GAP, invisible: INVISIBLE, mark: MARK, thai: THAI } = Role;
+/** A stretch of one script, or of digits. */
+export interface Word extends Folded {
+  script: number;
+}
+
+export interface FoldedFields extends Folded {
+  /** The script of the word that starts at an offset, Role.gap at each BREAK, and 0 inside a word. */
+  edges: Uint8Array;
+  /** The offsets at which `edges` is set. */
+  starts: Int32Array;
+}
+
+/** Ends each field. No folded word holds it. */
+export const BREAK = '\n';
+
+const BREAK_CODE = BREAK.charCodeAt(0);
+const SARA_E = thaiCode('เ');
+const SARA_AE = thaiCode('แ');
+const SARA_AA = thaiCode('า');
+const SARA_AM = thaiCode('ำ');
+const MAI_HAN_AKAT = thaiCode('\u0e31');
 const DO_CHADA = thaiCode('ฎ');
 const TO_PATAK = thaiCode('ฏ');
 
-/** เ twice for แ, a ring and า for ำ, and a vowel sign typed twice, which draws as one. */
-const LOOK_ALIKE = /เเ|\u0e4d[\u0e48-\u0e4b]?\u0e32|([\u0e34-\u0e39]|\u0e31)\1+/g;
-
-/** Padded with an invisible character, so that offsets stay those of the original. */
-function properForm(lookAlike: string, doubledVowel: string | undefined): string {
-  const proper = doubledVowel ?? (lookAlike === 'เเ' ? 'แ' : `${lookAlike.slice(1, -1)}ำ`);
-  return proper.padEnd(lookAlike.length, '\u200b');
+function toText(codes: Uint16Array, length: number): string {
+  return Reflect.apply(String.fromCharCode, null, codes.subarray(0, length));
 }
 
-/** `marked` holds pairs: the place of a letter, and its mark. */
-function toWord(script: number, codes: number[], marked: number[]): Word {
-  const letters = String.fromCharCode.apply(null, codes);
-  if (marked.length === 0) return { script, letters, marks: letters };
-  for (let at = 0; at < marked.length; at += 2) codes[marked[at] ?? 0] = marked[at + 1] ?? 0;
-  return { script, letters, marks: String.fromCharCode.apply(null, codes) };
-}
+/**
+ * Folds some thousands of characters at most. `origins` receives, for each letter kept, its offset in its field.
+ * This loop is most of the time that an index takes to build, so it calls nothing for an ordinary letter.
+ */
+export function foldFields(fields: readonly string[], origins?: number[]): FoldedFields {
+  const { gap, invisible, ring, mark, thai } = Role;
+  const room = fields.reduce((sum, field) => sum + field.length + BREAK.length, 0);
+  const letters = new Uint16Array(room);
+  const marks = new Uint16Array(room);
+  const edges = new Uint8Array(room);
+  const starts = new Int32Array(room);
+  let length = 0;
+  let words = 0;
 
-/** Splits text into words. `origins` receives, for each letter kept, its offset in the text. */
-export function foldWords(original: string, origins?: number[]): Word[] {
-  const text = original.replace(LOOK_ALIKE, properForm);
-  const words: Word[] = [];
-  let codes: number[] = [];
-  let marked: number[] = [];
-  let script: number = GAP;
-
-  for (let at = 0, length = text.length; at < length; at++) {
-    const classified = CLASSIFIED[text.charCodeAt(at)] || classify(text.charCodeAt(at));
-    const role = classified >> ROLE_SHIFT;
-    let code = classified & 0xffff;
-    if (role !== script) {
-      if (role === MARK && script === THAI) marked.push(codes.length - 1, code);
-      if (role === MARK || role === INVISIBLE) continue;
-      if (script !== GAP) {
-        words.push(toWord(script, codes, marked));
-        codes = [];
-        marked = [];
+  for (const field of fields) {
+    let script: number = gap;
+    let previous = 0;
+    let ringAt = -1;
+    for (let at = 0, end = field.length; at < end; at++) {
+      const classified = CLASSIFIED[field.charCodeAt(at)] || classify(field.charCodeAt(at));
+      const role = classified >> ROLE_SHIFT;
+      let code = classified & 0xffff;
+      if (role !== script) {
+        if (role === mark && script === thai) marks[length - 1] = previous | (code << MARK_SHIFT);
+        if (role === ring) ringAt = length;
+        if (role === mark || role === ring || role === invisible) continue;
+        script = role;
+        previous = 0;
+        if (role !== gap) {
+          edges[length] = role;
+          starts[words++] = length;
+        }
       }
-      script = role;
-    }
-    if (role === GAP) continue;
-    if (code === DO_CHADA) {
+      if (role === gap) continue;
+      if (role === thai) {
+        // Three things draw like something else: เ twice like แ, a vowel sign twice like one, a ring and า like ำ.
+        if (code === previous && code === SARA_E) {
+          letters[length - 1] = marks[length - 1] = previous = SARA_AE;
+          continue;
+        }
+        if (code === previous && (code === MAI_HAN_AKAT || (code > SARA_AM && code < SARA_E))) continue;
+        if (ringAt === length && code === SARA_AA) code = SARA_AM;
+      }
+      marks[length] = previous = code;
       // Signs and lists confuse ฎ with ฏ, so the difference counts only as much as a tone mark.
-      marked.push(codes.length, code);
-      code = TO_PATAK;
+      letters[length++] = code === DO_CHADA ? TO_PATAK : code;
+      origins?.push(at);
     }
-    codes.push(code);
-    origins?.push(at);
+    letters[length] = marks[length] = BREAK_CODE;
+    edges[length] = gap;
+    starts[words++] = length++;
   }
-  if (script !== GAP) words.push(toWord(script, codes, marked));
+
+  const folded = toText(letters, length);
+  const hasThai = edges.includes(thai);
+  for (let word = 0; hasThai && word < words; word++) {
+    const start = starts[word] ?? 0;
+    if (edges[start] === thai) respellBySound(letters, marks, start, starts[word + 1] ?? 0);
+  }
+  return {
+    letters: folded,
+    marks: hasThai ? toText(marks, length) : folded,
+    sounds: hasThai ? toText(letters, length) : folded,
+    edges: edges.subarray(0, length),
+    starts: starts.subarray(0, words),
+  };
+}
+
+export function sliceWord(word: Word, start: number, end?: number): Word {
+  return {
+    script: word.script,
+    letters: word.letters.slice(start, end),
+    marks: word.marks.slice(start, end),
+    sounds: word.sounds.slice(start, end),
+  };
+}
+
+export function foldWords(text: string): Word[] {
+  const { letters, marks, sounds, edges, starts } = foldFields([text]);
+  const words: Word[] = [];
+  for (let word = 0; word < starts.length - 1; word++) {
+    const start = starts[word] ?? 0;
+    words.push(sliceWord({ script: edges[start] ?? 0, letters, marks, sounds }, start, starts[word + 1]));
+  }
   return words;
 }
 
-export function foldLetters(text: string): string {
-  return foldWords(text)
-    .map((word) => word.letters)
-    .join('');
-}
-
-export function sliceWord({ script, letters, marks }: Word, start: number, end?: number): Word {
-  return { script, letters: letters.slice(start, end), marks: marks.slice(start, end) };
+/** The folded letters of each text. */
+export function foldLetters(texts: readonly string[]): string[] {
+  return foldFields(texts).letters.split(BREAK, texts.length);
 }

@@ -1,0 +1,60 @@
+import { distanceKm, type Point } from '../geo';
+import type { Language } from '../language';
+import { placeName } from '../stations/station';
+import { districtNamedIn } from './address';
+import { builtIn, type District } from './built-in';
+
+export interface AreaLine {
+  /** "Bang Rak, Bangkok", or with `isNear` a landmark or a town and its province. */
+  text: string;
+  /** No address names the district, so the line should read "Near …". */
+  isNear: boolean;
+}
+
+/** A station, or a point with no address. */
+type Located = Point & { address?: string; addressEn?: string };
+
+const NEAR_SPOT_KM = 1.5;
+const NEAR_TOWN_KM = 60;
+
+const addressedDistricts = new WeakMap<Located, District | null>();
+
+/** The district that a station's address names. */
+export function addressedDistrict(place: Located): District | null {
+  let district = addressedDistricts.get(place);
+  if (district === undefined) {
+    district = districtNamedIn(place.address ?? '', place) ?? districtNamedIn(place.addressEn ?? '', place) ?? null;
+    addressedDistricts.set(place, district);
+  }
+  return district;
+}
+
+/** Compares degrees, which are near enough square in Thailand. */
+export function nearest<Place extends Point>(places: readonly Place[], { lat, lng }: Point): Place | undefined {
+  let found: Place | undefined;
+  let least = Infinity;
+  for (const place of places) {
+    const squared = (place.lat - lat) * (place.lat - lat) + (place.lng - lng) * (place.lng - lng);
+    if (squared < least) {
+      least = squared;
+      found = place;
+    }
+  }
+  return found;
+}
+
+function withProvince({ name, nameEn, area, areaEn }: District['landmark'], language: Language): string {
+  return language === 'en' ? `${nameEn}, ${areaEn}` : `${name} ${area?.replace('กรุงเทพมหานคร', 'กรุงเทพฯ')}`;
+}
+
+/** Says where a station or a point is, in known names only. Null far from Thailand. It needs no search index. */
+export function areaLine(place: Located, language: Language): AreaLine | null {
+  const district = addressedDistrict(place);
+  if (district) return { text: withProvince(district.landmark, language), isNear: false };
+
+  const spot = nearest(builtIn().spots, place);
+  if (spot && distanceKm(place, spot) <= NEAR_SPOT_KM) return { text: placeName(spot, language), isNear: true };
+  const seats = builtIn().districts.map(({ landmark }) => landmark);
+  const seat = nearest(seats, place);
+  return seat && distanceKm(place, seat) <= NEAR_TOWN_KM ? { text: withProvince(seat, language), isNear: true } : null;
+}
