@@ -1,10 +1,15 @@
 import { readOptions, USAGE } from './options';
+import { connect } from './project';
 import { runImport } from './run';
 import { ImportError } from './table';
 
 async function main(args: string[]): Promise<void> {
   if (args.includes('--help')) return console.log(USAGE);
-  if (!(await runImport(readOptions(args)))) process.exitCode = 1;
+  const options = readOptions(args);
+  const db = options.projectId ? await connect(options.projectId) : undefined;
+  // With --json, standard output holds the rows alone.
+  const isDone = await runImport(options, db, options.printsJson ? console.error : console.log);
+  if (!isDone) process.exitCode = 1;
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {

@@ -6,6 +6,7 @@ import { RECORD_SCHEMAS } from '../../domain/records';
 import { fieldsOf } from '../../domain/records/documents';
 import type { Fields } from '../../domain/stored';
 import { amount, asWritten, BadCell, code, link, list, money, percent, text, word, type ReadCell } from './cells';
+import { headerKey } from './headers';
 
 export interface Kind {
   /** As it is typed after `npm run import --`. */
@@ -172,6 +173,10 @@ const factors: Kind = {
 
 /** In the order to import them in. */
 export const KINDS = [stations, landmarks, brands, models, plans, pickupPoints, batteries, vehicles, factors];
+
+export function kindNamed(typed: string): Kind | undefined {
+  return KINDS.find(({ name }) => headerKey(name) === headerKey(typed));
+}
 
 export function requiredFields({ schema, fields, defaults = {}, makeId }: Kind): string[] {
   const declared = fieldsOf(schema);

@@ -1,8 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { columnNames, type Choices } from './columns';
-import { headerKey } from './headers';
-import { KINDS, type Kind } from './kinds';
+import { kindNamed, KINDS, type Kind } from './kinds';
 import { ImportError } from './table';
 
 export const USAGE = `Usage: npm run import -- KIND FILE [options]
@@ -49,7 +48,7 @@ export function readOptions(args: string[]): Options {
     // "pickup points" may come as two words.
     const typedKind = positionals.join(' ');
     if (!file || !typedKind) throw new Error('Give a kind and a file.');
-    const kind = KINDS.find(({ name }) => headerKey(name) === headerKey(typedKind));
+    const kind = kindNamed(typedKind);
     if (!kind) throw new Error(`There is no kind "${typedKind}".`);
     if (values.project === '') throw new Error('--project needs an id.');
     return {

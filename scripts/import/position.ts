@@ -20,5 +20,5 @@ export function explainPosition(cells: Fields): string | undefined {
   if (isSwapped) return `${lat}, ${lng} has latitude and longitude swapped`;
   if (Number(lat) > 100_000 && Number(lng) > 100_000) return `${lat}, ${lng} is in metres (UTM), not degrees (WGS 84)`;
   if (!('position' in cells)) return undefined;
-  return isBlank(position) ? 'is empty' : `${quote(position)} is not a position such as 13.7563, 100.5018`;
+  return isBlank(position) ? 'has no value' : `${quote(position)} is not a position such as 13.7563, 100.5018`;
 }

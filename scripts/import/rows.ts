@@ -60,7 +60,7 @@ export class RowReader {
       try {
         const cell = tidyCell(given[field]);
         if (cell !== undefined) values[field] = this.readValue(field, cell);
-        else if (this.required.includes(field)) causes.set(field, 'is empty');
+        else if (this.required.includes(field)) causes.set(field, 'has no value');
       } catch (error) {
         if (!(error instanceof BadCell)) throw error;
         causes.set(field, `${quote(given[field])} ${error.message}`);

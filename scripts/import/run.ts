@@ -1,23 +1,24 @@
+import type { Firestore } from 'firebase-admin/firestore';
 import { compareRows } from './compare';
 import type { Options } from './options';
-import { connect } from './project';
 import { readRows } from './read';
 import { describeComparison, describeProblems, describeReading } from './report';
 import { writeRows } from './write';
 
-/** False when the operator has something to mend. */
-export async function runImport(options: Options): Promise<boolean> {
-  const { kind, path, choices, projectId, isDryRun, skipsBadRows, printsJson } = options;
-  // With --json, standard output holds the rows alone.
-  const say = printsJson ? console.error : console.log;
+/** With no project it only checks the file. False when the operator has something to mend. */
+export async function runImport(
+  options: Options,
+  db: Firestore | undefined,
+  say: (line: string) => void,
+): Promise<boolean> {
+  const { kind, path, choices, isDryRun, skipsBadRows, printsJson } = options;
   const sayAll = (lines: string[]): void => lines.forEach((line) => say(line));
 
   say(`Reading ${kind.name}…`);
   const reading = await readRows(kind, path, choices);
   sayAll(describeReading(reading));
 
-  if (projectId) say(`Comparing with ${projectId}${process.env.FIRESTORE_EMULATOR_HOST ? ' on the emulator' : ''}…`);
-  const db = projectId ? await connect(projectId) : undefined;
+  if (db) say(`Comparing with the project${process.env.FIRESTORE_EMULATOR_HOST ? ' on the emulator' : ''}…`);
   const comparison = db && (await compareRows(db, kind, reading.rows));
   if (comparison) sayAll([...describeComparison(comparison), ...describeProblems(comparison.warnings, reading)]);
 

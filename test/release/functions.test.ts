@@ -26,6 +26,11 @@ it('installs and loads on its own, with every callable, the webhook and the swee
   expect(Object.keys(deployed).sort()).toEqual([...Object.keys(CALLABLE_INPUTS), 'paymentWebhook', 'sweep'].sort());
 });
 
+it('caps the instances of every function, as a new project’s quota needs', () => {
+  for (const [name, { __endpoint }] of Object.entries(deployed))
+    expect(__endpoint.maxInstances, name).toBeLessThanOrEqual(10);
+});
+
 it('installs exactly the versions that the tests ran on', () => {
   const versions = (root) =>
     Object.entries(JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8')).packages).map(

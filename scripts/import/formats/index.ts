@@ -27,10 +27,12 @@ function toText(bytes: Buffer): string {
   return decode(bytes, encoding).replace(/\r\n?/g, '\n');
 }
 
+/** By its content, since people name JSON Lines .json, and a JSON list .jsonl or .txt. */
 function readText(text: string, extension: string, countColumns: CountColumns): Table {
-  if (['.jsonl', '.ndjson'].includes(extension) || /^\s*\{.*\} *\n\s*\{/.test(text)) return readJsonLines(text);
-  if (['.json', '.geojson'].includes(extension) || /^[\s[]*\{/.test(text)) return readJson(text, countColumns);
-  return readDelimited(text, countColumns);
+  if (!extension.includes('json') && !/^[\s[]*\{/.test(text)) return readDelimited(text, countColumns);
+  const startsAsLines = /^\s*\{.*\} *\n\s*\{/.test(text);
+  const isNamedAsLines = ['.jsonl', '.ndjson'].includes(extension) && !/^\s*\[/.test(text);
+  return startsAsLines || isNamedAsLines ? readJsonLines(text) : readJson(text, countColumns);
 }
 
 export async function readTable(path: string, kindName: string, countColumns: CountColumns): Promise<Table> {

@@ -59,7 +59,7 @@ function parse(text: string): { value?: unknown; error?: string } {
   try {
     return { value: JSON.parse(text) };
   } catch (error) {
-    return { error: (error as SyntaxError).message };
+    return { error: (error as SyntaxError).message.replace(/\s+/g, ' ') };
   }
 }
 

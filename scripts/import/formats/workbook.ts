@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { headerKey } from '../headers';
+import { kindNamed } from '../kinds';
 import { gridToTable, ImportError, type CountColumns, type Table } from '../table';
 
 const UNREADABLE = 'The file is not a workbook that can be opened. Save it again as .xlsx, without a password.';
@@ -25,10 +25,10 @@ export function unpackedSize(bytes: Buffer): number {
 export async function readWorkbook(bytes: Buffer, kindName: string, countColumns: CountColumns): Promise<Table> {
   const workbook = await readExcelFile(bytes).catch(() => Promise.reject(new ImportError(UNREADABLE)));
   const sheets = workbook.map(({ sheet, data }) => ({ name: sheet, ...gridToTable(data, countColumns) }));
-  const named = sheets.find(({ name }) => headerKey(name) === headerKey(kindName));
+  const named = sheets.find(({ name }) => kindNamed(name)?.name === kindName);
   if (named) return named;
 
-  const filled = sheets.filter(({ rows }) => rows.length > 0);
+  const filled = sheets.filter(({ name, rows }) => rows.length > 0 && !kindNamed(name));
   const most = Math.max(...filled.map(({ headers }) => countColumns(headers)));
   const best = filled.filter(({ headers }) => countColumns(headers) === most);
   if (best.length > 1) {
