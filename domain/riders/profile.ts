@@ -6,8 +6,11 @@ import { idNumberSchema, licenceNoSchema } from './identity';
 import { phoneSchema } from './phone';
 import { readTypedDate } from './typed-date';
 
-export const detailsSchema = z.object({
-  fullName: z.string().transform(tidyTyped).pipe(z.string().min(1, 'required').max(120, 'tooLong')),
+const nameSchema = z.string().transform(tidyTyped).pipe(z.string().min(1, 'required').max(120, 'tooLong'));
+
+/** A profile that was saved with a name of no letters stays complete, so that its rider is not locked out. */
+const savedDetailsSchema = z.object({
+  fullName: nameSchema,
   phone: phoneSchema,
   idNumber: idNumberSchema,
   licenceNo: licenceNoSchema,
@@ -21,6 +24,10 @@ export const detailsSchema = z.object({
       return z.NEVER;
     })
     .nullable(),
+});
+
+export const detailsSchema = savedDetailsSchema.extend({
+  fullName: nameSchema.refine((name) => /\p{L}/u.test(name), 'name'),
 });
 
 export type Details = z.output<typeof detailsSchema>;
@@ -42,7 +49,11 @@ export interface User extends Details, Preferences {
 }
 
 export function isComplete(user: User | null): user is User {
-  return detailsSchema.safeParse(user).success;
+  return savedDetailsSchema.safeParse(user).success;
+}
+
+export function changedDetails(before: Details, after: Details): Partial<Details> {
+  return Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name as keyof Details]));
 }
 
 /** A licence is valid through its expiry date in Bangkok. */

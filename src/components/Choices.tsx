@@ -8,16 +8,18 @@ import { Text } from './Text';
 import { Touch } from './Touch';
 
 interface Props<Id> {
-  title: string;
+  title?: string;
+  /** Names the group where it has no title of its own. */
+  label?: string;
   options: { id: Id; name: string; hint: string; figure?: string }[];
   value: Id | undefined;
   onChange(id: Id): void;
 }
 
-export function Choices<Id extends string>({ title, options, value, onChange }: Props<Id>): ReactNode {
+export function Choices<Id extends string>({ title, label = title, options, value, onChange }: Props<Id>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={title} style={styles.group}>
-      <Heading>{title}</Heading>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {title && <Heading>{title}</Heading>}
       {options.map(({ id, name, hint, figure }) => (
         <Touch
           key={id}

@@ -21,11 +21,15 @@ export function Confirm({ title, message, actionLabel, onConfirm, onClose }: Pro
     onClose();
     onConfirm();
   }
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <Text color="label">{message}</Text>
+  const footer = (
+    <>
       <GuardedButton kind="danger" label={actionLabel} onPress={confirm} />
       <Button kind="secondary" label={t('common.notNow')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Dialog title={title} footer={footer} onClose={onClose}>
+      <Text color="label">{message}</Text>
     </Dialog>
   );
 }

@@ -11,6 +11,9 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Keeps what is typed out of the device's autofill store. */
+export const PRIVATE_INPUT = { autoCapitalize: 'characters', autoComplete: 'off', importantForAutofill: 'no' } as const;
+
 export function Field({ label, hint, error, trailing, onBlur, ...rest }: FieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
   return (

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useText } from '../i18n/useText';
 import { colors, radii, space, tones, type Tone } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -11,6 +13,7 @@ export interface NoticeProps {
   icon?: IconName;
   /** Makes the whole notice a button. */
   action?: { label: string; onPress(): void };
+  onDismiss?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,7 +25,7 @@ const ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-export function Notice({ tone, message, icon = ICONS[tone], action, style }: NoticeProps): ReactNode {
+function Message({ tone, message, icon = ICONS[tone], action, style }: NoticeProps): ReactNode {
   const { ink, ground } = tones[tone];
   const frame = [styles.notice, { backgroundColor: colors[ground] }, style];
   const content = (
@@ -45,7 +48,20 @@ export function Notice({ tone, message, icon = ICONS[tone], action, style }: Not
   );
 }
 
+export function Notice({ onDismiss, ...notice }: NoticeProps): ReactNode {
+  const { t } = useText();
+  if (!onDismiss) return <Message {...notice} />;
+  return (
+    <View style={[styles.dismissible, { backgroundColor: colors[tones[notice.tone].ground] }, notice.style]}>
+      <Message {...notice} style={styles.beside} />
+      <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  dismissible: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: radii.control },
+  beside: { flex: 1, paddingRight: 0 },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,15 +4,19 @@ import { colors, sizes, space } from '../styles/theme';
 import { Disc } from './Disc';
 import { Text } from './Text';
 
-const ICONS = { good: 'checkmark', error: 'close' } as const;
+const DISCS = {
+  good: { icon: 'checkmark', ground: 'good' },
+  error: { icon: 'close', ground: 'error' },
+  neutral: { icon: 'remove', ground: 'secondary' },
+} as const;
 
-interface Props {
-  kind: 'good' | 'error' | 'waiting';
+export interface OutcomeProps {
+  kind: keyof typeof DISCS | 'waiting';
   title: string;
   hint?: string;
 }
 
-export function Outcome({ kind, title, hint }: Props): ReactNode {
+export function Outcome({ kind, title, hint }: OutcomeProps): ReactNode {
   // A short phone needs the room for what to do next.
   const size = useWindowDimensions().height >= sizes.tallPhone ? 100 : 56;
   return (
@@ -20,7 +24,7 @@ export function Outcome({ kind, title, hint }: Props): ReactNode {
       {kind === 'waiting' ? (
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       ) : (
-        <Disc icon={ICONS[kind]} size={size} ground={kind} ink="onAction" />
+        <Disc {...DISCS[kind]} size={size} ink="onAction" />
       )}
       <Text bold centered size={kind === 'waiting' ? 'title' : 'headline'}>
         {title}

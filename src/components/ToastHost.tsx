@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, shadows, space, type Tone } from '../styles/theme';
+import { colors, shadows, sizes, space, type Tone } from '../styles/theme';
 import { Notice } from './Notice';
 import { Touch } from './Touch';
 import { useReducedMotion } from './useReducedMotion';
@@ -26,9 +26,9 @@ const config: ToastConfig = { success: inTone('good'), info: inTone('info'), err
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
   const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
-  return (
-    <Toast config={config} animationConfig={animationConfig} topOffset={top + space.tight} visibilityTime={5000} />
-  );
+  // The header holds Back.
+  const underHeader = top + sizes.header + space.tight;
+  return <Toast config={config} animationConfig={animationConfig} topOffset={underHeader} visibilityTime={5000} />;
 }
 
 const styles = StyleSheet.create({

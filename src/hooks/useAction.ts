@@ -1,26 +1,36 @@
-import { useRef, useState } from 'react';
-import { reasonOf } from '../../domain/reasons';
-import { hideToast, showRefusal } from '../services/toastService';
+import { useEffect, useRef, useState } from 'react';
+import { hideToast, showFailure } from '../services/toastService';
 
 interface Action {
   busy: boolean;
   run(work: () => Promise<unknown>): Promise<void>;
 }
 
-/** Runs one request at a time, so that a double tap sends one, and shows why it failed. */
-export function useAction(): Action {
+/** Runs one piece of work at a time, so that a double tap starts one, and reports why it failed. */
+export function useAction(onFailure: (error: unknown) => void = showFailure): Action {
   const [busy, setBusy] = useState(false);
-  const running = useRef(false);
+  const isRunning = useRef(false);
+  const isMounted = useIsMounted();
   return {
     busy,
     async run(work) {
-      if (running.current) return;
-      running.current = true;
+      if (isRunning.current) return;
+      isRunning.current = true;
       setBusy(true);
       hideToast();
-      await work().catch((error: unknown) => showRefusal(reasonOf(error)));
-      running.current = false;
+      // A screen that a listener has moved on to the result must not be followed by an error.
+      await work().catch((error: unknown) => isMounted() && onFailure(error));
+      isRunning.current = false;
       setBusy(false);
     },
   };
+}
+
+export function useIsMounted(): () => boolean {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+  return () => isMounted.current;
 }

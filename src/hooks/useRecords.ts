@@ -1,17 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { Records } from '../../domain/records';
 import type { Battery } from '../../domain/records/back-office';
-import type { Account, Refund, Rental } from '../../domain/records/rider';
-import type { History } from '../services/historyPages';
-import { historySource, showHistory, type HistoryKind } from '../services/historyService';
+import type { Account, Rental } from '../../domain/records/rider';
+import type { HistoryKind } from '../services/history/HistoryStore';
+import type { History } from '../services/history/pages';
+import { historyStore, rememberRecords } from '../services/historyService';
 import { profileSource, type Profile } from '../services/profileService';
 import {
   accountSource,
   batterySource,
   openRentalSource,
   recordSource,
-  refundsSource,
+  rentalRecordsSource,
   type RecordKind,
 } from '../services/recordService';
 import type { Live } from '../types/live';
@@ -32,25 +32,22 @@ export function useBattery(): Live<Battery | null> {
 }
 
 export function useHistory<Kind extends HistoryKind>(kind: Kind): Live<History<Records[Kind]>> {
-  return useLive(useCallback((uid: string) => historySource(uid, kind), [kind]));
-}
-
-export function useShownHistory<Kind extends HistoryKind>(kind: Kind): Live<History<Records[Kind]>> {
-  useFocusEffect(useCallback(() => showHistory(kind), [kind]));
-  return useHistory(kind);
+  return useLive(useCallback((uid: string) => historyStore(uid, kind), [kind]));
 }
 
 /** Until the server answers, and offline, the record comes from the saved history. */
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null | undefined): Live<Records[Kind]> {
   const record = useLive(useCallback((uid: string) => (id ? recordSource(uid, kind, id) : null), [kind, id]));
-  const known = [useOpenRental().value, ...(useHistory(kind).value?.items ?? [])];
-  return {
-    ...record,
-    value: record.value ?? (known.find((item) => id && item?.id === id) as Records[Kind] | undefined),
-  };
+  useEffect(() => rememberRecords(kind, record.value ? [record.value] : []), [kind, record.value]);
+  const openRental = useOpenRental().value;
+  const saved = useHistory(kind).value?.items.find((item) => item.id === id);
+  const isOpenRental = kind === 'rentals' && openRental && openRental.id === id;
+  return { ...record, value: record.value ?? (isOpenRental ? (openRental as Records[Kind]) : saved) };
 }
 
-export function useRefunds(rentalId: string): Refund[] {
-  const refunds = useLive(useCallback((uid: string) => refundsSource(uid, rentalId), [rentalId]));
-  return refunds.value ?? [];
+/** A rental's payments or refunds, newest first. */
+export function useRentalRecords<Kind extends 'payments' | 'refunds'>(kind: Kind, rentalId: string): Records[Kind][] {
+  const live = useLive(useCallback((uid: string) => rentalRecordsSource(uid, kind, rentalId), [kind, rentalId]));
+  useEffect(() => rememberRecords(kind, live.value ?? []), [kind, live.value]);
+  return useHistory(kind).value?.items.filter((record) => record.rentalId === rentalId) ?? [];
 }

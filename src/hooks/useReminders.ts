@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { remindersFor } from '../../domain/rentals/reminders';
 import { isLow } from '../../domain/rentals/swaps';
 import { useText } from '../i18n/useText';
+import { clockOffsetMs, serverNow, toDeviceTime } from '../services/clockService';
 import { onForeground } from '../services/connectionService';
 import { reminders } from '../services/reminderService';
 import { useAppNavigation } from './useAppNavigation';
@@ -21,8 +22,8 @@ export function useReminders(): void {
     if (!rental || !wanted) return reminders?.withdraw();
     const schedule = (): void =>
       reminders?.schedule(
-        remindersFor(rental, Date.now()).map(({ kind, at, about }) => ({
-          at,
+        remindersFor(rental, serverNow()).map(({ kind, at, about }) => ({
+          at: toDeviceTime(at),
           title: t(`reminders.${kind}.title`),
           body: t(`reminders.${kind}.body`, { model: rental.modelName, time: format.dateTime(about) }),
           opens: { screen: 'RentalDetail', rentalId: rental.id },
@@ -30,7 +31,8 @@ export function useReminders(): void {
       );
     schedule();
     // The rider may have allowed them in Settings meanwhile.
-    return onForeground(schedule);
+    const stops = [onForeground(schedule), clockOffsetMs.subscribe(schedule)];
+    return () => stops.forEach((stop) => stop());
   }, [rental, wanted, t, format]);
 
   const lowBatteryId = wanted && battery && isLow(battery) ? battery.id : null;

@@ -18,6 +18,7 @@ export interface Format {
   numericDate(epochMs: number): string;
   month(epochMs: number): string;
   shortMonth(epochMs: number): string;
+  year(epochMs: number): string;
   dateTime(epochMs: number): string;
   /** The time, with its weekday unless that is today. */
   upcoming(epochMs: number, now: number): string;
@@ -28,6 +29,8 @@ export interface Format {
   freshness(updatedAt: number | null, now: number, doubtful: boolean): string;
   kg(value: number): string;
   duration(minutes: number): string;
+  /** Minutes and seconds. */
+  countdown(ms: number): string;
   distance(km: number): string;
 }
 
@@ -55,6 +58,7 @@ export function createFormat(language: Language, t: TFunction): Format {
     numericDate: as(`DD/MM/${year}`),
     month: as(`MMMM ${year}`),
     shortMonth: as('MMM'),
+    year: as(year),
     dateTime,
     upcoming: (epochMs, now) =>
       as(bangkokClock(epochMs).date() === bangkokClock(now).date() ? 'HH:mm' : 'ddd HH:mm')(epochMs),
@@ -66,6 +70,10 @@ export function createFormat(language: Language, t: TFunction): Format {
       return [updated, doubtful && t('common.stale')].filter(Boolean).join(' · ');
     },
     duration,
+    countdown(ms) {
+      const seconds = Math.max(0, Math.ceil(ms / 1000));
+      return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+    },
     distance(km) {
       const metres = Math.round(km * 100) * 10;
       return metres < 1000

@@ -2,9 +2,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactNode } from 'react';
 import { useReducedMotion } from '../components/useReducedMotion';
+import { useSignOutWhenDeleted } from '../hooks/useAccountActions';
 import { useObservable } from '../hooks/useObservable';
 import { useProfile } from '../hooks/useRecords';
 import { useText } from '../i18n/useText';
+import { ChangePhoneScreen } from '../screens/Account/ChangePhoneScreen';
+import { PayoutAccountScreen } from '../screens/Account/PayoutAccountScreen';
 import { BatteryScreen } from '../screens/Battery';
 import { CheckoutScreen } from '../screens/Checkout';
 import { Co2ReportScreen } from '../screens/Co2ReportScreen';
@@ -35,6 +38,7 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
   const uid = useObservable(riderId);
   const { value: profile, isLoading } = useProfile();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  useSignOutWhenDeleted();
 
   // The splash stays until the saved sign-in and profile have been read.
   const [started, setStarted] = useState(false);
@@ -73,7 +77,12 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
             <Stack.Screen name="Battery" component={BatteryScreen} />
             <Stack.Screen name="Co2Report" component={Co2ReportScreen} />
             <Stack.Screen name="EditDetails" component={EditDetailsScreen} />
+            <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+            <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
           </>
+        )}
+        {(stage === 'complete' || stage === 'incomplete') && (
+          <Stack.Screen name="FinalPayout" component={PayoutAccountScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -25,6 +25,9 @@ export const linking: LinkingOptions<StackRoutes> = {
       Battery: 'battery',
       Co2Report: 'co2',
       EditDetails: 'details',
+      ChangePhone: 'details/phone',
+      PayoutAccount: 'refund-account',
+      FinalPayout: 'delete-account',
     },
   },
 };

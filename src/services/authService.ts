@@ -1,15 +1,11 @@
 import { FirebaseError } from 'firebase/app';
-import {
-  createUserWithEmailAndPassword,
-  signInWithCustomToken,
-  signInWithEmailAndPassword,
-  signOut,
-} from 'firebase/auth';
+import { createUserWithEmailAndPassword, signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 import type { Input } from '../../domain/callables';
 import { Refusal, type Reason } from '../../domain/reasons';
 import { auth } from '../firebase/app';
 import { call } from './callService';
 import { requireConnection } from './connectionService';
+import { withTimeout } from './timeout';
 
 const AUTH_REASONS: Record<string, Reason> = {
   'auth/network-request-failed': 'no_connection',
@@ -25,7 +21,7 @@ const AUTH_REASONS: Record<string, Reason> = {
 async function withReasons(attempt: () => Promise<unknown>): Promise<void> {
   requireConnection();
   try {
-    await attempt();
+    await withTimeout(attempt);
   } catch (error) {
     const reason = error instanceof FirebaseError && AUTH_REASONS[error.code];
     throw reason ? new Refusal(reason) : error;
@@ -40,15 +36,16 @@ export function signInWithEmail(email: string, password: string): Promise<void> 
   return withReasons(() => signInWithEmailAndPassword(auth, email, password));
 }
 
+export async function sendPasswordReset(request: Input<'sendPasswordReset'>): Promise<void> {
+  await call('sendPasswordReset', request);
+}
+
+/** Resolves to the challenge id, which goes with each guess. */
+export async function sendCode(request: Input<'sendSignInCode'>): Promise<string> {
+  return (await call('sendSignInCode', request)).challengeId;
+}
+
 export async function signInWithCode(attempt: Input<'checkSignInCode'>): Promise<void> {
   const { token } = await call('checkSignInCode', attempt);
   await withReasons(() => signInWithCustomToken(auth, token));
-}
-
-export function signedInPhone(): string | undefined {
-  return auth.currentUser?.phoneNumber ?? undefined;
-}
-
-export function signOutRider(): Promise<void> {
-  return signOut(auth);
 }

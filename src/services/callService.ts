@@ -1,53 +1,41 @@
-import { randomUUID } from 'expo-crypto';
-import { signOut } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import type { Answer, CallableName, Input, Outputs } from '../../domain/callables';
-import { leavesDoubt, reasonOf, Refusal } from '../../domain/reasons';
-import { PAYMENT_WINDOW_MS } from '../../domain/rentals/timing';
-import { auth, functions } from '../firebase/app';
-import { loadCopy, removeCopies, saveCopy } from '../storage/savedCopy';
+import { Refusal, type Reason } from '../../domain/reasons';
+import { functions } from '../firebase/app';
 import { online, reconnect, requireConnection } from './connectionService';
-import { requireRider, riderCopy } from './sessionService';
+import { endSession, refreshToken } from './sessionService';
+import { withTimeout } from './timeout';
+import { showRefusal } from './toastService';
 
-const TIMEOUT_MS = 25_000;
+const ENDS_SESSION: Reason[] = ['account_closed', 'session_revoked'];
 
-type ActionName = { [Name in CallableName]: Input<Name> extends { requestId: string } ? Name : never }[CallableName];
-
-interface SentRequest {
-  content: string;
-  requestId: string;
-  sentAt: number;
+/** The SDK gives a lost connection and a crashed server the same code. Its message ends with the HTTP status. */
+function reasonForFailure({ code, message }: { code?: string; message: string }): Reason {
+  // A token that could not be refreshed sends the call without one, so this is no cause to sign out.
+  if (code === 'functions/unauthenticated') return 'not_signed_in';
+  return /\[[45]\d\d\]$/.test(message) ? 'unexpected' : 'no_answer';
 }
 
-export async function call<Name extends CallableName>(name: Name, input: Input<Name>): Promise<Outputs[Name]> {
+/** Only services call this. It throws a Refusal. */
+export async function call<Name extends CallableName>(
+  name: Name,
+  input: Input<Name>,
+  timeoutMs?: number,
+): Promise<Outputs[Name]> {
   requireConnection();
-  const send = httpsCallable<Input<Name>, Answer<Name>>(functions, name, { timeout: TIMEOUT_MS });
-  // After a network failure or a time-out, the request may still have run.
-  const { data } = await send(input).catch(() => Promise.reject(new Refusal('no_answer')));
+  const send = httpsCallable<Input<Name>, Answer<Name>>(functions, name);
+  const { data } = await withTimeout(async (signal) => {
+    // The SDK would wait for a token without limit, and then send a request that the rider has given up.
+    await refreshToken();
+    if (signal.aborted) throw new Refusal('no_answer');
+    return send(input).catch((error: Error) => Promise.reject(new Refusal(reasonForFailure(error))));
+  }, timeoutMs);
   // The server is back, so the screens need not wait for Firestore to notice.
   if (!online.get()) void reconnect();
   if ('record' in data) return data.record;
-  if (data.reason === 'account_closed') await signOut(auth);
-  throw new Refusal(data.reason);
-}
-
-/**
- * Saves the request's id before sending, and reuses it until an answer comes, so that trying again, even after
- * a restart, cannot act twice. A new `occasion` makes the same input a new request.
- */
-export async function sendAction<Name extends ActionName>(
-  name: Name,
-  input: Omit<Input<Name>, 'requestId'>,
-  occasion: string | null = null,
-): Promise<Outputs[Name]> {
-  requireConnection();
-  const copy = riderCopy(requireRider(), 'request');
-  const content = JSON.stringify([name, input, occasion]);
-  const unanswered = (await loadCopy<SentRequest>(copy))?.items[0];
-  const isRepeat = unanswered?.content === content && Date.now() - unanswered.sentAt < PAYMENT_WINDOW_MS;
-  const requestId = isRepeat ? unanswered.requestId : randomUUID();
-  await saveCopy(copy, [{ content, requestId, sentAt: Date.now() } satisfies SentRequest]);
-  const answer = call(name, { ...input, requestId } as Input<Name>);
-  if (await answer.then(Boolean, (error: unknown) => !leavesDoubt(reasonOf(error)))) await removeCopies(copy);
-  return answer;
+  if (ENDS_SESSION.includes(data.reason)) {
+    endSession();
+    showRefusal(data.reason);
+  }
+  throw new Refusal(data.reason, data.retryAfterMs);
 }

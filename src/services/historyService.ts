@@ -1,83 +1,49 @@
-import {
-  documentId,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  startAfter,
-  type Query,
-  type QueryConstraint,
-} from 'firebase/firestore';
-import { readRecords, type Records } from '../../domain/records';
-import { EMPTY_HISTORY, firstPage, PAGE_SIZE, withNewest, withOlder, type History } from './historyPages';
-import { liveSource, queryFeed, type Feed, type LiveSource } from './live';
-import { observable } from './observable';
-import { ownRecords, type RecordKind } from './recordService';
+import type { Records } from '../../domain/records';
+import { HistoryStore, type HistoryKind } from './history/HistoryStore';
+import { EMPTY_HISTORY, untilFirstGap } from './history/pages';
+import { OPEN_STATES } from './recordService';
+import { requireRider, riderId } from './sessionService';
 
-export type HistoryKind = RecordKind | 'co2Records';
+/** The kinds that have a list of their own. Refunds show with their rental and their payment. */
+export type ListKind = Exclude<HistoryKind, 'refunds'>;
 
-// Enough to keep the saved copy current, without paying for a page on every start.
-const WATCHED_UNSEEN = 3;
+const stores = new Map<string, unknown>();
+riderId.subscribe(() => stores.clear());
 
-const onScreen = observable<HistoryKind | null>(null);
-const moreWanted = observable<{ kind?: HistoryKind }>({});
-
-/** Keeps the whole first page of this list live until the result is called. */
-export function showHistory(kind: HistoryKind): () => void {
-  onScreen.set(kind);
-  return () => onScreen.get() === kind && onScreen.set(null);
+export function historyStore<Kind extends HistoryKind>(uid: string, kind: Kind): HistoryStore<Kind> {
+  const key = `${uid}/${kind}`;
+  if (!stores.has(key)) stores.set(key, new HistoryStore(uid, kind));
+  return stores.get(key) as HistoryStore<Kind>;
 }
 
-export function loadMoreHistory(kind: HistoryKind): void {
-  moreWanted.set({ kind });
+/** Adds what a detail screen has loaded to the history, so that it also opens offline. */
+export function rememberRecords<Kind extends HistoryKind>(kind: Kind, records: Records[Kind][]): void {
+  const uid = riderId.get();
+  if (uid && records[0]?.userId === uid) void historyStore(uid, kind).remember(records);
 }
 
-function historyFeed<Kind extends HistoryKind>(
-  uid: string,
-  kind: Kind,
-  history: History<Records[Kind]>,
-): Feed<History<Records[Kind]>> {
-  const newestFirst = (...constraints: QueryConstraint[]): Query =>
-    ownRecords(uid, kind, orderBy('createdAt', 'desc'), orderBy(documentId(), 'desc'), ...constraints);
-
-  return (onValue, onUnavailable) => {
-    let watched = 0;
-    let stopWatching: (() => void) | undefined;
-    let loading = false;
-
-    async function loadMore(count: number): Promise<void> {
-      const last = history.items.at(-1);
-      if (!last || history.complete || loading || count <= 0) return;
-      loading = true;
-      const page = await getDocsFromServer(
-        newestFirst(startAfter(new Date(last.createdAt), last.id), limit(count)),
-      ).catch(onUnavailable);
-      loading = false;
-      if (page) onValue((history = withOlder(history, last, readRecords(page.docs), count)));
-    }
-
-    function watch(): void {
-      const count = onScreen.get() === kind ? PAGE_SIZE : WATCHED_UNSEEN;
-      if (count <= watched) return;
-      watched = count;
-      stopWatching?.();
-      stopWatching = queryFeed<Records[Kind]>(newestFirst(limit(count)))((newest) => {
-        onValue((history = withNewest(history, newest, count)));
-        void loadMore(PAGE_SIZE - history.items.length);
-      }, onUnavailable);
-    }
-
-    watch();
-    const stops = [
-      onScreen.subscribe(watch),
-      moreWanted.subscribe(() => moreWanted.get().kind === kind && loadMore(PAGE_SIZE)),
-    ];
-    return () => [...stops, stopWatching].forEach((stop) => stop?.());
-  };
+/** Keeps the newest records of each kind current until the result is called. */
+export function watchHistories(uid: string): () => void {
+  const stops = [
+    historyStore(uid, 'rentals').watch(({ state, owedThb }) => OPEN_STATES.includes(state) || owedThb > 0),
+    historyStore(uid, 'swaps').watch(({ state }) => state === 'pending_payment'),
+    historyStore(uid, 'payments').watch(({ status }) => status === 'pending'),
+    historyStore(uid, 'refunds').watch(({ status }) => status !== 'succeeded'),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
-export function historySource<Kind extends HistoryKind>(uid: string, kind: Kind): LiveSource<History<Records[Kind]>> {
-  return liveSource<History<Records[Kind]>>(uid, `history/${kind}`, {
-    feed: (saved) => historyFeed(uid, kind, saved ?? EMPTY_HISTORY),
-    keep: firstPage,
-  });
+/** A refund is newer than its rental and its payment, so going back as far as they do finds every one. */
+async function loadRefundsBehind(uid: string, kind: ListKind): Promise<void> {
+  if (kind !== 'rentals' && kind !== 'payments') return;
+  const oldest = untilFirstGap(historyStore(uid, kind).get().value ?? EMPTY_HISTORY).at(-1);
+  const refunds = historyStore(uid, 'refunds');
+  while (oldest && refunds.wholeSince >= oldest.createdAt) await refunds.loadOlder();
+}
+
+export async function loadHistoryPage(kind: ListKind, page: 'first' | 'older'): Promise<void> {
+  const uid = requireRider();
+  const store = historyStore(uid, kind);
+  await (page === 'first' ? store.loadFirstPage() : store.loadOlder());
+  await loadRefundsBehind(uid, kind);
 }

@@ -1,5 +1,6 @@
 import { doc, type Query } from 'firebase/firestore';
 import { readRecord, readRecords } from '../../domain/records';
+import type { Snapshot } from '../../domain/records/documents';
 import { db } from '../firebase/app';
 import { loadCopy, saveCopy } from '../storage/savedCopy';
 import type { Live } from '../types/live';
@@ -9,6 +10,8 @@ import { riderCopy, riderId } from './sessionService';
 
 // Bridges the moment between one screen leaving and the next one asking for the same thing.
 const LINGER_MS = 1000;
+// Room for the largest value, a list of some 800 pickup points.
+const LIMIT_BYTES = 400_000;
 
 export type LiveSource<Value> = Observable<Live<Value>>;
 export type Feed<Value> = (onValue: (value: Value) => void, onUnavailable: () => void) => () => void;
@@ -18,9 +21,12 @@ export function documentFeed<Stored>(path: string): Feed<Stored | null> {
     listenToDocument(doc(db, path), { onServer: (snapshot) => onValue(readRecord(snapshot)), onUnavailable });
 }
 
-export function queryFeed<Stored>(query: Query): Feed<Stored[]> {
+export function queryFeed<Stored>(
+  query: Query,
+  read: (snapshots: Snapshot[]) => Stored[] = readRecords,
+): Feed<Stored[]> {
   return (onValue, onUnavailable) =>
-    listenToQuery(query, { onServer: ({ docs }) => onValue(readRecords(docs)), onUnavailable });
+    listenToQuery(query, { onServer: ({ docs }) => onValue(read(docs)), onUnavailable });
 }
 
 export function unavailableFeed(_: unknown, onUnavailable: () => void): () => void {
@@ -33,33 +39,37 @@ export function mapFeed<From, To>(feed: Feed<From>, convert: (value: From) => To
 }
 
 interface Options<Value> {
-  /** Gets the saved copy, if there is one. */
-  feed(saved: Value | undefined): Feed<Value>;
-  /** Gives the part to keep on the device. Without it nothing is kept. */
-  keep?(value: Value): Value;
+  feed: Feed<Value>;
+  /** Opens the saved copy, which an earlier release may have written. Without it nothing is saved. */
+  restore?(saved: NoInfer<Value>): NoInfer<Value> | undefined;
+  /** Takes out what must not be saved. */
+  redact?(value: Value): Value;
   /** For subjects that take turns in one saved copy. */
-  keepAs?: string;
+  saveAs?: string;
 }
 
-export const whole = <Value>(value: Value): Value => value;
+export function saveValue(copy: string, value: unknown): void {
+  void saveCopy(copy, [value], { limitBytes: LIMIT_BYTES });
+}
 
 const sources = new Map<string, unknown>();
 
-function createSource<Value>(uid: string, name: string, { feed, keep, keepAs }: Options<Value>): LiveSource<Value> {
-  const copy = keepAs ? riderCopy(uid, keepAs) : name;
+function createSource<Value>(uid: string, name: string, options: Options<Value>): LiveSource<Value> {
+  const { feed, restore, redact, saveAs } = options;
+  const copy = saveAs ? riderCopy(uid, saveAs) : name;
   const state = observable<Live<Value>>({ value: undefined, failed: false, isLoading: true });
   let readers = 0;
   let started: Promise<() => void> | undefined;
 
   function receive(value: Value): void {
     state.set({ value, failed: false, isLoading: false });
-    if (keep && riderId.get() === uid) void saveCopy(copy, [keep(value)]);
+    if (restore && riderId.get() === uid) saveValue(copy, redact ? redact(value) : value);
   }
 
   async function start(): Promise<() => void> {
-    const value = keep && (await loadCopy<Value>(copy))?.items[0];
-    state.set({ value, failed: false, isLoading: false });
-    return feed(value)(receive, () => state.set({ ...state.get(), failed: true }));
+    const saved = restore && (await loadCopy<Value>(copy))?.items[0];
+    state.set({ value: saved === undefined ? undefined : restore?.(saved), failed: false, isLoading: false });
+    return feed(receive, () => state.set({ ...state.get(), failed: true }));
   }
 
   function stopIfUnread(): void {

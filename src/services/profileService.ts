@@ -1,8 +1,7 @@
 import { doc, runTransaction, serverTimestamp, updateDoc } from 'firebase/firestore';
-import { Refusal } from '../../domain/reasons';
 import { isComplete, type Details, type Preferences, type User } from '../../domain/riders/profile';
 import { db } from '../firebase/app';
-import { requireConnection } from './connectionService';
+import { askFirestore } from './firestoreRequest';
 import { documentFeed, liveSource, mapFeed, type LiveSource } from './live';
 import { requireRider } from './sessionService';
 
@@ -16,30 +15,32 @@ export interface Profile {
 
 export function profileSource(uid: string): LiveSource<Profile> {
   return liveSource<Profile>(uid, 'profile', {
-    feed: () =>
-      mapFeed(documentFeed<User>(`users/${uid}`), (user) => ({
-        fullName: user?.fullName ?? '',
-        stage: isComplete(user) ? 'complete' : 'incomplete',
-        user,
-      })),
-    keep: ({ fullName, stage }) => ({ fullName, stage: stage === 'complete' ? stage : 'unknown', user: null }),
+    feed: mapFeed(documentFeed<User>(`users/${uid}`), (user) => ({
+      fullName: user?.fullName ?? '',
+      stage: isComplete(user) ? 'complete' : 'incomplete',
+      user,
+    })),
+    restore: (saved) => saved,
+    redact: ({ fullName, stage }) => ({ fullName, stage: stage === 'complete' ? stage : 'unknown', user: null }),
   });
 }
 
-export async function saveDetails(details: Details, preferences: Preferences): Promise<void> {
-  requireConnection();
+/** Writes these fields and leaves the others, such as starred stations, as they are. */
+export async function saveProfile(fields: Partial<Details & Preferences>): Promise<void> {
   const user = doc(db, 'users', requireRider());
-  // A transaction fails without a connection, where a plain write would wait for ever.
-  const save = runTransaction(
-    db,
-    async (transaction) => {
-      const birth = !(await transaction.get(user)).exists() && { authUid: user.id, createdAt: serverTimestamp() };
-      transaction.set(user, { ...details, ...preferences, ...birth }, { merge: true });
-    },
-    { maxAttempts: 2 },
-  );
-  await save.catch(({ code }: { code?: string }) =>
-    Promise.reject(new Refusal(code === 'permission-denied' ? 'not_signed_in' : 'no_answer')),
+  // A transaction fails without a connection, where a plain write would be sent whenever one comes.
+  await askFirestore((timeout) =>
+    runTransaction(
+      db,
+      async (transaction) => {
+        const isNew = !(await transaction.get(user)).exists();
+        // The rider has been told that it failed.
+        if (timeout.aborted) return;
+        const identity = isNew && { authUid: user.id, createdAt: serverTimestamp() };
+        transaction.set(user, { ...fields, ...identity }, { merge: true });
+      },
+      { maxAttempts: 2 },
+    ),
   );
 }
 

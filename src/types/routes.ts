@@ -30,6 +30,10 @@ export type StackRoutes = {
   Battery: undefined;
   Co2Report: undefined;
   EditDetails: undefined;
+  ChangePhone: undefined;
+  PayoutAccount: undefined;
+  /** Asks for the same account, and then deletes the rider's. */
+  FinalPayout: undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

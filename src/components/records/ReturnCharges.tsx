@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
-import { formatThb } from '../../../domain/money';
+import { formatThb, remainderThb } from '../../../domain/money';
 import type { Rental } from '../../../domain/records/rider';
-import { returnCharges } from '../../../domain/rentals/charges';
 import { useText } from '../../i18n/useText';
-import { Card } from '../Card';
 import { Receipt } from '../Receipt';
 
-export function ReturnCharges({ title, rental, at }: { title: string; rental: Rental; at: number }): ReactNode {
+type Props = Pick<Rental, 'depositThb' | 'lateFeePerDayThb' | 'extraFeeThb' | 'waivedThb'> & {
+  /** Leaves out the deposit. */
+  brief?: boolean;
+};
+
+export function ReturnCharges({ depositThb, lateFeePerDayThb, extraFeeThb, waivedThb, brief }: Props): ReactNode {
   const { t } = useText();
-  const { daysLate, extraFeeThb, refundThb, beyondDepositThb } = returnCharges(rental, at);
+  const beyondDepositThb = remainderThb(remainderThb(extraFeeThb, depositThb), waivedThb);
+  const lateFee =
+    extraFeeThb > 0
+      ? t('rental.lateFee', { count: Math.round(extraFeeThb / lateFeePerDayThb) })
+      : t('payments.purposes.extra');
   return (
-    <Card title={title}>
-      <Receipt
-        lines={[
-          [t('booking.deposit'), formatThb(rental.depositThb)],
-          [
-            daysLate > 0 ? t('rental.lateFee', { count: daysLate }) : t('payments.purposes.extra'),
-            formatThb(extraFeeThb),
-          ],
-        ]}
-        total={
-          beyondDepositThb > 0
-            ? [t('rental.beyondDeposit'), formatThb(beyondDepositThb)]
-            : [t('payments.depositRefund'), formatThb(refundThb)]
-        }
-      />
-    </Card>
+    <Receipt
+      lines={[
+        [t('booking.deposit'), !brief && formatThb(depositThb)],
+        [lateFee, formatThb(extraFeeThb)],
+        [t('rental.waived'), waivedThb > 0 && formatThb(waivedThb)],
+      ]}
+      total={
+        beyondDepositThb > 0
+          ? [t('rental.beyondDeposit'), formatThb(beyondDepositThb)]
+          : [t('payments.refundReasons.deposit'), formatThb(remainderThb(depositThb, extraFeeThb))]
+      }
+    />
   );
 }

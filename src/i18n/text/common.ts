@@ -24,6 +24,13 @@ export const common = defineText(
     hours: '{{hours}}\u00a0h',
     tabs: { Home: 'Home', Rent: 'Rent', Stations: 'Stations', History: 'History', Profile: 'Profile' },
     linkFailed: 'This device couldn’t open that. Try again.',
+    done: 'Done',
+    retryIn: 'Try again in {{duration}}.',
+    answerLost:
+      'The connection dropped before we heard back. We are finding out whether it went through, and won’t send it again.',
+    serverSilent:
+      'Something went wrong on our side. We are finding out whether it went through, and won’t send it again.',
+    confirmCancel: 'Yes, cancel it',
   },
   {
     appName: 'ไปต่อ',
@@ -48,5 +55,10 @@ export const common = defineText(
     hours: '{{hours}}\u00a0ชม.',
     tabs: { Home: 'หน้าแรก', Rent: 'เช่ารถ', Stations: 'สถานี', History: 'ประวัติ', Profile: 'โปรไฟล์' },
     linkFailed: 'เครื่องนี้เปิดลิงก์ไม่ได้ กรุณาลองอีกครั้ง',
+    done: 'เสร็จ',
+    retryIn: 'ลองใหม่ได้ในอีก {{duration}}',
+    answerLost: 'สัญญาณหลุดก่อนทราบผล เรากำลังตรวจสอบว่าทำรายการสำเร็จหรือไม่ และจะไม่ส่งรายการซ้ำเอง',
+    serverSilent: 'ระบบของเราขัดข้อง เรากำลังตรวจสอบว่าทำรายการสำเร็จหรือไม่ และจะไม่ส่งรายการซ้ำเอง',
+    confirmCancel: 'ยืนยันการยกเลิก',
   },
 );

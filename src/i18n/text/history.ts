@@ -11,6 +11,7 @@ export const history = defineText(
     },
     emptyHint: 'They will show here once you start riding.',
     more: 'Show older',
+    cutShort: 'This list is cut short. The rest isn’t saved on this device.',
   },
   {
     kinds: { rentals: 'การเช่า', swaps: 'สลับแบต', payments: 'ชำระเงิน' },
@@ -22,5 +23,6 @@ export const history = defineText(
     },
     emptyHint: 'รายการจะแสดงที่นี่เมื่อคุณเริ่มใช้บริการ',
     more: 'ดูรายการก่อนหน้า',
+    cutShort: 'รายการยังไม่ครบ ส่วนที่เหลือไม่ได้บันทึกไว้ในเครื่องนี้',
   },
 );

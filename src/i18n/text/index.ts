@@ -5,6 +5,7 @@ import { help } from './help';
 import { history } from './history';
 import { invalid } from './invalid';
 import { payments } from './payments';
+import { payouts } from './payouts';
 import { profile } from './profile';
 import { reasons } from './reasons';
 import { reminders } from './reminders';
@@ -22,6 +23,7 @@ const subjects = {
   history,
   invalid,
   payments,
+  payouts,
   profile,
   reasons,
   reminders,

@@ -10,6 +10,7 @@ export const savings = defineText(
     byMonth: 'By month, in kg',
     credits: 'Carbon credit records',
     countsOnReturn: 'A ride counts when you return the bike.',
+    earlierMonths: 'Swipe for earlier months',
   },
   {
     title: 'รายงาน CO2',
@@ -20,5 +21,6 @@ export const savings = defineText(
     byMonth: 'รายเดือน (กก.)',
     credits: 'บันทึกคาร์บอนเครดิต',
     countsOnReturn: 'ยอดจะนับรวมเมื่อคืนรถแล้ว',
+    earlierMonths: 'เลื่อนเพื่อดูเดือนก่อนหน้า',
   },
 );

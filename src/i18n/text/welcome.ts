@@ -22,6 +22,7 @@ export const welcome = defineText(
     signUp: 'Create account',
     toSignUp: 'New here? Sign up',
     toSignIn: 'I already have an account',
+    resendIn: 'New code in {{time}}',
   },
   {
     headline: 'สลับแบต แล้วไปต่อ',
@@ -44,5 +45,6 @@ export const welcome = defineText(
     signUp: 'สร้างบัญชี',
     toSignUp: 'ยังไม่มีบัญชี? สมัครเลย',
     toSignIn: 'มีบัญชีอยู่แล้ว',
+    resendIn: 'ขอรหัสใหม่ได้ใน {{time}}',
   },
 );

@@ -43,7 +43,7 @@ export function BatteryScreen(): ReactNode {
         <BatteryReading battery={battery} label={t('swaps.charge')} />
         <Receipt
           lines={[
-            [t('swaps.range'), estRangeKm !== null && t('common.km', { value: estRangeKm })],
+            [t('swaps.range'), estRangeKm !== null && t('common.km', { value: Math.round(estRangeKm) })],
             [t('swaps.serial'), serial],
             [t('swaps.updated'), updatedAt !== null && format.dateTime(updatedAt)],
           ]}

@@ -4,7 +4,7 @@ import type { Rental, Swap, Terms } from '../../../domain/records/rider';
 import { totalThb } from '../../../domain/rentals/terms';
 import { placeName } from '../../../domain/stations/station';
 import type { ReceiptLine } from '../../components/Receipt';
-import { describeSwapTerms, priceLines } from '../../components/records/describe';
+import { describeSwapTerms, priceLines, rentalDays } from '../../components/records/describe';
 import type { Format } from '../../i18n/format';
 
 /** What Checkout shows of the thing to pay for. */
@@ -25,7 +25,7 @@ export function rentalBill(booking: Booking, t: TFunction, format: Format): Bill
       [t('booking.point'), placeName(booking.pickupPoint, format.language)],
       [t('booking.start'), format.dateTime(booking.startAt)],
       [t('rental.due'), format.dateTime(booking.dueAt)],
-      ...priceLines(booking, t),
+      ...priceLines(booking, rentalDays(booking), t),
     ],
     totalThb: totalThb(booking),
     terms: [

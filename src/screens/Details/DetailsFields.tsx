@@ -1,27 +1,30 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { maskIdNumber } from '../../../domain/riders/identity';
+import { displayPhone } from '../../../domain/riders/phone';
 import { isLicensedAt, type Details } from '../../../domain/riders/profile';
 import { readTypedDate } from '../../../domain/riders/typed-date';
 import { bangkokMidnight } from '../../../domain/time';
 import { Button } from '../../components/Button';
-import { Field, type FieldProps } from '../../components/Field';
+import { Field, PRIVATE_INPUT, type FieldProps } from '../../components/Field';
 import { FormField } from '../../components/FormField';
 import { SwitchRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
+import { useObservable } from '../../hooks/useObservable';
 import { useText } from '../../i18n/useText';
+import { signInMethod } from '../../services/accountService';
 import type { DetailsForm } from './useDetailsForm';
 
-// Keeps these numbers out of the device's autofill store.
-const PRIVATE = { autoCapitalize: 'characters', autoComplete: 'off', importantForAutofill: 'no' } as const;
-
-export function DetailsFields({ form, save }: DetailsForm): ReactNode {
+export function DetailsFields({ form, save, onChangePhone }: DetailsForm & { onChangePhone?(): void }): ReactNode {
   const { t, format } = useText();
   const now = useNow();
   const { control } = form;
   const [maskedId, setMaskedId] = useState(() => maskIdNumber(form.getValues('idNumber')));
   const expiry = useWatch({ control, name: 'licenceExpiry' });
+  const [expiryBeforeLifetime, setExpiryBeforeLifetime] = useState('');
+  const signInPhone = useObservable(signInMethod)?.phone;
+  const afterPhone = maskedId ? 'licenceNo' : 'idNumber';
   const reading = readTypedDate(expiry ?? '');
   const date = 'date' in reading ? reading.date : null;
   const thenTo = (next: keyof Details): Partial<FieldProps> => ({
@@ -35,6 +38,11 @@ export function DetailsFields({ form, save }: DetailsForm): ReactNode {
     setMaskedId('');
   }
 
+  function setLifetime(isLifetime: boolean): void {
+    if (expiry !== null) setExpiryBeforeLifetime(expiry);
+    form.setValue('licenceExpiry', isLifetime ? null : expiryBeforeLifetime, { shouldDirty: true });
+  }
+
   return (
     <>
       <FormField
@@ -43,17 +51,27 @@ export function DetailsFields({ form, save }: DetailsForm): ReactNode {
         label={t('profile.fullName')}
         autoCapitalize="words"
         autoComplete="name"
-        {...thenTo('phone')}
+        {...thenTo(signInPhone ? afterPhone : 'phone')}
       />
-      <FormField
-        control={control}
-        name="phone"
-        label={t('profile.phone')}
-        hint={t('profile.phoneHint')}
-        inputMode="tel"
-        autoComplete="tel"
-        {...thenTo(maskedId ? 'licenceNo' : 'idNumber')}
-      />
+      {signInPhone ? (
+        <Field
+          label={t('profile.phone')}
+          value={displayPhone(signInPhone)}
+          hint={t('profile.signInPhoneHint')}
+          readOnly
+          trailing={onChangePhone && <Button kind="link" label={t('welcome.changePhone')} onPress={onChangePhone} />}
+        />
+      ) : (
+        <FormField
+          control={control}
+          name="phone"
+          label={t('profile.phone')}
+          hint={t('profile.phoneHint')}
+          inputMode="tel"
+          autoComplete="tel"
+          {...thenTo(afterPhone)}
+        />
+      )}
       {maskedId ? (
         <Field
           label={t('profile.idNumber')}
@@ -66,7 +84,7 @@ export function DetailsFields({ form, save }: DetailsForm): ReactNode {
           control={control}
           name="idNumber"
           label={t('profile.idNumber')}
-          {...PRIVATE}
+          {...PRIVATE_INPUT}
           {...thenTo('licenceNo')}
         />
       )}
@@ -74,14 +92,14 @@ export function DetailsFields({ form, save }: DetailsForm): ReactNode {
         control={control}
         name="licenceNo"
         label={t('profile.licenceNo')}
-        {...PRIVATE}
+        {...PRIVATE_INPUT}
         {...(expiry !== null && thenTo('licenceExpiry'))}
       />
       <SwitchRow
         title={t('profile.lifetime')}
         hint={t('profile.lifetimeHint')}
         value={expiry === null}
-        onChange={(lifetime) => form.setValue('licenceExpiry', lifetime ? null : '', { shouldDirty: true })}
+        onChange={setLifetime}
       />
       {expiry !== null && (
         <FormField

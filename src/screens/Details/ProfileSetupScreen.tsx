@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useObservable } from '../../hooks/useObservable';
 import { useProfile } from '../../hooks/useRecords';
+import { useUiState } from '../../hooks/useStore';
 import { useText } from '../../i18n/useText';
-import { signedInPhone } from '../../services/authService';
+import { signInMethod } from '../../services/accountService';
+import { saveProfile } from '../../services/profileService';
+import { DeleteAccount } from '../Account/DeleteAccount';
+import { SignOut } from '../Account/SignOut';
 import { LanguageSwitch } from '../shared/LanguageSwitch';
 import { Page } from '../shared/Page';
-import { SignOutLink } from '../shared/SignOutLink';
+import { PolicyLinks } from '../shared/PolicyLinks';
 import { DetailsFields } from './DetailsFields';
 import { useDetailsForm } from './useDetailsForm';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useText();
-  const details = useDetailsForm(useProfile().value?.user ?? { phone: signedInPhone() });
+  const preferences = useUiState((state) => state.settings.preferences);
+  const user = useProfile().value?.user;
+  const phone = useObservable(signInMethod)?.phone ?? user?.phone;
+  const details = useDetailsForm({ ...user, phone }, (filled) => saveProfile({ ...filled, ...preferences }));
   return (
     <Page
       root
       title={t('profile.setup')}
-      trailing={<SignOutLink />}
+      trailing={<SignOut look="link" />}
       footer={<Button label={t('profile.save')} busy={details.busy} onPress={details.save} />}
     >
       <LanguageSwitch />
@@ -25,6 +33,8 @@ export function ProfileSetupScreen(): ReactNode {
         {t('profile.setupHint')}
       </Text>
       <DetailsFields {...details} />
+      <PolicyLinks />
+      <DeleteAccount />
     </Page>
   );
 }

@@ -4,9 +4,7 @@ import { displayPhone } from '../../../domain/riders/phone';
 import { detailsSchema, type Details } from '../../../domain/riders/profile';
 import { bangkokMidnight } from '../../../domain/time';
 import { useAction } from '../../hooks/useAction';
-import { useUiState } from '../../hooks/useStore';
 import { useText } from '../../i18n/useText';
-import { saveDetails } from '../../services/profileService';
 
 export interface DetailsForm {
   form: UseFormReturn<Details>;
@@ -14,10 +12,9 @@ export interface DetailsForm {
   save(): void;
 }
 
-export function useDetailsForm(known: Partial<Details>, onSaved?: () => void): DetailsForm {
+export function useDetailsForm(known: Partial<Details>, store: (details: Details) => Promise<void>): DetailsForm {
   const { format } = useText();
   const { busy, run } = useAction();
-  const preferences = useUiState((state) => state.settings.preferences);
   const { fullName = '', phone = '', idNumber = '', licenceNo = '', licenceExpiry = '' } = known;
   const form = useForm<Details>({
     resolver: zodResolver(detailsSchema),
@@ -29,6 +26,6 @@ export function useDetailsForm(known: Partial<Details>, onSaved?: () => void): D
       licenceExpiry: licenceExpiry && format.numericDate(bangkokMidnight(licenceExpiry)),
     },
   });
-  const submit = form.handleSubmit((details) => run(() => saveDetails(details, preferences).then(onSaved)));
+  const submit = form.handleSubmit((details) => run(() => store(details)));
   return { form, busy, save: () => void submit() };
 }

@@ -5,16 +5,16 @@ import type { Records } from '../../../domain/records';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOpenRental, useShownHistory } from '../../hooks/useRecords';
+import { useOpenRental } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
-import { online, reconnect } from '../../services/connectionService';
-import { loadMoreHistory, type HistoryKind } from '../../services/historyService';
-import { showRefusal } from '../../services/toastService';
+import type { ListKind } from '../../services/historyService';
 import { space } from '../../styles/theme';
+import { useHistoryList } from './useHistoryList';
 
-const ICONS: Record<HistoryKind, IconName> = {
+const ICONS: Record<ListKind, IconName> = {
   rentals: 'key-outline',
   swaps: 'battery-charging-outline',
   payments: 'receipt-outline',
@@ -23,47 +23,46 @@ const ICONS: Record<HistoryKind, IconName> = {
 // Anchoring would keep a new record out of sight, above the top.
 const UNANCHORED = { disabled: true };
 
-interface Props<Kind extends HistoryKind> {
+interface Props<Kind extends ListKind> {
   kind: Kind;
   header?: ReactElement;
   renderCard(record: Records[Kind]): ReactNode;
 }
 
-export function HistoryList<Kind extends HistoryKind>({ kind, header, renderCard }: Props<Kind>): ReactNode {
+export function HistoryList<Kind extends ListKind>({ kind, header, renderCard }: Props<Kind>): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
-  const { value: history, failed } = useShownHistory(kind);
+  const { items, failed, extent, busy, loadMore } = useHistoryList(kind);
   const action = useOpenRental().value ? undefined : { label: t('booking.rent'), onPress: () => go.toTab('Rent') };
   const more = (
-    <Button
-      kind="link"
-      label={t('history.more')}
-      onPress={() => (online.get() ? loadMoreHistory(kind) : showRefusal('no_connection'))}
-    />
+    <>
+      {extent === 'cutShort' && <Notice tone="neutral" message={t('history.cutShort')} />}
+      <Button kind="link" label={t('history.more')} busy={busy} onPress={loadMore} />
+    </>
   );
   return (
     <FlashList
       tabIndex={0}
-      data={history?.items}
+      data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
-      onEndReached={() => loadMoreHistory(kind)}
+      onEndReached={() => extent === 'hasMore' && loadMore()}
       maintainVisibleContentPosition={UNANCHORED}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        history ? (
+        items ? (
           <EmptyState
             icon={ICONS[kind]}
-            title={t(`history.empty.${kind as HistoryKind}`)}
+            title={t(`history.empty.${kind as ListKind}`)}
             hint={t('history.emptyHint')}
             action={action}
           />
         ) : (
-          <Pending failed={failed} onRetry={reconnect} />
+          <Pending failed={failed} onRetry={loadMore} />
         )
       }
-      ListFooterComponent={history?.complete === false ? more : null}
+      ListFooterComponent={extent === 'whole' ? null : more}
     />
   );
 }

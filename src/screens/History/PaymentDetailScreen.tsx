@@ -7,19 +7,19 @@ import { Notice } from '../../components/Notice';
 import { Receipt } from '../../components/Receipt';
 import { paymentBadge } from '../../components/records/badges';
 import { describeSetback, paymentLines } from '../../components/records/describe';
-import { Refunds } from '../../components/records/Refunds';
 import { TitleRow } from '../../components/TitleRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecord, useRefunds } from '../../hooks/useRecords';
+import { useRecord, useRentalRecords } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
 import { Page, PendingPage } from '../shared/Page';
+import { Refunds } from '../shared/Refunds';
 
 function PaymentDetail({ payment }: { payment: Payment }): ReactNode {
   const { t, format } = useText();
   const go = useAppNavigation();
   const { purpose, rentalId, swapId } = payment;
-  const refunds = useRefunds(rentalId).filter(({ paymentId }) => paymentId === payment.id);
+  const refunds = useRentalRecords('refunds', rentalId).filter(({ paymentId }) => paymentId === payment.id);
   const setback = describeSetback(payment, t);
   const footer =
     payment.status === 'pending' ? (

@@ -5,6 +5,7 @@ import { placeName } from '../../../domain/stations/station';
 import type { BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { paymentBadge, rentalBadge, swapBadge } from '../../components/records/badges';
+import { describePlan, rentalDays } from '../../components/records/describe';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TitleRow } from '../../components/TitleRow';
@@ -15,7 +16,7 @@ interface Summary {
   title: string;
   badge: BadgeProps;
   detail: string;
-  amountThb: number;
+  amountThb: number | null;
   open(): void;
 }
 
@@ -35,18 +36,19 @@ function useSummary(record: Rental | Swap | Payment): Summary {
     };
   }
   if ('station' in record) {
+    const isCancelled = record.state === 'cancelled';
     return {
       title: placeName(record.station, format.language),
       badge: swapBadge(record, t),
-      detail: `${record.oldPct ?? '?'}% → ${record.newPct}%`,
-      amountThb: record.feeThb,
+      detail: isCancelled ? t('swaps.noSwap') : `${record.oldPct ?? '?'}% → ${record.newPct}%`,
+      amountThb: isCancelled ? null : record.feeThb,
       open: () => go.to('SwapDetail', { swapId: record.id }),
     };
   }
   return {
     title: record.modelName,
     badge: rentalBadge(record.state, t),
-    detail: t(`booking.kind.${record.planKind}`),
+    detail: describePlan({ kind: record.planKind, days: rentalDays(record) }, t),
     amountThb: record.priceThb,
     open: () => go.to('RentalDetail', { rentalId: record.id }),
   };
@@ -60,9 +62,11 @@ export function RecordCard({ record }: { record: Rental | Swap | Payment }): Rea
       <TitleRow title={title} badge={badge} />
       <Row>
         <Text fill size="small" color="secondary">{`${format.dateTime(record.createdAt)}\n${detail}`}</Text>
-        <Text bold color="action" maxFontSizeMultiplier={1.3}>
-          {formatThb(amountThb)}
-        </Text>
+        {amountThb !== null && (
+          <Text bold color="action" maxFontSizeMultiplier={1.3}>
+            {formatThb(amountThb)}
+          </Text>
+        )}
       </Row>
     </Card>
   );

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayPhone } from '../../../domain/riders/phone';
@@ -6,22 +5,30 @@ import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
 import { MenuRow, SwitchRow } from '../../components/MenuRow';
 import { Text } from '../../components/Text';
-import { useProfile } from '../../hooks/useRecords';
+import { useObservable } from '../../hooks/useObservable';
+import { useHistory, useProfile } from '../../hooks/useRecords';
 import { useUiDispatch, useUiState } from '../../hooks/useStore';
 import { useText } from '../../i18n/useText';
-import { signOutRider } from '../../services/authService';
+import { signInMethod } from '../../services/accountService';
+import { appVersion } from '../../services/appInfoService';
 import { reminders } from '../../services/reminderService';
 import { showToast } from '../../services/toastService';
 import { preferenceChosen } from '../../store/slices/settingsSlice';
 import type { TabProps } from '../../types/routes';
+import { DeleteAccount } from '../Account/DeleteAccount';
+import { SignOut } from '../Account/SignOut';
+import { Help } from '../shared/Help';
 import { LanguageSwitch } from '../shared/LanguageSwitch';
 import { Page } from '../shared/Page';
-import { DeleteAccount } from './sections/DeleteAccount';
+import { PolicyLinks } from '../shared/PolicyLinks';
+import { DataCredits } from './DataCredits';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
   const { t } = useText();
   const dispatch = useUiDispatch();
   const profile = useProfile().value;
+  const signIn = useObservable(signInMethod);
+  const latestRental = useHistory('rentals').value?.items[0];
   const notifications = useUiState((state) => state.settings.preferences.notifications);
 
   async function setNotifications(wanted: boolean): Promise<void> {
@@ -38,9 +45,11 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
           <Text bold size="title">
             {profile?.fullName}
           </Text>
-          {profile?.user && (
+          {signIn && (
             <Text size="small" color="secondary">
-              {displayPhone(profile.user.phone)}
+              {signIn.phone
+                ? t('profile.signsInByPhone', { phone: displayPhone(signIn.phone) })
+                : t('profile.signsInByEmail', { email: signIn.email ?? '' })}
             </Text>
           )}
         </View>
@@ -51,6 +60,12 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
           title={t('profile.edit')}
           hint={t('profile.editHint')}
           onPress={() => navigation.navigate('EditDetails')}
+        />
+        <MenuRow
+          icon="wallet-outline"
+          title={t('payouts.title')}
+          hint={t('payouts.hint')}
+          onPress={() => navigation.navigate('PayoutAccount')}
         />
         <SwitchRow
           icon="notifications-outline"
@@ -64,16 +79,16 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
         <LanguageSwitch />
       </Card>
       <Card>
-        <MenuRow
-          icon="log-out-outline"
-          title={t('profile.signOut')}
-          hint={t('profile.signOutHint')}
-          onPress={signOutRider}
-        />
+        <Help look="row" reference={latestRental?.pickupCode} />
+        <DataCredits />
+      </Card>
+      <Card>
+        <SignOut look="row" />
         <DeleteAccount />
       </Card>
+      <PolicyLinks />
       <Text centered size="caption" color="secondary">
-        {t('profile.version', { version: Constants.expoConfig?.version ?? '' })}
+        {t('profile.version', { version: appVersion })}
       </Text>
     </Page>
   );

@@ -10,16 +10,16 @@ import { useText } from '../../i18n/useText';
 import { space } from '../../styles/theme';
 import type { TabProps } from '../../types/routes';
 import { Page, PendingPage } from '../shared/Page';
-import { RentingBarred, useRentingBar } from './RentingBarred';
+import { RentalBlocker, useRentalBlocker } from './RentalBlocker';
 
 export function BrandsScreen({ navigation }: TabProps<'Rent'>): ReactNode {
   const { t } = useText();
   const { value: brands, failed } = useCatalogue();
-  const bar = useRentingBar();
+  const blocker = useRentalBlocker();
   if (!brands) return <PendingPage root title={t('booking.brands')} failed={failed} />;
   return (
     <Page root title={t('booking.brands')}>
-      {bar && <RentingBarred {...bar} />}
+      {blocker && <RentalBlocker {...blocker} />}
       {brands.length === 0 && (
         <EmptyState icon="storefront-outline" title={t('booking.none')} hint={t('booking.noneHint')} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatThb } from '../../../domain/money';
 import { Receipt } from '../../components/Receipt';
+import { describePlan } from '../../components/records/describe';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
@@ -21,7 +22,7 @@ export function ModelsScreen({ route, navigation }: StackProps<'Models'>): React
           model={model}
           onPress={() => navigation.navigate('ModelDetail', { modelId: model.id })}
         >
-          <Receipt lines={model.plans.map(({ kind, priceThb }) => [t(`booking.kind.${kind}`), formatThb(priceThb)])} />
+          <Receipt lines={model.plans.map((plan) => [describePlan(plan, t), formatThb(plan.priceThb)])} />
         </ModelCard>
       ))}
     </Page>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { startHours } from '../../../domain/rentals/timing';
+import { laterStarts } from '../../../domain/rentals/starts';
 import { bangkokDate, bangkokMidnight } from '../../../domain/time';
-import { Card } from '../../components/Card';
 import { DayPicker } from '../../components/DayPicker';
 import { Heading } from '../../components/Heading';
 import { Segments } from '../../components/Segments';
@@ -12,44 +11,49 @@ import { useNow } from '../../hooks/useNow';
 import { useText } from '../../i18n/useText';
 import { colors, radii } from '../../styles/theme';
 
-const WHEN = ['now', 'later'] as const;
+const WHEN = ['earliest', 'later'] as const;
 
-export function StartPicker({
-  value,
-  onChange,
-}: {
+interface Props {
+  /** The pickup point's opening hours. */
+  hours: string;
+  earliest: number;
+  /** Null is the earliest. */
   value: number | null;
   onChange(startAt: number | null): void;
-}): ReactNode {
+}
+
+export function StartPicker({ hours, earliest, value, onChange }: Props): ReactNode {
   const { t, format } = useText();
-  const hours = startHours(useNow());
-  const hoursOn = (day: string): number[] => hours.filter((hour) => bangkokDate(hour) === day);
+  const starts = laterStarts(hours, useNow());
+  const startsOn = (day: string): number[] => starts.filter((start) => bangkokDate(start) === day);
 
   function moveTo(day: string, from: number): void {
     const sameTime = from - bangkokMidnight(bangkokDate(from)) + bangkokMidnight(day);
-    onChange(hoursOn(day).find((hour) => hour >= sameTime) ?? hours.at(-1) ?? null);
+    onChange(startsOn(day).find((start) => start >= sameTime) ?? startsOn(day).at(-1) ?? null);
   }
 
   return (
     <>
-      <Heading>{t('booking.start')}</Heading>
       <Segments
         label={t('booking.start')}
         options={WHEN}
-        value={value === null ? 'now' : 'later'}
+        value={value === null ? 'earliest' : 'later'}
         nameOf={(when) => t(`booking.when.${when}`)}
-        onChange={(when) => onChange(when === 'now' ? null : (value ?? hours[0] ?? null))}
+        onChange={(when) => onChange(when === 'earliest' ? null : (value ?? starts[0] ?? null))}
       />
+      <Text bold centered color="action">
+        {format.dateTime(value ?? earliest)}
+      </Text>
       {value !== null && (
-        <Card compact>
+        <>
           <DayPicker
-            days={[...new Set(hours.map(bangkokDate))]}
+            days={[...new Set(starts.map(bangkokDate))]}
             value={bangkokDate(value)}
             onChange={(day) => moveTo(day, value)}
           />
           <Heading>{t('booking.hour')}</Heading>
           <View role="radiogroup" aria-label={t('booking.hour')} style={styles.hours}>
-            {hoursOn(bangkokDate(value)).map((hour) => (
+            {startsOn(bangkokDate(value)).map((hour) => (
               <Touch
                 key={hour}
                 role="radio"
@@ -63,7 +67,7 @@ export function StartPicker({
               </Touch>
             ))}
           </View>
-        </Card>
+        </>
       )}
     </>
   );

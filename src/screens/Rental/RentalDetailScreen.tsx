@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
-import { formatThb } from '../../../domain/money';
-import { wasTaken, type RentalState } from '../../../domain/records/rider';
+import type { RentalState } from '../../../domain/records/rider';
 import { canCancel, stateAt } from '../../../domain/rentals/timing';
 import { Card } from '../../components/Card';
 import { Outcome } from '../../components/Outcome';
 import { QrCode } from '../../components/QrCode';
-import { Receipt } from '../../components/Receipt';
-import { paymentLines, priceLines } from '../../components/records/describe';
-import { Refunds } from '../../components/records/Refunds';
 import { ReturnCharges } from '../../components/records/ReturnCharges';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { useRecord, useRefunds } from '../../hooks/useRecords';
+import { useRecord, useRentalRecords } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
+import { Help } from '../shared/Help';
 import { Page, PendingPage } from '../shared/Page';
+import { Refunds } from '../shared/Refunds';
 import { CancelRentalButton } from './CancelRentalButton';
 import { NextStep } from './NextStep';
 import { RentalFacts } from './RentalFacts';
+import { RentalPayments, RentalReceipt } from './RentalMoney';
 import { RentalNotice } from './RentalNotice';
 
 const NEWS_IN: Partial<Record<RentalState, string[]>> = {
@@ -27,18 +26,22 @@ const NEWS_IN: Partial<Record<RentalState, string[]>> = {
 };
 
 export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): ReactNode {
-  const { t, format } = useText();
+  const { t } = useText();
   const { rentalId, just } = route.params;
   const { value: rental, failed } = useRecord('rentals', rentalId);
-  const payment = useRecord('payments', rental?.paymentId).value;
-  const refunds = useRefunds(rentalId);
+  const refunds = useRentalRecords('refunds', rentalId);
   // The clock ticks by the minute, so it can trail a rental that has just been made.
   const now = Math.max(useNow(), rental?.createdAt ?? 0);
   if (!rental) return <PendingPage title={t('rental.title')} failed={failed} />;
 
   const state = stateAt(rental, now);
   return (
-    <Page key={state} title={t('rental.title')} footer={<NextStep rental={rental} state={state} />}>
+    <Page
+      key={state}
+      title={t('rental.title')}
+      trailing={<Help look="icon" reference={rental.pickupCode} />}
+      footer={<NextStep rental={rental} state={state} />}
+    >
       {just && NEWS_IN[state]?.includes(just) && <Outcome kind="good" title={t(`rental.just.${just}`)} />}
       <RentalNotice rental={rental} now={now} />
       {state === 'paid' && (
@@ -52,19 +55,15 @@ export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): React
           </Text>
         </Card>
       )}
-      {rental.returnedAt !== null && (
-        <ReturnCharges title={t('rental.charges')} rental={rental} at={rental.returnedAt} />
+      {state === 'returned' && (
+        <Card title={t('rental.charges')}>
+          <ReturnCharges {...rental} />
+        </Card>
       )}
       <Refunds refunds={refunds} />
       <RentalFacts rental={rental} state={state} />
-      {payment && wasTaken(payment) && (
-        <Card title={t('payments.receipt')}>
-          <Receipt
-            lines={[...paymentLines(payment, t, format), ...priceLines(rental, t)]}
-            total={[t('rental.paid'), formatThb(payment.amountThb)]}
-          />
-        </Card>
-      )}
+      <RentalReceipt rental={rental} />
+      {(state === 'returned' || state === 'cancelled') && <RentalPayments rentalId={rentalId} />}
       {canCancel({ ...rental, state }, now) && <CancelRentalButton rental={rental} />}
     </Page>
   );

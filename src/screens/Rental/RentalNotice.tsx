@@ -1,36 +1,52 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { formatThb } from '../../../domain/money';
 import type { Rental } from '../../../domain/records/rider';
 import { returnCharges } from '../../../domain/rentals/charges';
 import { pickupOpensAt, stateAt } from '../../../domain/rentals/timing';
-import { Notice } from '../../components/Notice';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
+import { Notice, type NoticeProps } from '../../components/Notice';
+import type { Format } from '../../i18n/format';
 import { useText } from '../../i18n/useText';
+
+const WARN_BEFORE_DUE_MS = 3 * HOUR_MS;
+
+function noticeFor(rental: Rental, now: number, t: TFunction, format: Format): NoticeProps | null {
+  switch (stateAt(rental, now)) {
+    case 'pending_payment': {
+      const time = format.time(rental.paymentDeadline);
+      const message = t(rental.vehicleId ? 'payments.payBy' : 'payments.released', { time });
+      return { tone: 'warning', icon: 'time-outline', message };
+    }
+    case 'paid': {
+      const message = t('rental.pickupFrom', { time: format.dateTime(pickupOpensAt(rental)) });
+      return now < pickupOpensAt(rental) ? { tone: 'info', icon: 'time-outline', message } : null;
+    }
+    case 'active': {
+      const leftMs = rental.dueAt - now;
+      const duration = format.duration(Math.floor(leftMs / MINUTE_MS));
+      const message = t('rental.dueSoon', { duration, fee: formatThb(rental.lateFeePerDayThb) });
+      return leftMs <= WARN_BEFORE_DUE_MS ? { tone: 'warning', icon: 'time-outline', message } : null;
+    }
+    case 'overdue':
+      return {
+        tone: 'error',
+        message: t('rental.overdue', { fee: formatThb(returnCharges(rental, now).extraFeeThb) }),
+      };
+    case 'returned':
+      if (rental.owedThb > 0)
+        return { tone: 'error', message: t('rental.owed', { amount: formatThb(rental.owedThb) }) };
+      if (rental.returnCheck === 'disputed') return { tone: 'warning', message: t('rental.disputed') };
+      if (rental.returnCheck !== 'unconfirmed' || rental.returnHeldUntil === null) return null;
+      return { tone: 'info', message: t('rental.held', { time: format.dateTime(rental.returnHeldUntil) }) };
+    case 'cancelled':
+      return rental.cancelReason && { tone: 'neutral', message: t(`rental.cancelReasons.${rental.cancelReason}`) };
+  }
+}
 
 /** What the rider most needs to know about a rental in its present state, if anything. */
 export function RentalNotice({ rental, now }: { rental: Rental; now: number }): ReactNode {
   const { t, format } = useText();
-  const state = stateAt(rental, now);
-  if (rental.cancelReason) return <Notice tone="neutral" message={t(`rental.cancelReasons.${rental.cancelReason}`)} />;
-  if (rental.owedThb > 0)
-    return <Notice tone="error" message={t('rental.owed', { amount: formatThb(rental.owedThb) })} />;
-  if (state === 'overdue')
-    return (
-      <Notice tone="error" message={t('rental.overdue', { fee: formatThb(returnCharges(rental, now).extraFeeThb) })} />
-    );
-  if (state === 'pending_payment')
-    return (
-      <Notice
-        tone="warning"
-        icon="time-outline"
-        message={t('payments.payBy', { time: format.time(rental.paymentDeadline) })}
-      />
-    );
-  if (state !== 'paid' || now >= pickupOpensAt(rental)) return null;
-  return (
-    <Notice
-      tone="info"
-      icon="time-outline"
-      message={t('rental.pickupFrom', { time: format.dateTime(pickupOpensAt(rental)) })}
-    />
-  );
+  const notice = noticeFor(rental, now, t, format);
+  return notice && <Notice {...notice} />;
 }

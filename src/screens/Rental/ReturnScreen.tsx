@@ -1,56 +1,105 @@
 import { useState, type ReactNode } from 'react';
+import { distanceKm } from '../../../domain/geo';
+import type { PickupPoint } from '../../../domain/records/back-office';
 import type { Rental } from '../../../domain/records/rider';
+import { returnCharges } from '../../../domain/rentals/charges';
+import { nearbyPoint } from '../../../domain/rentals/offers';
+import { unconfirmedCause } from '../../../domain/rentals/returns';
 import { placeName } from '../../../domain/stations/station';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
 import { ReturnCharges } from '../../components/records/ReturnCharges';
 import { useCataloguePart } from '../../hooks/useCatalogue';
+import { useLocationState } from '../../hooks/useLocationState';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
+import { useReturnRental } from '../../hooks/useRentalActions';
 import { useText } from '../../i18n/useText';
-import { sendAction } from '../../services/callService';
+import { turnOnLocation, type LocationState } from '../../services/locationService';
+import { showToast } from '../../services/toastService';
 import type { StackProps } from '../../types/routes';
 import { DirectionsButton } from '../shared/DirectionsButton';
 import { Page, PendingPage } from '../shared/Page';
-import { PointChoices, useNearestPoints } from '../shared/PointChoices';
-import { BikeScanner } from './BikeScanner';
+import { PointChoices } from '../shared/PointChoices';
+import { BikeScanPage } from './BikeScanPage';
+
+/** To the second, since one second past the due time costs a day. */
+function LiveCharges({ rental, brief }: { rental: Rental; brief?: boolean }): ReactNode {
+  return <ReturnCharges {...rental} {...returnCharges(rental, useNow(1000))} brief={brief} />;
+}
+
+function UnconfirmedNotice({ point, location }: { point: PickupPoint; location: LocationState }): ReactNode {
+  const { t, format } = useText();
+  const position = location.outdatedFixAt === null ? location.position : null;
+  const cause = unconfirmedCause(point, position, useNow());
+  if (!cause) return null;
+
+  async function turnOn(): Promise<void> {
+    if (!(await turnOnLocation())) showToast('info', t('stations.allowLocation'));
+  }
+  const distance = position ? format.distance(distanceKm(position, point)) : '';
+  return (
+    <Notice
+      tone="warning"
+      message={`${t(`rental.unconfirmedCauses.${cause}`, { distance })} ${t('rental.willHold')}`}
+      action={cause === 'no_position' ? { label: t('rental.useLocation'), onPress: turnOn } : undefined}
+    />
+  );
+}
 
 function ReturnSteps({ rental }: { rental: Rental }): ReactNode {
   const { t, format } = useText();
-  const now = useNow();
+  const location = useLocationState('once');
   const { pickupPoint } = rental;
-  const others = useCataloguePart('pickupPoints').value?.filter(
-    ({ id, brandId }) => brandId === pickupPoint.brandId && id !== pickupPoint.id,
-  );
-  const points = useNearestPoints([pickupPoint, ...(others ?? [])]);
-  const [pointId, setPointId] = useState(pickupPoint.id);
-  const [scanning, setScanning] = useState(false);
-  const point = points.find(({ id }) => id === pointId) ?? pickupPoint;
+  const listed = useCataloguePart('pickupPoints').value?.filter(({ brandId }) => brandId === pickupPoint.brandId) ?? [];
+  const origin = listed.find(({ id }) => id === pickupPoint.id) ?? pickupPoint;
+  const points = [origin, ...listed.filter((other) => other !== origin)];
+  const [chosenId, setChosenId] = useState<string>();
+  const [isScanning, setScanning] = useState(false);
+  const point = points.find(({ id }) => id === chosenId) ?? nearbyPoint(points, location.position) ?? origin;
+  const request = useReturnRental(rental, point.id);
 
-  if (scanning) {
+  function startScan(): void {
+    setChosenId(point.id);
+    setScanning(true);
+  }
+
+  const changePoint = { label: t('profile.change'), onPress: () => setScanning(false) };
+  if (isScanning) {
     return (
-      <Page key="scan" title={t('rental.return')}>
-        <Notice
-          tone="info"
-          icon="location-outline"
-          message={placeName(point, format.language)}
-          action={{ label: t('profile.change'), onPress: () => setScanning(false) }}
-        />
-        <BikeScanner
-          rental={rental}
-          outcome="returned"
-          send={(code) => sendAction('returnRental', { rentalId: rental.id, returnPointId: point.id, code })}
-        />
-      </Page>
+      <BikeScanPage
+        title={t('rental.return')}
+        rental={rental}
+        request={request}
+        steps={{ wrong_return_point: changePoint }}
+        after={<UnconfirmedNotice point={point} location={location} />}
+      >
+        <Notice tone="info" icon="location-outline" message={placeName(point, format.language)} action={changePoint} />
+        <LiveCharges brief rental={rental} />
+      </BikeScanPage>
     );
   }
+  const footer = (
+    <>
+      <UnconfirmedNotice point={point} location={location} />
+      <Button icon="scan-outline" label={t('rental.scanToReturn')} onPress={startScan} />
+    </>
+  );
   return (
-    <Page
-      title={t('rental.return')}
-      footer={<Button icon="scan-outline" label={t('rental.scanToReturn')} onPress={() => setScanning(true)} />}
-    >
-      <ReturnCharges title={t('rental.chargesNow')} rental={rental} at={now} />
-      <PointChoices title={t('rental.returnPoint')} points={points} value={point.id} onChange={setPointId} />
+    <Page title={t('rental.return')} footer={footer}>
+      <Card compact title={t('rental.chargesNow')}>
+        <LiveCharges rental={rental} />
+      </Card>
+      <Heading>{t('rental.returnPoint')}</Heading>
+      <PointChoices
+        label={t('rental.returnPoint')}
+        points={points}
+        position={location.position}
+        value={point.id}
+        onChange={setChosenId}
+      />
       <DirectionsButton kind="secondary" to={point} />
     </Page>
   );

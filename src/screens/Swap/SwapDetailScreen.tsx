@@ -5,6 +5,7 @@ import { BatteryGauge } from '../../components/BatteryGauge';
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
 import { Card } from '../../components/Card';
+import { MenuRow } from '../../components/MenuRow';
 import { Outcome } from '../../components/Outcome';
 import { Receipt } from '../../components/Receipt';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -12,8 +13,9 @@ import { useRecord } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 import type { StackProps } from '../../types/routes';
 import { Page, PendingPage } from '../shared/Page';
+import { CancelSwapButton } from './CancelSwapButton';
 
-const OUTCOMES = { completed: 'good', cancelled: 'error', pending_payment: 'waiting' } as const;
+const OUTCOMES = { completed: 'good', cancelled: 'neutral', pending_payment: 'waiting' } as const;
 
 export function SwapDetailScreen({ route }: StackProps<'SwapDetail'>): ReactNode {
   const { t, format } = useText();
@@ -21,6 +23,7 @@ export function SwapDetailScreen({ route }: StackProps<'SwapDetail'>): ReactNode
   const { value: swap, failed } = useRecord('swaps', route.params.swapId);
   if (!swap) return <PendingPage title={t('swaps.title')} failed={failed} />;
 
+  const isCancelled = swap.state === 'cancelled';
   const footer = (
     <ButtonPair>
       <Button
@@ -40,19 +43,29 @@ export function SwapDetailScreen({ route }: StackProps<'SwapDetail'>): ReactNode
   );
   return (
     <Page title={t('swaps.title')} footer={footer}>
-      <Outcome kind={OUTCOMES[swap.state]} title={t(`swaps.outcomes.${swap.state}`)} />
+      <Outcome
+        kind={OUTCOMES[swap.state]}
+        title={t(`swaps.outcomes.${swap.state}`)}
+        hint={isCancelled ? t('swaps.notSwapped') : undefined}
+      />
       <Card>
-        {swap.oldPct !== null && <BatteryGauge label={t('swaps.oldBattery')} chargePct={swap.oldPct} />}
-        <BatteryGauge label={t('swaps.newBattery')} chargePct={swap.newPct} />
+        {!isCancelled && swap.oldPct !== null && <BatteryGauge label={t('swaps.oldBattery')} chargePct={swap.oldPct} />}
+        {!isCancelled && <BatteryGauge label={t('swaps.newBattery')} chargePct={swap.newPct} />}
         <Receipt
           lines={[
-            [t('swaps.station'), placeName(swap.station, format.language)],
-            [t('swaps.serial'), swap.newSerial],
+            [t('swaps.serial'), !isCancelled && swap.newSerial],
             [t('payments.date'), format.dateTime(swap.createdAt)],
           ]}
-          total={swap.state === 'cancelled' ? undefined : [t('payments.purposes.swap_fee'), formatThb(swap.feeThb)]}
+          total={isCancelled ? undefined : [t('payments.purposes.swap_fee'), formatThb(swap.feeThb)]}
+        />
+        <MenuRow
+          icon="location-outline"
+          title={placeName(swap.station, format.language)}
+          hint={t('swaps.viewStation')}
+          onPress={() => go.toStation(swap.stationId)}
         />
       </Card>
+      {swap.state === 'pending_payment' && <CancelSwapButton swap={swap} />}
     </Page>
   );
 }

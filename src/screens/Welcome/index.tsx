@@ -6,10 +6,12 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useText } from '../../i18n/useText';
+import { signInWithCode } from '../../services/authService';
 import { sizes, space } from '../../styles/theme';
+import { PhoneProof } from '../Account/PhoneProof';
 import { LanguageSwitch } from '../shared/LanguageSwitch';
+import { PolicyLinks } from '../shared/PolicyLinks';
 import { EmailForm } from './sections/EmailForm';
-import { PhoneSignIn } from './sections/PhoneSignIn';
 
 const WAYS = ['phone', 'email'] as const;
 
@@ -37,11 +39,17 @@ export function WelcomeScreen(): ReactNode {
       />
       {/* Both stay mounted, so that a look at the other loses nothing typed. */}
       <View style={way === 'phone' ? styles.form : styles.away}>
-        <PhoneSignIn />
+        <PhoneProof
+          purpose="signIn"
+          phoneLabel={t('profile.phone')}
+          submitLabel={t('welcome.signIn')}
+          prove={signInWithCode}
+        />
       </View>
       <View style={way === 'email' ? styles.form : styles.away}>
         <EmailForm />
       </View>
+      <PolicyLinks />
     </Screen>
   );
 }

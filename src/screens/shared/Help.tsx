@@ -26,14 +26,13 @@ export function Help({ look, reference }: Props): ReactNode {
 
   const phone = /^tel:(.+)/.exec(supportUrl)?.[1];
   const opener = { icon: 'help-circle-outline', onPress: () => setOpen(true) } as const;
-  const close = (): void => setOpen(false);
   return (
     <>
       {look === 'icon' && <IconButton label={t('help.title')} {...opener} />}
       {look === 'link' && <Button kind="link" label={t('help.title')} {...opener} />}
       {look === 'row' && <MenuRow title={t('help.title')} hint={t('help.hint')} {...opener} />}
       {isOpen && (
-        <Dialog title={t('help.title')} onClose={close}>
+        <Dialog title={t('help.title')} onClose={() => setOpen(false)}>
           <View>
             <Text color="label">{t(reference ? 'help.quote' : 'help.hint')}</Text>
             {reference ? (
@@ -47,7 +46,6 @@ export function Help({ look, reference }: Props): ReactNode {
             label={phone ? t('help.call', { phone: displayPhone(phone) }) : t('help.chat')}
             onPress={() => openLink(supportUrl)}
           />
-          <Button kind="secondary" label={t('common.close')} onPress={close} />
         </Dialog>
       )}
     </>

@@ -1,30 +1,47 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { nearestFirst } from '../../../domain/geo';
+import { distanceKm, nearestFirst, type Point } from '../../../domain/geo';
+import { openingAt } from '../../../domain/hours';
 import type { PickupPoint } from '../../../domain/records/back-office';
 import { placeName } from '../../../domain/stations/station';
 import { Choices } from '../../components/Choices';
+import { pointAddress } from '../../components/records/describe';
+import { describeOpening } from '../../components/stations/describe';
+import { useNow } from '../../hooks/useNow';
+import type { Format } from '../../i18n/format';
 import { useText } from '../../i18n/useText';
-import { locationState } from '../../services/locationService';
 
-/** Ordered from where the rider was when the screen opened, so that the choice never moves under a thumb. */
-export function useNearestPoints(points: PickupPoint[]): PickupPoint[] {
-  const [{ position }] = useState(locationState.get);
-  return position ? nearestFirst(points, position) : points;
+/** How far a point is, and whether it is open. */
+export function describePoint(
+  point: PickupPoint,
+  position: Point | null,
+  now: number,
+  { t, format }: { t: TFunction; format: Format },
+): string {
+  const opening = openingAt(point.hours, now);
+  const hours = (opening.state === 'unknown' && point.hours) || describeOpening(opening, now, t, format);
+  return position ? `${format.distance(distanceKm(position, point))} · ${hours}` : hours;
 }
 
 interface Props {
-  title: string;
+  label: string;
   points: PickupPoint[];
+  position: Point | null;
   value: string | undefined;
   onChange(pointId: string): void;
 }
 
-export function PointChoices({ points, ...choice }: Props): ReactNode {
-  const { language } = useText().format;
-  return (
-    <Choices
-      options={points.map((point) => ({ id: point.id, name: placeName(point, language), hint: point.hours }))}
-      {...choice}
-    />
-  );
+export function PointChoices({ points, position, ...choice }: Props): ReactNode {
+  const wording = useText();
+  const now = useNow();
+  // Ordered from the first position that is known, so that the choice does not keep moving under a thumb.
+  const [origin, setOrigin] = useState(position);
+  if (!origin && position) setOrigin(position);
+  const { language } = wording.format;
+  const options = (origin ? nearestFirst(points, origin) : points).map((point) => ({
+    id: point.id,
+    name: placeName(point, language),
+    hint: [pointAddress(point, language), describePoint(point, position, now, wording)].filter(Boolean).join('\n'),
+  }));
+  return <Choices options={options} {...choice} />;
 }

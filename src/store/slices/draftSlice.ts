@@ -2,15 +2,24 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PaymentMethod } from '../../../domain/records/rider';
 import { riderLeft } from '../riderLeft';
 
+export interface SentCode {
+  purpose: 'signIn' | 'changePhone';
+  phone: string;
+  challengeId: string;
+  sentAt: number;
+}
+
+/** What the rider has begun and not finished. */
 interface Draft {
   planId: string | null;
   pickupPointId: string | null;
-  /** Null is now. */
+  /** Null is the earliest. */
   startAt: number | null;
   method: PaymentMethod;
+  sentCode: SentCode | null;
 }
 
-const initialState: Draft = { planId: null, pickupPointId: null, startAt: null, method: 'promptpay' };
+const initialState: Draft = { planId: null, pickupPointId: null, startAt: null, method: 'promptpay', sentCode: null };
 
 export const draftSlice = createSlice({
   name: 'draft',
@@ -18,7 +27,12 @@ export const draftSlice = createSlice({
   reducers: {
     draftChanged: (draft, { payload }: PayloadAction<Partial<Draft>>) => ({ ...draft, ...payload }),
   },
-  extraReducers: (builder) => builder.addCase(riderLeft, () => initialState),
+  extraReducers: (builder) =>
+    // This also comes at every start without a rider, which a sign-in code must outlive.
+    builder.addCase(riderLeft, ({ sentCode }) => ({
+      ...initialState,
+      sentCode: sentCode?.purpose === 'signIn' ? sentCode : null,
+    })),
 });
 
 export const { draftChanged } = draftSlice.actions;

@@ -7,9 +7,14 @@ interface Settings {
   preferences: Preferences;
   /** Chosen on this device, and not yet in the profile. */
   unsaved: Partial<Preferences>;
+  dismissedAnnouncement: string | null;
 }
 
-const initialState: Settings = { preferences: { language: deviceLanguage, notifications: true }, unsaved: {} };
+const initialState: Settings = {
+  preferences: { language: deviceLanguage, notifications: true },
+  unsaved: {},
+  dismissedAnnouncement: null,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -24,12 +29,16 @@ export const settingsSlice = createSlice({
       delete state.unsaved.language;
       delete state.unsaved.notifications;
     },
+    announcementDismissed(state, { payload }: PayloadAction<string>) {
+      state.dismissedAnnouncement = payload;
+    },
   },
   extraReducers: (builder) =>
-    builder.addCase(riderLeft, (state) => {
-      state.preferences.notifications = true;
-      delete state.unsaved.notifications;
-    }),
+    // Welcome stays in the language, which is no longer a choice to write into anyone's profile.
+    builder.addCase(riderLeft, ({ preferences: { language } }) => ({
+      ...initialState,
+      preferences: { ...initialState.preferences, language },
+    })),
 });
 
-export const { preferenceChosen, preferencesAgreed } = settingsSlice.actions;
+export const { preferenceChosen, preferencesAgreed, announcementDismissed } = settingsSlice.actions;

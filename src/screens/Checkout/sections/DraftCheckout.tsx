@@ -1,47 +1,58 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { findModel } from '../../../../domain/rentals/offers';
-import { termsOf } from '../../../../domain/rentals/terms';
+import { useState, type ReactNode } from 'react';
+import { distanceKm } from '../../../../domain/geo';
+import { findModel, nearbyPoint } from '../../../../domain/rentals/offers';
+import { resolveStart } from '../../../../domain/rentals/starts';
+import { planTerms } from '../../../../domain/rentals/terms';
 import { dueAfter } from '../../../../domain/rentals/timing';
+import { EmptyState } from '../../../components/EmptyState';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useLocationState } from '../../../hooks/useLocationState';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenRental } from '../../../hooks/useRecords';
-import { useUiDispatch, useUiState } from '../../../hooks/useStore';
+import { useBookRental } from '../../../hooks/useRentalActions';
+import { useUiState } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
-import { sendAction } from '../../../services/callService';
 import { showToast } from '../../../services/toastService';
-import { draftChanged } from '../../../store/slices/draftSlice';
 import { NotOffered } from '../../Rent/NotOffered';
+import { Page } from '../../shared/Page';
 import { rentalBill } from '../bills';
+import { bookingSteps, changeBooking } from '../purposes';
 import { PayPage } from './PayPage';
 
 /** Checkout before there is a rental. */
 export function DraftCheckout({ onBooked }: { onBooked(rentalId: string): void }): ReactNode {
   const { t, format } = useText();
+  const go = useAppNavigation();
   const now = useNow();
-  const dispatch = useUiDispatch();
   const catalogue = useCatalogue();
+  const { position } = useLocationState('never');
   const draft = useUiState((state) => state.draft);
-  const openId = useOpenRental().value?.id;
-  const [earlierId] = useState(openId);
-  const [answeredId, setAnsweredId] = useState<string>();
-
-  // The listener may bring the new rental even when the answer is lost.
-  const bookedId = answeredId ?? (openId === earlierId ? undefined : openId);
-  const follow = useEffectEvent((rentalId: string) => {
-    if (rentalId === earlierId) showToast('info', t('payments.resumed'));
-    else dispatch(draftChanged({ startAt: null }));
-    onBooked(rentalId);
+  const open = useOpenRental().value ?? undefined;
+  const [earlierId] = useState(open?.id);
+  const request = useBookRental(open?.id === earlierId ? undefined : open, ({ id }) => {
+    if (id === earlierId) showToast('info', t('payments.resumed'));
+    onBooked(id);
   });
-  useEffect(() => void (bookedId && follow(bookedId)), [bookedId]);
 
   const model = findModel(catalogue.value ?? [], ({ plans }) => plans.some(({ id }) => id === draft.planId));
   const plan = model?.plans.find(({ id }) => id === draft.planId);
   const pickupPoint = model?.points.find(({ id }) => id === draft.pickupPointId);
   if (!model || !plan || !pickupPoint) return <NotOffered catalogue={catalogue} />;
 
-  const startAt = Math.max(now, draft.startAt ?? now);
+  const change = changeBooking(model.id, { t, go });
+  const start = resolveStart(draft.startAt, pickupPoint.hours, now);
+  if ('reason' in start && !request.busy && !request.isOutcomeUnknown) {
+    return (
+      <Page title={t('payments.checkout')}>
+        <EmptyState icon="time-outline" title={t('booking.gone')} hint={t(`reasons.${start.reason}`)} action={change} />
+      </Page>
+    );
+  }
+
+  const startAt = 'startAt' in start ? start.startAt : (draft.startAt ?? now);
   const booking = {
-    ...termsOf(plan, model.plans),
+    ...planTerms(plan),
     modelName: model.name,
     pickupPoint,
     startAt,
@@ -49,10 +60,14 @@ export function DraftCheckout({ onBooked }: { onBooked(rentalId: string): void }
     createdAt: now,
   };
   const choice = { planId: plan.id, pickupPointId: pickupPoint.id, startAt: draft.startAt };
+  const isFar = position && !nearbyPoint([pickupPoint], position);
   return (
     <PayPage
       bill={rentalBill(booking, t, format)}
-      send={async (paying) => setAnsweredId((await sendAction('createRental', { ...choice, ...paying })).id)}
+      warning={isFar ? t('booking.far', { distance: format.distance(distanceKm(position, pickupPoint)) }) : undefined}
+      request={request}
+      steps={bookingSteps(change)}
+      onPay={(paying) => request.send({ ...choice, ...paying })}
     />
   );
 }

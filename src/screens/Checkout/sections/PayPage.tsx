@@ -1,53 +1,60 @@
 import type { ReactNode } from 'react';
 import { formatThb } from '../../../../domain/money';
 import { PAYMENT_METHODS, type PaymentMethod } from '../../../../domain/records/rider';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Choices } from '../../../components/Choices';
+import { GuardedButton } from '../../../components/GuardedButton';
+import { Notice } from '../../../components/Notice';
 import { Outcome } from '../../../components/Outcome';
 import { Text } from '../../../components/Text';
+import type { RequestState } from '../../../hooks/useRequest';
 import { useUiDispatch, useUiState } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
 import { draftChanged } from '../../../store/slices/draftSlice';
 import { Page } from '../../shared/Page';
+import { RequestNotice, type NextSteps } from '../../shared/RequestNotice';
 import type { Bill } from '../bills';
-import { usePaying } from '../hooks/usePaying';
 import { BillCard } from './BillCard';
 
 interface Props {
   bill: Bill;
   /** Why the last attempt failed. */
   setback?: string;
-  send(paying: { method: PaymentMethod; totalThb: number }): Promise<unknown>;
+  warning?: string;
+  request: RequestState;
+  steps?: NextSteps;
+  onPay(paying: { method: PaymentMethod; totalThb: number }): void;
   children?: ReactNode;
 }
 
-export function PayPage({ bill, setback, send, children }: Props): ReactNode {
+export function PayPage({ bill, setback, warning, request, steps, onPay, children }: Props): ReactNode {
   const { t } = useText();
   const dispatch = useUiDispatch();
   const method = useUiState((state) => state.draft.method);
-  const { busy, pay, findOut } = usePaying();
+  const notice = <RequestNotice request={request} steps={steps} />;
 
-  if (busy || findOut) {
-    const stage = findOut ? 'unsure' : 'waiting';
+  if (request.busy || request.isOutcomeUnknown) {
+    const stage = request.isOutcomeUnknown ? 'unsure' : 'starting';
     return (
-      <Page
-        key={stage}
-        title={t('payments.checkout')}
-        footer={findOut && <Button label={t('payments.check')} busy={busy} onPress={findOut} />}
-      >
-        <Outcome kind="waiting" title={t(`payments.${stage}`)} hint={t(`payments.${stage}Hint`)} />
+      <Page key={stage} title={t('payments.checkout')} footer={request.isOutcomeUnknown && notice}>
+        <Outcome kind="waiting" title={t(`payments.${stage}`)} hint={t('payments.waitingHint')} />
         <BillCard {...bill} />
       </Page>
     );
   }
 
-  const label = t(setback ? 'payments.retry' : 'payments.pay', { amount: formatThb(bill.totalThb) });
+  const footer = (
+    <>
+      {notice}
+      <GuardedButton
+        label={t(setback ? 'payments.retry' : 'payments.pay', { amount: formatThb(bill.totalThb) })}
+        onPress={() => onPay({ method, totalThb: bill.totalThb })}
+      />
+    </>
+  );
   return (
-    <Page
-      title={t('payments.checkout')}
-      footer={<Button label={label} onPress={() => pay(() => send({ method, totalThb: bill.totalThb }))} />}
-    >
+    <Page title={t('payments.checkout')} footer={footer}>
+      {warning && <Notice tone="warning" icon="location-outline" message={warning} />}
       {setback ? <Outcome kind="error" title={t('payments.failed')} hint={setback} /> : <BillCard {...bill} />}
       <Choices
         title={t('payments.method')}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { swapsLeft } from '../../../../domain/rentals/swaps';
 import { isRiding, stateAt } from '../../../../domain/rentals/timing';
 import { placeName } from '../../../../domain/stations/station';
 import { Badge } from '../../../components/Badge';
@@ -15,11 +16,10 @@ import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { useAccount, useBattery, useOpenRental, useRecord } from '../../../hooks/useRecords';
+import { useAccount, useOpenRental, useRecord } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
 import { reconnect } from '../../../services/connectionService';
 import { space } from '../../../styles/theme';
-import { BatteryReading } from '../../Battery/BatteryReading';
 import { NextStep } from '../../Rental/NextStep';
 import { RentalNotice } from '../../Rental/RentalNotice';
 import { Invitation } from './Invitation';
@@ -30,19 +30,18 @@ export function RentalCard(): ReactNode {
   const now = useNow();
   const open = useOpenRental();
   const owed = useRecord('rentals', useAccount().value?.owedRentalId).value;
-  const battery = useBattery().value;
   if (open.value === undefined) return <Pending failed={open.failed} onRetry={reconnect} />;
   const rental = open.value ?? owed;
   if (!rental) return <Invitation />;
 
   const { id: rentalId, pendingSwapId } = rental;
   const state = stateAt(rental, now);
-  const range = typeof battery?.estRangeKm === 'number' ? ` · ~${t('common.km', { value: battery.estRangeKm })}` : '';
+  const isOnRoad = isRiding(rental);
   return (
     <Card>
       <Touch onPress={() => go.to('RentalDetail', { rentalId })} style={styles.link}>
-        <Picture square uri={rental.photoUrl} height={80} />
-        <View style={[styles.fill, styles.model]}>
+        <Picture square uri={rental.photoUrl} height={isOnRoad ? 56 : 80} />
+        <View style={styles.model}>
           <Text bold size="title" numberOfLines={2}>
             {rental.modelName}
           </Text>
@@ -50,23 +49,16 @@ export function RentalCard(): ReactNode {
         </View>
         <Icon name="chevron-forward" size={20} color="secondary" />
       </Touch>
-      {battery && (
-        <Touch onPress={() => go.to('Battery')} style={styles.link}>
-          <View style={styles.fill}>
-            <BatteryReading battery={battery} label={t('swaps.battery') + range} />
-          </View>
-          <Icon name="chevron-forward" size={20} color="secondary" />
-        </Touch>
-      )}
+      <RentalNotice rental={rental} now={now} />
       <Receipt
         lines={[
-          [t('rental.plate'), rental.plate],
+          [t('history.kinds.swaps'), isOnRoad && t('swaps.left', { count: swapsLeft(rental) })],
           [t('booking.point'), state === 'paid' && placeName(rental.pickupPoint, format.language)],
-          [t('booking.start'), !isRiding(rental) && format.dateTime(rental.startAt)],
+          [t('booking.start'), !isOnRoad && format.dateTime(rental.startAt)],
           [t('rental.due'), format.dateTime(rental.dueAt)],
+          [t('rental.plate'), rental.plate],
         ]}
       />
-      <RentalNotice rental={rental} now={now} />
       {pendingSwapId && (
         <Notice
           tone="warning"
@@ -92,6 +84,5 @@ export function RentalCard(): ReactNode {
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.wideGap },
-  fill: { flex: 1, gap: space.tight },
-  model: { alignItems: 'flex-start' },
+  model: { flex: 1, gap: space.tight, alignItems: 'flex-start' },
 });

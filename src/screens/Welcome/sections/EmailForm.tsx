@@ -7,8 +7,7 @@ import { FormField } from '../../../components/FormField';
 import { IconButton } from '../../../components/IconButton';
 import { useAction } from '../../../hooks/useAction';
 import { useText } from '../../../i18n/useText';
-import { signInWithEmail, signUpWithEmail } from '../../../services/authService';
-import { call } from '../../../services/callService';
+import { sendPasswordReset, signInWithEmail, signUpWithEmail } from '../../../services/authService';
 import { showToast } from '../../../services/toastService';
 
 export function EmailForm(): ReactNode {
@@ -27,7 +26,7 @@ export function EmailForm(): ReactNode {
   const resetting = useAction();
   async function resetPassword(): Promise<void> {
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
-    await call('sendPasswordReset', { email: form.getValues('email'), language: format.language });
+    await sendPasswordReset({ email: form.getValues('email'), language: format.language });
     showToast('success', t('welcome.resetSent'));
   }
 

@@ -1,26 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { CALLABLE_INPUTS } from '../../../../domain/callables';
-import { displayPhone } from '../../../../domain/riders/phone';
-import { Button } from '../../../components/Button';
-import { FormField } from '../../../components/FormField';
-import { useAction } from '../../../hooks/useAction';
-import { useText } from '../../../i18n/useText';
-import { signInWithCode } from '../../../services/authService';
+import { CALLABLE_INPUTS } from '../../../domain/callables';
+import { displayPhone } from '../../../domain/riders/phone';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { useAction } from '../../hooks/useAction';
+import { useText } from '../../i18n/useText';
 
 const resolver = zodResolver(CALLABLE_INPUTS.checkSignInCode.pick({ code: true }));
 
-export interface Challenge {
-  challengeId: string;
+interface Props {
   phone: string;
+  submitLabel: string;
+  onCode(code: string): Promise<void>;
 }
 
-export function CodeForm({ challengeId, phone }: Challenge): ReactNode {
+export function CodeForm({ phone, submitLabel, onCode }: Props): ReactNode {
   const { t } = useText();
   const { busy, run } = useAction();
   const form = useForm({ resolver, defaultValues: { code: '' } });
-  const submit = form.handleSubmit(({ code }) => run(() => signInWithCode({ challengeId, phone, code })));
+  const submit = form.handleSubmit(({ code }) => run(() => onCode(code)));
   return (
     <>
       <FormField
@@ -34,7 +34,7 @@ export function CodeForm({ challengeId, phone }: Challenge): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
-      <Button label={t('welcome.signIn')} busy={busy} onPress={() => submit()} />
+      <Button label={submitLabel} busy={busy} onPress={() => submit()} />
     </>
   );
 }

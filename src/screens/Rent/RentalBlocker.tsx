@@ -4,20 +4,20 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAccount, useOpenRental } from '../../hooks/useRecords';
 import { useText } from '../../i18n/useText';
 
-interface Bar {
+interface Blocker {
   reason: 'one_rental' | 'money_owed';
   rentalId: string;
 }
 
 /** Tells the rider early what the server would refuse at Checkout. */
-export function useRentingBar(): Bar | null {
+export function useRentalBlocker(): Blocker | null {
   const open = useOpenRental().value;
   const owedRentalId = useAccount().value?.owedRentalId;
   if (open && open.state !== 'pending_payment') return { reason: 'one_rental', rentalId: open.id };
   return owedRentalId ? { reason: 'money_owed', rentalId: owedRentalId } : null;
 }
 
-export function RentingBarred({ reason, rentalId }: Bar): ReactNode {
+export function RentalBlocker({ reason, rentalId }: Blocker): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
   return (

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { sameCode } from '../../domain/codes';
+import type { Swap } from '../../domain/records/rider';
+import { useText } from '../i18n/useText';
+import { cancelSwap, swapBattery, type SwapCodes, type SwapResult } from '../services/swapService';
+import { showToast } from '../services/toastService';
+import { useHistory } from './useRecords';
+import { useRequest, type Request } from './useRequest';
+
+export function useSwapBattery(onSwapped: (swap: Swap) => void): Request<SwapCodes> {
+  const { t } = useText();
+  const newest = useHistory('swaps').value?.items[0];
+  const [sent, setSent] = useState<{ batteryCode: string; newestId: string | undefined }>();
+  const isResult = sent && newest && newest.id !== sent.newestId && sameCode(sent.batteryCode, newest.newSerial);
+
+  function send(codes: SwapCodes): Promise<SwapResult> {
+    setSent({ batteryCode: codes.batteryCode, newestId: newest?.id });
+    return swapBattery(codes);
+  }
+  return useRequest(send, {
+    observed: isResult ? { swap: newest, isEarlier: false } : undefined,
+    onDone({ swap, isEarlier }) {
+      if (isEarlier) showToast('info', t('swaps.alreadyDone', { serial: swap.newSerial }));
+      onSwapped(swap);
+    },
+  });
+}
+
+export function useCancelSwap(swap: Swap): Request {
+  return useRequest(() => cancelSwap(swap));
+}

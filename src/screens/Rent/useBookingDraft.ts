@@ -1,0 +1,29 @@
+import type { Point } from '../../../domain/geo';
+import type { PickupPoint } from '../../../domain/records/back-office';
+import { nearbyPoint, type ModelOffer } from '../../../domain/rentals/offers';
+import { resolveStart } from '../../../domain/rentals/starts';
+import { useUiState } from '../../hooks/useStore';
+
+interface BookingDraft {
+  plan: ModelOffer['plans'][0];
+  point: PickupPoint | undefined;
+  /** Null is the earliest. */
+  startAt: number | null;
+  /** The saved start has passed, or the point is closed then. */
+  isStartDropped: boolean;
+}
+
+/** The saved draft, as far as it fits this model at this time. */
+export function useBookingDraft(model: ModelOffer, position: Point | null, now: number): BookingDraft {
+  const draft = useUiState((state) => state.draft);
+  const point = model.points.find(({ id }) => id === draft.pickupPointId) ?? nearbyPoint(model.points, position);
+  const isStartDropped =
+    draft.startAt !== null &&
+    (draft.startAt <= now || 'reason' in resolveStart(draft.startAt, point?.hours ?? '', now));
+  return {
+    plan: model.plans.find(({ id }) => id === draft.planId) ?? model.plans[0],
+    point,
+    startAt: isStartDropped ? null : draft.startAt,
+    isStartDropped,
+  };
+}
