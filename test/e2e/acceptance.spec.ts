@@ -2,7 +2,16 @@ import { expect } from '@playwright/test';
 import { makeLate, rideBike } from '../../dev/backOffice/bikes';
 import { MINUTE_MS } from '../../domain/time';
 import { local, resetBackend, signInNewRider, stored, sweepIn } from './support/backend';
-import { button, card, deviceStorage, option, restartWithoutBackend, sees, test } from './support/fixtures';
+import {
+  button,
+  card,
+  deviceStorage,
+  geolocation,
+  option,
+  restartWithoutBackend,
+  sees,
+  test,
+} from './support/fixtures';
 import { stepsIn, THAI_RIDER } from './support/steps';
 
 let app;
@@ -16,6 +25,7 @@ const pickupQr = (page) => page.getByRole('img', { name: 'Pickup QR code' });
 async function openCheckout(page) {
   const rider = await signInNewRider(page);
   await app.openModel();
+  await app.choosePoint();
   await option(page, 'Daily').click();
   await button(page, 'Continue').click();
   return rider;
@@ -129,8 +139,11 @@ test('acceptance 8: returning after 40 km with factors 0.05 and 0.01 records 1.6
 
 test('acceptance 9: a return one day late costs the daily price, which comes off the deposit refund', async ({
   page,
+  context,
 }) => {
-  const { id } = await (await signInNewRider(page)).startRiding();
+  const { id, pickupPoint } = await (await signInNewRider(page)).startRiding();
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(geolocation(pickupPoint));
   await makeLate(local.context.db, id, 1);
   await sees(page, 'The late fee so far is 250.00 THB.');
   await returnBike(page);

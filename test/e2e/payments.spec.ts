@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { FakeGateway } from '../../dev/backend/FakeGateway';
 import { bangkokClock, DAY_MS } from '../../domain/time';
 import { db, local, resetBackend, signInNewRider, stored, sweepIn } from './support/backend';
@@ -27,7 +29,10 @@ test('a draft for later survives a restart, is booked in Bangkok time, and is re
   const tomorrow = bangkokClock(Date.now() + DAY_MS).format('D MMM YYYY');
   const day = page.getByRole('radio', { name: tomorrow, exact: true });
   await app.openModel();
-  for (const choice of ['Weekly', 'Patong', 'Later']) await option(page, choice).click();
+  await option(page, 'Weekly').click();
+  await app.choosePoint('Patong');
+  await card(page, 'The earliest').click();
+  await option(page, 'Later').click();
   await button(page, 'Next month').waitFor();
   if (!(await day.count())) await button(page, 'Next month').click();
   await day.click();
@@ -41,17 +46,18 @@ test('a draft for later survives a restart, is booked in Bangkok time, and is re
   await sees(page, 'Patong, Phuket');
   await app.press('rental.cancel');
   await sees(page, 'We will refund 2,250.00 THB.');
-  await app.press('rental.cancel');
-  await sees(page, 'Full refund · on its way2,250.00 THB');
+  await app.press('common.confirmCancel');
+  await sees(page, 'Cancellation refund · on its way2,250.00 THB');
   await sweepIn(0);
   await page.goto('/history');
   await option(page, 'Payments').click();
   await card(page, 'Refunded').click();
-  await sees(page, 'Full refund · sent2,250.00 THB');
+  await sees(page, 'Cancellation refund · sent2,250.00 THB');
 });
 
 test('when the answer to Pay is lost, the app finds out instead of offering Pay again', async ({ page }) => {
   await app.openModel();
+  await app.choosePoint();
   await button(page, 'Continue').click();
   await expect.poll(() => deviceStorage(page)).toMatch(/planId\W+lom-city-daily/);
   await restartWithoutBackend(page, '/checkout/rental');
@@ -59,7 +65,7 @@ test('when the answer to Pay is lost, the app finds out instead of offering Pay 
   await button(page, 'Pay 1,250.00 THB').click();
   await sees(page, 'Checking your payment');
   await expect(button(page, 'Pay 1,250.00 THB')).toHaveCount(0);
-  await page.route('**/createRental', (route) => route.continue());
+  await page.route('**/getRequestOutcome', (route) => route.continue());
   await button(page, 'Check again').click();
   await restoreBackend(page);
   await sees(page, 'Payment successful');
@@ -87,6 +93,20 @@ test('an unpaid rental on Home leads back to its waiting payment, and on to the 
   const opened = context.waitForEvent('request', (request) => request.url().startsWith('https:'));
   await button(page, 'Open the payment page').click();
   expect((await opened).url()).toBe('https://pay.example.com/1');
+});
+
+test('Save QR gives a PNG that holds the PromptPay code', async ({ page }) => {
+  await local.gateway.setNextOutcome('hang');
+  await rider.book();
+  await button(page, 'Pay 1,250.00 THB').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save QR').click()]);
+  prepareZXingModule({
+    overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
+  });
+  const picture = readFileSync(await download.path());
+  const [{ qrPayload }] = await stored('payments');
+  expect(picture.toString('latin1', 1, 4)).toBe('PNG');
+  expect(await readBarcodes(picture)).toMatchObject([{ text: qrPayload }]);
 });
 
 test('offline, pickup, swap and return each say so without sending anything', async ({ page, context }) => {

@@ -9,7 +9,7 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/');
 });
 
-test('a phone signs in with a pasted message, after a failed network, a wrong code and a resend', async ({ page }) => {
+test('a phone signs in with a pasted message, after a failed network, a wrong code and a restart', async ({ page }) => {
   await field(page, 'Phone number').fill('๐๘๑ ๒๓๔ ๕๖๗๘');
   await page.route('**/sendSignInCode', (route) => route.abort(), { times: 1 });
   await button(page, 'Send code').click();
@@ -20,9 +20,8 @@ test('a phone signs in with a pasted message, after a failed network, a wrong co
   await field(page, '6-digit code').fill(text.startsWith('0') ? '999999' : '000000');
   await button(page, 'Sign in').click();
   await sees(page, 'Wrong code.');
-  await button(page, 'Send a new code').click();
-  await sees(page, 'We sent a new code.');
-  await field(page, '6-digit code').fill((await latestMessages(db))[0].text);
+  await page.reload();
+  await field(page, '6-digit code').fill(text);
   await button(page, 'Sign in').click();
   await sees(page, 'Your details');
   await expect(field(page, 'Phone number')).toHaveValue('081 234 5678');

@@ -3,21 +3,16 @@ import { MAX_REFUSALS } from './doubles/permission';
 import { phone, server } from './doubles/world';
 import { happen, isAndroid, launch, setAppState, tap, type } from './support/app';
 import { addRide, addSwap } from './support/records';
+import { holdUp, recordAt, sees, sent, typeCode } from './support/rider';
 
 const camera = () => screen.getByTestId('camera');
 const openSwap = () => launch('swap-at/siam');
 const SWAP_SENT = [['swapBattery', expect.objectContaining({ stationCode: 'ST-siam', batteryCode: 'BAT-2' })]];
 
-/** Several frames arrive before the app can draw again. */
-function holdUp(data) {
-  const { onBarcodeScanned } = camera().props;
-  return happen(() => [1, 2, 3].forEach(() => onBarcodeScanned({ type: 'qr', data })));
-}
-
 beforeEach(() => {
   addRide();
   addSwap();
-  server.callable.mockResolvedValue({ record: { id: 'done', state: 'completed' } });
+  server.callable.mockResolvedValue(recordAt('swaps/done'));
 });
 
 test('the station’s code, still in view, is not read as the battery’s', async () => {
@@ -28,6 +23,38 @@ test('the station’s code, still in view, is not read as the battery’s', asyn
   await holdUp('BAT-2');
   expect(server.callable.mock.calls).toEqual(SWAP_SENT);
   expect(screen.getByText('Battery swapped')).toBeOnTheScreen();
+});
+
+test('a neighbour’s code outside the square, or one that the camera cannot place, does not count', async () => {
+  await openSwap();
+  await holdUp('ST-siam');
+  for (const place of [{ across: 130 }, { down: -130 }, { across: -400 }]) await holdUp('BAT-9', place);
+  const bounds = { origin: { x: 0, y: 0 }, size: { width: 0, height: 0 } };
+  await happen(() => camera().props.onBarcodeScanned({ data: 'BAT-9', bounds }));
+  sees(/with the code inside the square/);
+  await holdUp('BAT-2', { across: 100, down: -100 });
+  expect(server.callable.mock.calls).toEqual(SWAP_SENT);
+});
+
+test.each(['swap-at', 'swap-at/asok'])('from %s, the cabinet’s code picks the station', async (link) => {
+  await launch(link);
+  await typeCode('Station code', 'st siam');
+  expect(screen.getByRole('heading', { name: 'Siam' })).toBeOnTheScreen();
+  await typeCode('Battery code', 'BAT-2');
+  expect(sent('swapBattery')).toMatchObject([{ stationId: 'siam' }]);
+});
+
+test('a code that no known station has is refused, and left to the server when it is given again', async () => {
+  server.callable.mockResolvedValue({ reason: 'wrong_station' });
+  await openSwap();
+  await holdUp('ST-new');
+  sees(/That isn’t a station’s code/);
+  await tap('Scan again');
+  await holdUp('ST-new');
+  await holdUp('BAT-2');
+  expect(sent('swapBattery')).toMatchObject([{ stationId: undefined, stationCode: 'ST-new' }]);
+  await tap('Scan the cabinet again');
+  sees(/Step 1 of 2/);
 });
 
 test('a refused code that stays in view is sent once, until the rider scans again', async () => {

@@ -34,6 +34,10 @@ export function stepsIn(page, language = 'en') {
       await card(page, 'Lom Motors').click();
       await card(page, 'Lom City').click();
     },
+    async choosePoint(name = /Bangkok|กรุงเทพ/) {
+      await card(page, new RegExp(`^(${t('booking.point')}|${t('booking.pickUpAt', { place: '' })})`)).click();
+      await option(page, name).click();
+    },
     async typeCode(key, code) {
       await fill(key, code);
       await press('scanner.submit');

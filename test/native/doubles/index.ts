@@ -7,6 +7,7 @@ import { firestore } from './firestore';
 import { location } from './location';
 import { maps } from './maps';
 import { notifications } from './notifications';
+import { fileSystem, mediaLibrary } from './photos';
 import { storage } from './storage';
 import { events, phone, server } from './world';
 
@@ -42,10 +43,12 @@ export const doubles = {
     },
   },
   'expo-crypto': { randomUUID },
+  'expo-file-system': fileSystem,
   'expo-font': { useFonts: () => [true, null], isLoaded: () => true },
   'expo-linking': { createURL: () => 'paitor://' },
   'expo-localization': { getLocales: () => [{ languageCode: 'en' }] },
   'expo-location': location,
+  'expo-media-library': mediaLibrary,
   'expo-notifications': notifications,
   'expo-splash-screen': { preventAutoHideAsync: async () => true, hide: () => undefined },
   'firebase/app': { initializeApp: () => ({}), FirebaseError: class extends Error {} },

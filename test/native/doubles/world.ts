@@ -35,6 +35,8 @@ export function resetWorld() {
     openSettings: jest.fn(async () => undefined),
     location: { permission: unasked(), switchedOn: true, lastKnown: null, fix: new Promise(() => undefined) },
     camera: { permission: unasked(), fault: null },
+    files: new Map(),
+    photos: { permission: unasked(), saved: [] },
     map: { hasKey: true, fault: null, camera: null, moves: [], drawn: [] },
     reminders: { permission: unasked(), channels: new Set(), waiting: [], shown: [], lastTap: null },
   });

@@ -124,6 +124,11 @@ export function addSwap() {
   });
 }
 
+export function addRefund(fields = {}) {
+  const refund = { rentalId: 'ride', paymentId: 'paid', amountThb: 1000, reason: 'deposit', status: 'pending' };
+  write('refunds/back', { ...owned, ...refund, ...fields });
+}
+
 export function addSavings() {
   const savings = { km: 42, kgAvoided: 1.5, fuelSavedThb: 30 };
   write('co2Records/credit', { ...owned, ...savings, rentalId: 'ride', periodMonth: '2027-03' });
