@@ -14,11 +14,22 @@ interface Props extends TouchProps {
   busy?: boolean;
   /** Takes no tap, and looks as usual. */
   isInert?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 const INK: Record<Kind, ColorName> = { primary: 'onAction', secondary: 'label', danger: 'onAction', link: 'action' };
 
-export function Button({ label, kind = 'primary', icon, busy, isInert, disabled, style, ...rest }: Props): ReactNode {
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  busy,
+  isInert,
+  disabled,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...rest
+}: Props): ReactNode {
   const ink = disabled ? 'secondaryOnInset' : INK[kind];
   return (
     <Touch
@@ -32,7 +43,14 @@ export function Button({ label, kind = 'primary', icon, busy, isInert, disabled,
       ) : (
         icon && <Icon name={icon} size={20} color={ink} />
       )}
-      <Text bold centered color={ink} size={kind === 'link' ? 'small' : 'body'} style={styles.label}>
+      <Text
+        bold
+        centered
+        color={ink}
+        size={kind === 'link' ? 'small' : 'body'}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touch>

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from '../components/useReducedMotion';
 import { useSignOutWhenDeleted } from '../hooks/useAccountActions';
 import { useObservable } from '../hooks/useObservable';
@@ -56,6 +57,8 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
       <Stack.Navigator
         // A link that arrives before sign-in is followed after it.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        // On Android the map is made anew, and can lose its markers, whenever its view leaves the window.
+        detachInactiveScreens={Platform.OS !== 'android'}
         screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
         screenLayout={guardScreen}
       >

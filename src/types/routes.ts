@@ -6,7 +6,8 @@ import type { PaymentPurpose } from '../../domain/records/rider';
 export type TabRoutes = {
   Home: undefined;
   Rent: undefined;
-  Stations: { stationId?: string } | undefined;
+  /** `nearRider` starts the finder afresh from where the rider is. */
+  Stations: { stationId?: string; nearRider?: boolean } | undefined;
   History: undefined;
   Profile: undefined;
 };

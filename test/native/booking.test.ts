@@ -24,7 +24,7 @@ describe('the pickup point', () => {
     await launch('models/city');
     seesNo('Continue');
     await tap('Choose a pickup point');
-    await tap(/Nimman.*1 Nimman Road/s, 'radio');
+    await tap(/1 Nimman Road/, 'radio');
     await tap('Continue');
     sees(/This pickup point is 1,215.km from you/);
   });

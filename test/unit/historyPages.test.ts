@@ -9,7 +9,7 @@ vi.mock('@react-native-async-storage/async-storage', async () => ({
 
 /** Newest first, and two to each millisecond. */
 const records = (count) =>
-  Array.from({ length: count }, (_, age) => ({ id: String(9999 - age), createdAt: -Math.floor(age / 2) }));
+  Array.from({ length: count }, (_, age) => ({ id: String(9999 - age), createdAt: 9999 - Math.floor(age / 2) }));
 
 it('loses nothing and hides no gap, in whatever order pages and single records arrive', () => {
   const step = fc.record({

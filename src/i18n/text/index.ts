@@ -6,6 +6,7 @@ import { history } from './history';
 import { invalid } from './invalid';
 import { payments } from './payments';
 import { payouts } from './payouts';
+import { places } from './places';
 import { profile } from './profile';
 import { reasons } from './reasons';
 import { reminders } from './reminders';
@@ -24,6 +25,7 @@ const subjects = {
   invalid,
   payments,
   payouts,
+  places,
   profile,
   reasons,
   reminders,

@@ -5,7 +5,7 @@ import { happen, launch, quit, tap, type, wait } from './app';
 import { NEAR_SIAM } from './records';
 
 export const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
-export const seesNo = (text) => expect(screen.queryAllByText(text)).toHaveLength(0);
+export const seesNo = (text) => expect(screen.queryAllByText(text).length).toBe(0);
 
 export function standAt(position) {
   phone.location.permission.granted = true;
