@@ -1,4 +1,4 @@
-import { looseness, mayHoldNames } from './headers';
+import { loosenessOf, mayHoldNames } from './headers';
 import { requiredFields, type Kind } from './kinds';
 import { ImportError } from './table';
 
@@ -15,13 +15,15 @@ export function columnNames({ fields }: Kind): string[] {
 
 /** Pairs headers with fields: the operator's choices first, then the closest matches. */
 export function matchColumns(kind: Kind, cells: readonly unknown[], choices: Choices): Columns {
-  const headers = cells.map((cell) => String(cell ?? '').trim());
-  const rank = (field: string, header: string): number => {
-    if (field in choices) return header && header === choices[field] ? -1 : Infinity;
-    return looseness(header, field, kind.nouns);
-  };
-  const matches = columnNames(kind)
-    .flatMap((field) => headers.map((header, place) => ({ field, place, rank: rank(field, header) })))
+  const matches = cells
+    .flatMap((cell, place) => {
+      const header = String(cell ?? '').trim();
+      const looseness = loosenessOf(header, kind.nouns);
+      return columnNames(kind).map((field) => {
+        if (field in choices) return { field, place, rank: header && header === choices[field] ? -1 : Infinity };
+        return { field, place, rank: looseness(field) };
+      });
+    })
     .filter((match) => match.rank < Infinity)
     .sort((a, b) => a.rank - b.rank);
 

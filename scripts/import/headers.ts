@@ -67,21 +67,29 @@ export function headerKey(header: string): string {
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-const KEYS = new Map(Object.entries(OTHER_HEADERS).map(([field, others]) => [field, others.map(headerKey)]));
+const KEYS = new Map(
+  Object.entries(OTHER_HEADERS).map(([field, others]) => [field, [field, ...others].map(headerKey)]),
+);
 
 /**
- * How loosely a header names a field: 0 for the field's own name, Infinity for not at all. It may add a unit in
- * brackets and one of the kind's `nouns`, as in "Station name" and "ราคา (บาท)".
+ * Gives how loosely the header names a field: 0 for the field's own name, Infinity for not at all. A header may add
+ * one of the kind's `nouns` and a unit in brackets, as in "Station name" and "ราคา (บาท)".
  */
-export function looseness(header: string, field: string, nouns: RegExp): number {
-  if (header === field) return 0;
-  const keys = [headerKey(field), ...(KEYS.get(field) ?? [])];
-  const forms = [header, header.replace(/[([].*[)\]]/, '')]
-    .map(headerKey)
-    .filter((key) => key !== '')
-    .map((key) => keys.findIndex((known) => known === key || known === key.replace(nouns, '')));
-  const form = forms.findIndex((place) => place >= 0);
-  return form < 0 ? Infinity : 1 + form * 1000 + (forms[form] ?? 0);
+export function loosenessOf(header: string, nouns: RegExp): (field: string) => number {
+  const spellings = (text: string): string[] => {
+    const key = headerKey(text);
+    return key ? [key, key.replace(nouns, '')] : [];
+  };
+  const whole = spellings(header);
+  const withoutUnit = spellings(header.replace(/[([].*[)\]]/, ''));
+  return (field) => {
+    if (header === field) return 0;
+    const keys = KEYS.get(field) ?? [];
+    const place = keys.findIndex((key) => whole.includes(key));
+    if (place >= 0) return 1 + place;
+    // Last, so that "Name (EN)" is the English name before it is the name.
+    return keys.some((key) => withoutUnit.includes(key)) ? Number.MAX_SAFE_INTEGER : Infinity;
+  };
 }
 
 /** For a file with no known header for its names, such as "sta_name" or "ชื่อตู้สลับ". */

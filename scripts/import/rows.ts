@@ -5,7 +5,7 @@ import type { Fields } from '../../domain/stored';
 import { BadCell, tidyCell } from './cells';
 import type { Columns } from './columns';
 import { requiredFields, type Kind } from './kinds';
-import { explainPosition, splitPosition } from './position';
+import { explainPosition, findCoordinates } from './position';
 import { inPlainWords, quote, type Problem } from './problems';
 import type { Table, TableRow } from './table';
 
@@ -52,7 +52,7 @@ export class RowReader {
   private readCells(cells: unknown[]): { values: Fields; causes: Map<string, string> } {
     const given: Fields = {};
     for (const [field, place] of this.columns) given[field] = cells[place];
-    if ('position' in given) Object.assign(given, splitPosition(given.position));
+    Object.assign(given, findCoordinates(given));
 
     const values: Fields = {};
     const causes = new Map<string, string>();

@@ -5,7 +5,7 @@ import { batteries, vehicles, type Kind } from './kinds';
 import type { Problem } from './problems';
 import type { Row } from './rows';
 
-const WRITES_A_SECOND = 5000;
+const WRITES_A_SECOND = 10_000;
 const PROGRESS_STEP = 2500;
 const ALREADY_EXISTS = 6;
 const FAILED_PRECONDITION = 9;

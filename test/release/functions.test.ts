@@ -22,8 +22,10 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(folder, { recursive: true }));
 
-it('installs and loads on its own, with every callable, the webhook and the sweep', () => {
-  expect(Object.keys(deployed).sort()).toEqual([...Object.keys(CALLABLE_INPUTS), 'paymentWebhook', 'sweep'].sort());
+it('installs and loads on its own, with every callable, the webhook and the schedules', () => {
+  expect(Object.keys(deployed).sort()).toEqual(
+    [...Object.keys(CALLABLE_INPUTS), 'paymentWebhook', 'sweep', 'packStations'].sort(),
+  );
 });
 
 it('caps the instances of every function, as a new project’s quota needs', () => {

@@ -88,6 +88,14 @@ it('reads Thai in windows-874 at the end of a long list in English', async () =>
   expect(rows.slice(-2)).toEqual(ROWS);
 });
 
+it.each([
+  ['lat\tlng', '13°45′00″N\t100°30′00″E'],
+  ['location', 'N 13° 45′ E 100° 30′'],
+  ['location', 'https://www.google.com/maps?q=13.75,100.5'],
+])('reads %s written as %s', async (headers, cells) => {
+  expect((await stations(`name\t${headers}\nA\t${cells}`)).rows).toMatchObject([{ lat: 13.75, lng: 100.5 }]);
+});
+
 it('reads GTFS stops as landmarks, with both names and without entrances', async () => {
   const stops = `stop_id,stop_name,stop_lat,stop_lon,location_type
     7,ท่าดินแดง;Tha Din Daeng,13.7365,100.5034,
