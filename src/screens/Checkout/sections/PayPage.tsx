@@ -18,6 +18,8 @@ import { BillCard } from './BillCard';
 
 interface Props {
   bill: Bill;
+  /** After an attempt, the method comes before the bill. */
+  isRepeat?: boolean;
   /** Why the last attempt failed. */
   setback?: string;
   warning?: string;
@@ -27,7 +29,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function PayPage({ bill, setback, warning, request, steps, onPay, children }: Props): ReactNode {
+export function PayPage({ bill, isRepeat, setback, warning, request, steps, onPay, children }: Props): ReactNode {
   const { t } = useText();
   const dispatch = useUiDispatch();
   const method = useUiState((state) => state.draft.method);
@@ -55,7 +57,8 @@ export function PayPage({ bill, setback, warning, request, steps, onPay, childre
   return (
     <Page title={t('payments.checkout')} footer={footer}>
       {warning && <Notice tone="warning" icon="location-outline" message={warning} />}
-      {setback ? <Outcome kind="error" title={t('payments.failed')} hint={setback} /> : <BillCard {...bill} />}
+      {setback && <Outcome kind="error" title={t('payments.failed')} hint={setback} />}
+      {!isRepeat && <BillCard {...bill} />}
       <Choices
         title={t('payments.method')}
         options={PAYMENT_METHODS.map((id) => ({
@@ -67,7 +70,7 @@ export function PayPage({ bill, setback, warning, request, steps, onPay, childre
         onChange={(chosen) => dispatch(draftChanged({ method: chosen }))}
       />
       {children}
-      {setback && <BillCard {...bill} />}
+      {isRepeat && <BillCard {...bill} />}
       {bill.terms.length > 0 && (
         <Card title={t('payments.terms')}>
           {bill.terms.map((term) => (

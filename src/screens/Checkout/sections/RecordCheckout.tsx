@@ -29,6 +29,7 @@ function NextAttempt({ due, last, ...target }: Target & { due: AmountDue; last: 
   return (
     <PayPage
       bill={due.bill}
+      isRepeat={last !== undefined}
       setback={setback}
       request={request}
       steps={due.steps}
