@@ -18,7 +18,6 @@ const LOADED_ONCE = [
   'react-hook-form',
   'react-i18next',
   'react-native-animatable',
-  'react-native-calendars',
   'react-native-gesture-handler',
   'react-native-qrcode-svg',
   'react-native-screens',
