@@ -40,7 +40,7 @@ export class Project {
     return documents;
   }
 
-  /** The bikes or batteries that a booking, a ride or a swap has now. */
+  /** The bikes or batteries that a booking, a ride, a swap or an unconfirmed return has now. */
   async idsInUse(kind: Kind): Promise<Set<unknown>> {
     if (kind !== vehicles && kind !== batteries) return new Set();
     const open = this.db.collection('rentals').where('state', 'in', ['pending_payment', 'paid', 'active', 'overdue']);
@@ -48,7 +48,7 @@ export class Project {
     const bikeIds = new Set<unknown>(rentals.map((rental) => rental.get('vehicleId')));
     const batteryIds = new Set<unknown>(rentals.map((rental) => rental.get('batteryId')));
     for (const [id, { fields }] of await this.documents(vehicles)) {
-      if (fields.status === 'reserved' || fields.status === 'rented') bikeIds.add(id);
+      if (fields.reservedFor || fields.status === 'reserved' || fields.status === 'rented') bikeIds.add(id);
       if (bikeIds.has(id)) batteryIds.add(String(fields.batteryId));
     }
     if (kind === vehicles) return bikeIds;

@@ -1,4 +1,4 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import type { Fields } from '../../domain/stored';
 import type { Comparison } from './compare';
 import { batteries, vehicles, type Kind } from './kinds';
@@ -7,8 +7,6 @@ import type { Row } from './rows';
 
 const WRITES_A_SECOND = 10_000;
 const PROGRESS_STEP = 2500;
-const ALREADY_EXISTS = 6;
-const FAILED_PRECONDITION = 9;
 
 /** Writes what is new or changed, and gives the rows that Firestore refused. */
 export async function writeRows(
@@ -28,7 +26,7 @@ export async function writeRows(
 
   async function follow({ number }: Row, write: Promise<unknown>): Promise<void> {
     await write.catch(({ code, message }: Error & { code: number }) => {
-      const wasOvertaken = code === ALREADY_EXISTS || code === FAILED_PRECONDITION;
+      const wasOvertaken = code === GrpcStatus.ALREADY_EXISTS || code === GrpcStatus.FAILED_PRECONDITION;
       failures.push({ row: number, cause: wasOvertaken ? 'it changed in the project during the import' : message });
     });
     done += 1;
