@@ -1,5 +1,6 @@
 import type { Bounds } from '../geo';
-import type { Records } from '../records';
+import type { Brand, Model, PickupPoint } from '../records/back-office';
+import type { PricedPlan } from '../records/plans';
 import type { PartStock } from './stock';
 
 // A pack is a collection as phones read it: one head in `packs`, which lists its parts in `packParts`.
@@ -28,4 +29,9 @@ export interface Head {
 export const CATALOGUE_COLLECTIONS = ['brands', 'models', 'plans', 'pickupPoints'] as const;
 
 /** Small enough to need no parts. */
-export type PackedCatalogue = { [Name in (typeof CATALOGUE_COLLECTIONS)[number]]: Records[Name][] };
+export interface PackedCatalogue {
+  brands: Brand[];
+  models: Model[];
+  plans: PricedPlan[];
+  pickupPoints: PickupPoint[];
+}

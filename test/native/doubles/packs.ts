@@ -1,6 +1,7 @@
 import { pack } from '../../../domain/packs/codec';
 import { CATALOGUE_COLLECTIONS } from '../../../domain/packs/head';
 import { RECORD_SCHEMAS } from '../../../domain/records';
+import { readPlans } from '../../../domain/records/plans';
 import { buildLandmarkPack, buildStationPack } from '../../../functions/src/packs/build';
 import { partition } from '../../../functions/src/packs/partition';
 import { server } from './world';
@@ -18,6 +19,7 @@ function packAll() {
     landmarks: buildLandmarkPack(partition(landmarks, []), 0),
   };
   const catalogue = Object.fromEntries(CATALOGUE_COLLECTIONS.map((name) => [name, recordsIn(name)]));
+  catalogue.plans = readPlans(documentsIn('plans').map((plan) => ({ id: plan.id, ref: {}, data: () => plan })));
   const documents = { 'packs/catalogue': { data: pack(catalogue) } };
   for (const [name, { head, parts }] of Object.entries(packs)) {
     documents[`packs/${name}`] = { data: pack(head) };
