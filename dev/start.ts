@@ -14,17 +14,20 @@ import { drawArtwork } from './seed/artwork';
 import { writeCatalogue, writeStationBatteries } from './seed/fleet';
 import { SAMPLE_LOGIN, writeSampleRider } from './seed/sampleRider';
 import { inventStations, writeStations } from './seed/stations';
-import { readStationsFile } from './seed/stationsFile';
+import { loadLandmarks, loadStations } from './seed/stationsFile';
+import { writeAll } from './seed/writeAll';
 import { APP_PORT, BACK_OFFICE_PORT, LOOPBACK } from './stack/addresses';
 import { localAdmin } from './stack/admin';
 import { checkEmulatorNeeds, startEmulators } from './stack/emulators';
 import { launch, requireFreePorts, SetupProblem, startService } from './stack/processes';
 
-function readOptions(): { lan?: boolean; stations?: string } {
+function readOptions(): { lan?: boolean; stations?: string; landmarks?: string } {
   try {
-    return parseArgs({ options: { lan: { type: 'boolean' }, stations: { type: 'string' } } }).values;
+    return parseArgs({
+      options: { lan: { type: 'boolean' }, stations: { type: 'string' }, landmarks: { type: 'string' } },
+    }).values;
   } catch {
-    throw new SetupProblem('Usage: npm start -- [--lan] [--stations FILE]');
+    throw new SetupProblem('Usage: npm start -- [--lan] [--stations FILE] [--landmarks FILE]');
   }
 }
 
@@ -46,8 +49,10 @@ function lanAddress(): string {
 }
 
 launch(async () => {
-  const { lan = false, stations: file } = readOptions();
-  const stations = file ? readStationsFile(resolve(process.env.INIT_CWD ?? '.', file)) : inventStations();
+  const { lan = false, ...files } = readOptions();
+  const asTyped = (file: string): string => resolve(process.env.INIT_CWD ?? '.', file);
+  const stations = files.stations ? await loadStations(asTyped(files.stations)) : inventStations();
+  const landmarks = files.landmarks ? await loadLandmarks(asTyped(files.landmarks)) : [];
   const phoneHost = lan && lanAddress();
   const host = lan ? '0.0.0.0' : LOOPBACK;
   await checkEmulatorNeeds(host);
@@ -60,6 +65,7 @@ launch(async () => {
     await Promise.all([
       writeStations(db, stations),
       writeStationBatteries(db, stations),
+      writeAll(db, 'landmarks', landmarks),
       writeCatalogue(db, `http://${phoneHost || 'localhost'}:${APP_PORT}`),
     ]);
     await writeSampleRider(stations);
