@@ -1,49 +1,91 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { everyLook, imageBox, imageName, type MarkerLook } from '../../src/components/map/pins';
+import { everyLook, imageBox, imageName, type MarkerLook, type PinState } from '../../src/components/map/pins';
 import { colors } from '../../src/styles/colors';
 import { renderPng } from './render';
 
 const FOLDER = 'assets/markers';
 const DENSITIES = { '': 1, '@2x': 2, '@3x': 3 };
 
-const PILL = 'M17 10h18a14 14 0 0 1 0 28h-3l-6 8l-6-8h-3a14 14 0 0 1 0-28z';
-const TRIANGLE = 'M23 5q3-4 6 0l17 28q2 5-3 5h-11l-6 8l-6-8h-11q-5 0-3-5z';
-const RING = 'M20 37.7a15 15 0 1 1 12 0l-6 8.3z';
-const BOX = 'M5 12h42a2 2 0 0 1 2 2v22a2 2 0 0 1-2 2h-15l-6 8l-6-8h-15a2 2 0 0 1-2-2v-22a2 2 0 0 1 2-2z';
-const BOLT = `<path d="M2-8l-7 9h4.5l-1.5 7l7-9h-4.5z" fill="${colors.card}"/>`;
-const LOCK = `<rect x="-5" y="-1" width="10" height="8" rx="1.5" fill="${colors.card}"/><path d="M-3-1v-2a3 3 0 0 1 6 0v2" fill="none" stroke="${colors.card}" stroke-width="1.7"/>`;
+const PIN = 'M24 46c-2-5-7-9-11.5-13a17 17 0 1 1 23 0c-4.5 4-9.5 8-11.5 13z';
+const line = (path: string, ink: string, width: number): string =>
+  `<path d="${path}" fill="none" stroke="${ink}" stroke-width="${width}"/>`;
+const disc = (x: number, y: number, radius: number, paint: string): string =>
+  `<circle cx="${x}" cy="${y}" r="${radius}" ${paint}/>`;
 
-// Each state has its own outline, so that none depends on colour.
-const PINS = {
-  stocked: { outline: PILL, fill: colors.good, edge: colors.card, ink: colors.card, sign: BOLT },
-  low: { outline: TRIANGLE, fill: colors.warning, edge: colors.card, ink: colors.card, sign: '' },
-  empty: { outline: RING, fill: colors.card, edge: colors.error, ink: colors.error, sign: '' },
-  unknown: { outline: RING, fill: colors.inset, edge: colors.secondary, ink: colors.label, sign: '' },
-  closed: { outline: BOX, fill: colors.secondary, edge: colors.card, ink: colors.card, sign: LOCK },
+const BOLT = `<path d="M25.2 28.5l-4.6 6.2h2.9l-0.9 4.8l4.8-6.4h-3z" fill="${colors.card}"/>`;
+const LOCK =
+  `<rect x="17.5" y="19" width="13" height="10" rx="2" fill="${colors.card}"/>` +
+  line('M20 19v-2.5a4 4 0 0 1 8 0v2.5', colors.card, 2.2);
+const CROSS = line('M18.5 15l11 11m0-11l-11 11', colors.card, 3);
+const CLOCK =
+  disc(38, 9, 7.5, `fill="${colors.warning}" stroke="${colors.card}" stroke-width="1.5"`) +
+  line('M38 5v4.3l2.8 1.7', colors.card, 1.7);
+
+// One outline for all. Each state has a sign or a number of its own, so that none depends on colour.
+const PINS: Record<PinState, { fill: string; edge: string; ink: string; sign: string }> = {
+  stocked: { fill: colors.good, edge: colors.card, ink: colors.card, sign: BOLT },
+  low: { fill: colors.warning, edge: colors.card, ink: colors.card, sign: BOLT },
+  old: { fill: colors.card, edge: colors.secondary, ink: colors.label, sign: CLOCK },
+  empty: { fill: colors.card, edge: colors.error, ink: colors.error, sign: '' },
+  unknown: { fill: colors.muted, edge: colors.card, ink: colors.card, sign: '' },
+  closed: { fill: colors.muted, edge: colors.card, ink: colors.card, sign: LOCK },
+  outOfService: { fill: colors.muted, edge: colors.card, ink: colors.card, sign: CROSS },
 };
 
-function label(text: string, x: number, middle: number, size: number, ink: string): string {
-  return `<text x="${x}" y="${middle + size * 0.36}" font-size="${size}" font-weight="700" text-anchor="middle" fill="${ink}">${text}</text>`;
+function drawPin(state: PinState, text: string, isSelected: boolean): string {
+  const { fill, edge, ink, sign } = PINS[state];
+  const size = text.length > 2 ? 14 : 18;
+  const baseline = (sign === BOLT ? 18.5 : 21) + size * 0.36;
+  return [
+    `<path d="${PIN}" stroke="${colors.text}" stroke-width="4" opacity="${isSelected ? 1 : 0.14}"/>`,
+    `<path d="${PIN}" fill="${fill}" stroke="${edge}" stroke-width="1.8"/>`,
+    sign,
+    `<text x="24" y="${baseline}" font-size="${size}" font-weight="700" text-anchor="middle" fill="${ink}">${text}</text>`,
+  ].join('');
 }
 
-function drawing({ shape, text, selected }: MarkerLook): string {
-  const disc = (radius: number, paint: string): string => `<circle cx="26" cy="26" r="${radius}" ${paint}/>`;
-  const halo = `fill="${colors.accent}" opacity="0.28"`;
-  const solid = (fill: string): string => `fill="${fill}" stroke="${colors.card}" stroke-width="2.5"`;
-  if (shape === 'rider') return disc(18, halo) + disc(8, solid(colors.rider));
-  if (shape === 'cluster') {
-    const radius = Math.min(20, 14 + text.length * 1.5);
-    return (
-      disc(radius + 5, halo) + disc(radius, solid(colors.action)) + label(text, 26, 26, 17 - text.length, colors.card)
-    );
-  }
-  const { outline, fill, edge, ink, sign } = PINS[shape];
+/** How many small pins are in each row. */
+const CLUSTER_ROWS: Record<number, number[]> = { 2: [2], 3: [2, 1], 4: [2, 2] };
+const CLUSTER_STEP = 11;
+
+/** A tray of small pins: solid green ones if a station in it is usable, and grey outlines if none is. */
+function drawCluster(size: number, hasUsable: boolean): string {
+  const rows = CLUSTER_ROWS[size] ?? [];
+  const width = Math.max(...rows) * CLUSTER_STEP + 10;
+  const height = rows.length * CLUSTER_STEP + 12;
+  const centred = (index: number, count: number): number => 24 + (index - (count - 1) / 2) * CLUSTER_STEP;
+  const ink = hasUsable ? colors.good : colors.muted;
+  const paint = hasUsable ? `fill="${ink}"` : `fill="none" stroke="${ink}" stroke-width="5"`;
+  const smallPin = (x: number, y: number): string =>
+    `<g transform="translate(${x} ${y}) scale(0.23 0.26) translate(-24 -24)"><path d="${PIN}" ${paint}/>` +
+    `${disc(24, 20, 6, `fill="${colors.card}"`)}</g>`;
+  const tray = `x="${24 - width / 2}" y="${24 - height / 2}" width="${width}" height="${height}" rx="8"`;
   return [
-    `<path d="${outline}" stroke="${colors.text}" stroke-width="${selected ? 5.5 : 3.5}" opacity="${selected ? 1 : 0.18}"/>`,
-    `<path d="${outline}" fill="${fill}" stroke="${edge}" stroke-width="2"/>`,
-    sign && `<g transform="translate(${21.5 - text.length * 3} 24)">${sign}</g>`,
-    label(text, sign ? 32.5 : 26, shape === 'low' ? 26 : 24.5, text.length > 2 ? 14 : 17, ink),
+    `<rect ${tray} fill="${colors.card}" stroke="${ink}" stroke-width="1.2"/>`,
+    ...rows.flatMap((count, row) =>
+      Array.from({ length: count }, (_, at) => smallPin(centred(at, count), centred(row, rows.length))),
+    ),
   ].join('');
+}
+
+const FLAG = [
+  line('M24 45V6', colors.card, 6),
+  `<path d="M24 5h20l-5 8l5 8H24z" fill="${colors.action}" stroke="${colors.card}" stroke-width="2"/>`,
+  line('M24 45V6', colors.text, 3),
+].join('');
+
+function drawRider(fill: string): string {
+  return (
+    disc(16, 16, 16, `fill="${fill}" opacity="0.2"`) +
+    disc(16, 16, 8, `fill="${fill}" stroke="${colors.card}" stroke-width="3"`)
+  );
+}
+
+function drawing(look: MarkerLook): string {
+  if (look.shape === 'pin') return drawPin(look.state, look.text, look.isSelected);
+  if (look.shape === 'cluster') return drawCluster(look.size, look.hasUsable);
+  if (look.shape === 'place') return FLAG;
+  return drawRider(look.shape === 'rider' ? colors.rider : colors.secondary);
 }
 
 export function drawMarkers(): void {
@@ -51,7 +93,7 @@ export function drawMarkers(): void {
   mkdirSync(FOLDER, { recursive: true });
   const entries = everyLook().map((look) => {
     const name = imageName(look);
-    const { width, height } = imageBox({ ...look, selected: false });
+    const { width, height } = imageBox(look.shape === 'pin' ? { ...look, isSelected: false } : look);
     for (const [suffix, density] of Object.entries(DENSITIES)) {
       writeFileSync(
         `${FOLDER}/${name}${suffix}.png`,

@@ -1,12 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { colors, radii, shadows, space } from '../styles/theme';
+import { colors, radii, shadows, sizes, space } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touch } from './Touch';
-
-const NARROW_PHONE = 360;
 
 interface Props {
   label: string;
@@ -16,7 +14,7 @@ interface Props {
 }
 
 export const Chip = memo(function Chip({ label, icon, checked, onChange }: Props): ReactNode {
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const isNarrow = useWindowDimensions().width < sizes.narrowPhone;
   const ink = checked ? 'onAction' : 'label';
   return (
     <Touch role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)}>
@@ -30,6 +28,29 @@ export const Chip = memo(function Chip({ label, icon, checked, onChange }: Props
   );
 });
 
+/** A choice that stands until it is tapped away. */
+export function RemovableChip({
+  label,
+  spoken,
+  onRemove,
+}: {
+  label: string;
+  spoken: string;
+  onRemove(): void;
+}): ReactNode {
+  return (
+    <Touch aria-label={spoken} onPress={onRemove}>
+      <Row style={[styles.chip, styles.checked]}>
+        <Icon name="flag" size={16} color="onAction" />
+        <Text bold size="small" color="onAction" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.choice}>
+          {label}
+        </Text>
+        <Icon name="close" size={18} color="onAction" />
+      </Row>
+    </Touch>
+  );
+}
+
 const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
@@ -41,5 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.card,
   },
+  choice: { maxWidth: 170 },
   checked: { borderColor: colors.action, backgroundColor: colors.action },
 });

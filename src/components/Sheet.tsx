@@ -21,12 +21,24 @@ export interface SheetFrame {
 
 interface Props extends SheetFrame {
   title: string;
+  /** An icon button beside Close. */
+  action?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Rises over the screen without blocking it. */
-export function Sheet({ title, height, tallest, expanded, onExpand, onClose, footer, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  height,
+  tallest,
+  expanded,
+  onExpand,
+  onClose,
+  action,
+  footer,
+  children,
+}: Props): ReactNode {
   const { t } = useText();
   const duration = useReducedMotion() ? 0 : SLIDE_MS;
   const [shown] = useState(() => new Animated.Value(0));
@@ -70,15 +82,18 @@ export function Sheet({ title, height, tallest, expanded, onExpand, onClose, foo
           <Text
             bold
             size="title"
-            numberOfLines={expanded ? 3 : 2}
+            numberOfLines={expanded ? 4 : 2}
             maxFontSizeMultiplier={1.3}
             selectable={false}
-            style={styles.title}
+            style={{ marginRight: (action ? 2 : 1) * sizes.target - space.page }}
           >
             {title}
           </Text>
         </Pressable>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
+        <View style={styles.buttons}>
+          {action}
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
       </View>
       <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
         {children}
@@ -103,8 +118,7 @@ const styles = StyleSheet.create({
   head: { paddingBottom: space.tight },
   grip: { minHeight: sizes.target, gap: space.gap, paddingTop: space.gap, paddingHorizontal: space.card },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.inputBorder },
-  title: { marginRight: sizes.target - space.wideGap },
-  close: { position: 'absolute', top: space.gap, right: space.gap },
+  buttons: { position: 'absolute', top: space.gap, right: space.gap, flexDirection: 'row' },
   content: { gap: space.gap, paddingHorizontal: space.card, paddingBottom: space.wideGap },
   footer: {
     gap: space.tight,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { chargeWanted } from '../store/slices/finderSlice';
+import { filtersSet } from '../store/slices/finderSlice';
 import type { StackRoutes, TabRoutes } from '../types/routes';
 import { useUiDispatch } from './useStore';
 
@@ -28,8 +28,8 @@ export function useAppNavigation(): AppNavigation {
       toTab: (screen) => toTabs({ screen }),
       toStation: (stationId) => toTabs({ screen: 'Stations', params: { stationId } }),
       toChargedStations() {
-        dispatch(chargeWanted());
-        toTabs({ screen: 'Stations' });
+        dispatch(filtersSet({ charged: true }));
+        toTabs({ screen: 'Stations', params: { nearRider: true } });
       },
       finishAt(name, params) {
         toTabs({ screen: 'Home' });

@@ -1,7 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useText } from '../i18n/useText';
 import { onForeground } from '../services/connectionService';
-import { locate, locationState, type LocationState } from '../services/locationService';
+import { locate, locationState, turnOnLocation, type LocationState } from '../services/locationService';
+import { showToast } from '../services/toastService';
+import { useAction } from './useAction';
 import { useObservable } from './useObservable';
 
 const RENEW_MS = 20_000;
@@ -20,5 +23,19 @@ export function useLocationState(ask: 'never' | 'once'): LocationState {
       };
     }, [ask]),
   );
+  return useKnownLocation();
+}
+
+export function useKnownLocation(): LocationState {
   return useObservable(locationState);
+}
+
+/** For a rider who asks for their position. `request` settles when a fresh fix has come, or will not. */
+export function useLocationRequest(): { isLocating: boolean; request(): Promise<void> } {
+  const { t } = useText();
+  const { busy, run } = useAction();
+  async function ask(): Promise<void> {
+    if (!(await turnOnLocation())) showToast('error', t('stations.allowLocation'));
+  }
+  return { isLocating: busy, request: () => run(ask) };
 }

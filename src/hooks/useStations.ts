@@ -1,9 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { nearest, type Point } from '../../domain/geo';
+import type { Landmark } from '../../domain/places/landmark';
 import { whyUnusable } from '../../domain/stations/availability';
 import { stockOf, type Station } from '../../domain/stations/station';
 import { online } from '../services/connectionService';
+import type { LocationState } from '../services/locationService';
+import { runAfter } from '../services/scheduling';
 import { followStation, refreshStations, stationNetwork } from '../services/stationService';
 import type { StationNetwork } from '../types/stations';
 import type { Surroundings } from '../types/surroundings';
@@ -30,15 +33,7 @@ export function useLiveStation(id: string | undefined): { isGone: boolean } {
   useFocusEffect(
     useCallback(() => {
       if (id === undefined) return undefined;
-      let stop: (() => void) | undefined;
-      const timer = setTimeout(
-        () => (stop = followStation(id, (isListed) => setGoneId(isListed ? null : id))),
-        SETTLE_MS,
-      );
-      return () => {
-        clearTimeout(timer);
-        stop?.();
-      };
+      return runAfter(SETTLE_MS, () => followStation(id, (isListed) => setGoneId(isListed ? null : id)));
     }, [id]),
   );
   return { isGone: id === goneId };
@@ -55,9 +50,15 @@ export function useNearestUsable(from: Point | null, { position, now }: Surround
   return usable;
 }
 
-export function useSurroundings(position: Point | null): Surroundings {
+export function useSurroundings(
+  { position, outdatedFixAt }: LocationState,
+  place: Landmark | null = null,
+): Surroundings {
   const now = useNow();
-  const live = useObservable(online);
+  const isLive = useObservable(online);
   const rangeKm = useBattery().value?.estRangeKm ?? null;
-  return useMemo(() => ({ position, rangeKm, now, live }), [position, rangeKm, now, live]);
+  return useMemo(
+    () => ({ position, outdatedFixAt, place, rangeKm, now, isLive }),
+    [position, outdatedFixAt, place, rangeKm, now, isLive],
+  );
 }

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useBackgroundWork } from '../hooks/useBackgroundWork';
+import { useStarSync } from '../hooks/useStars';
 import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { ProfileScreen } from '../screens/Profile';
@@ -19,6 +21,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 /** What goes on whichever screen is open. */
 function Background(): null {
   useBackgroundWork();
+  useStarSync();
   return null;
 }
 
@@ -27,6 +30,8 @@ export function Tabs(): ReactNode {
     <>
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
+        // Android makes its map anew, and can lose the markers, each time the tab leaves the window.
+        detachInactiveScreens={Platform.OS !== 'android'}
         screenOptions={{ headerShown: false }}
         screenLayout={guardScreen}
       >

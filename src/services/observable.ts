@@ -19,22 +19,3 @@ export function observable<Value>(value: Value): Observable<Value> & { set(next:
     },
   };
 }
-
-/** Starts the work each time the value turns truthy, and stops it when the value turns falsy. */
-export function runWhile(condition: Observable<unknown>, start: () => () => void): () => void {
-  let stop: (() => void) | undefined;
-  function halt(): void {
-    stop?.();
-    stop = undefined;
-  }
-  function follow(): void {
-    if (condition.get()) stop ??= start();
-    else halt();
-  }
-  const unsubscribe = condition.subscribe(follow);
-  follow();
-  return () => {
-    unsubscribe();
-    halt();
-  };
-}

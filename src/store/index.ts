@@ -7,8 +7,9 @@ import { riderLeft } from './riderLeft';
 import { draftSlice } from './slices/draftSlice';
 import { finderSlice } from './slices/finderSlice';
 import { settingsSlice } from './slices/settingsSlice';
+import { starsSlice } from './slices/starsSlice';
 
-const reducer = combineSlices(settingsSlice, finderSlice, draftSlice);
+const reducer = combineSlices(settingsSlice, finderSlice, draftSlice, starsSlice);
 
 export const store = configureStore({
   reducer: persistReducer<ReturnType<typeof reducer>>(uiStateStorage, reducer),

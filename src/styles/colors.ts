@@ -20,6 +20,7 @@ export const colors = {
   error: '#DC2626',
   errorTint: '#FFF7F7',
   rider: '#2563EB',
+  muted: '#838B98',
   scrim: 'rgba(17, 24, 39, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.06)',
   raisedShadow: 'rgba(0, 0, 0, 0.1)',

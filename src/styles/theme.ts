@@ -18,6 +18,9 @@ export const fontSizes = { caption: 12, small: 14, body: 16, title: 18, headline
 /** Thai stacks marks above and below the line; phones clip them in anything tighter. */
 export const LINE_HEIGHT = 1.6;
 
+/** For text over the map, which would cover it at the largest sizes. The list and the sheet say the same in full. */
+export const COMPACT_TEXT = { maxFontSizeMultiplier: 1.3 } as const;
+
 export const radii = { small: 8, control: 12, card: 16, sheet: 20, tabBar: 30, round: 999 } as const;
 
 export const space = {
@@ -29,7 +32,7 @@ export const space = {
   card: Math.min(20, Math.round(moderateScale(20, 2))),
 } as const;
 
-export const sizes = { target: 48, field: 52, header: 60, phoneColumn: 480, tallPhone: 700 } as const;
+export const sizes = { target: 48, field: 52, header: 60, narrowPhone: 360, phoneColumn: 480, tallPhone: 700 } as const;
 export const PRESSED_OPACITY = 0.7;
 
 export const shadows = {

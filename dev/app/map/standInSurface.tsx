@@ -11,7 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../../src/components/map/camera';
-import type { CanvasProps, MapSurface, MarkerProps } from '../../../src/components/map/surface';
+import { LAYERS, type CanvasProps, type MapSurface, type MarkerProps } from '../../../src/components/map/surface';
 import { useText } from '../../../src/i18n/useText';
 import { BaseMap, WATER } from './BaseMap';
 
@@ -34,6 +34,7 @@ function Canvas({ target, animated, frame, covered, children, ...events }: Canva
     events.onSettled({ center: { lat, lng }, zoom: shown.getZoom() });
   });
   const tell = useEffectEvent((event: 'onGesture' | 'onPress' | 'onLoaded') => events[event]());
+  const pressLong = useEffectEvent(({ lat, lng }: Leaflet.LatLng) => events.onLongPress({ lat, lng }));
   const open = useEffectEvent((created: Leaflet.Map) => show(created, target));
 
   useEffect(() => {
@@ -48,8 +49,14 @@ function Canvas({ target, animated, frame, covered, children, ...events }: Canva
       trackResize: false,
     });
     open(created);
-    created.on({ moveend: () => report(created), click: () => tell('onPress') });
-    Leaflet.DomEvent.on(element.current, 'pointerdown wheel keydown', () => tell('onGesture'));
+    created.on({
+      moveend: () => report(created),
+      click: () => tell('onPress'),
+      dragstart: () => tell('onGesture'),
+      // Browsers report a long press as a request for the context menu.
+      contextmenu: ({ latlng }) => pressLong(latlng),
+    });
+    Leaflet.DomEvent.on(element.current, 'wheel keydown dblclick touchmove', () => tell('onGesture'));
     created.whenReady(() => setMap(created));
     tell('onLoaded');
     return () => void created.remove();
@@ -86,7 +93,10 @@ function Marker({ lat, lng, image, width, height, anchorY, layer, label, onPress
       Leaflet.icon({ iconUrl: uri, iconSize: [width, height], iconAnchor: [width / 2, height * anchorY] }),
     );
   }, [marker, uri, width, height, anchorY]);
-  useLayoutEffect(() => void marker.setLatLng([lat, lng]).setZIndexOffset(layer * 1000), [marker, lat, lng, layer]);
+  useLayoutEffect(
+    () => void marker.setLatLng([lat, lng]).setZIndexOffset(LAYERS[layer].zIndex * 1000),
+    [marker, lat, lng, layer],
+  );
   useLayoutEffect(() => {
     if (map)
       marker

@@ -1,12 +1,11 @@
 import { memo, use, type ReactNode } from 'react';
 import type { Point } from '../../../domain/geo';
-import { isOpenAt } from '../../../domain/hours';
-import { placeName, type Station, type Stock } from '../../../domain/stations/station';
+import { placeName, type Station } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
 import { describeCount } from '../stations/describe';
 import { markerImages } from './markerImages';
-import { clusterLook, imageBox, imageName, pinLook, RIDER_LOOK, type MarkerLook } from './pins';
-import { LAYERS, MapSurfaceContext, type MarkerProps } from './surface';
+import { clusterLook, imageBox, imageName, pinLook, type MarkerLook, type PinFacts } from './pins';
+import { MapSurfaceContext, type Layer, type MarkerProps } from './surface';
 
 function Drawn({
   look,
@@ -17,27 +16,28 @@ function Drawn({
   return surface && image !== undefined && <surface.Marker image={image} {...imageBox(look)} {...rest} />;
 }
 
-interface PinProps {
+interface PinProps extends Omit<PinFacts, 'isSelected'> {
   station: Station;
-  stock: Stock;
-  now: number;
-  selected: boolean;
+  layer: Layer;
   onSelect(station: Station): void;
 }
 
-export const StationPin = memo(function StationPin({ station, stock, now, selected, onSelect }: PinProps): ReactNode {
+export const StationPin = memo(function StationPin({ station, layer, onSelect, ...facts }: PinProps): ReactNode {
   const { t, format } = useText();
-  const { charged } = stock;
-  const closed = isOpenAt(station.hours, now) === false;
+  const { charged, obstacle, isCountOld } = facts;
+  const isSaidByCount = obstacle === null || obstacle === 'empty' || obstacle === 'unknownStock';
+  const words = [
+    placeName(station, format.language),
+    describeCount(charged, t),
+    isSaidByCount ? isCountOld && t('common.stale') : t(`stations.obstacle.${obstacle}`),
+  ];
   return (
     <Drawn
-      look={pinLook(charged, closed, selected)}
+      look={pinLook({ ...facts, isSelected: layer === 'selected' })}
       lat={station.lat}
       lng={station.lng}
-      layer={selected ? LAYERS.selected : LAYERS.pin}
-      label={[placeName(station, format.language), describeCount(charged, t), closed && t('stations.closed')]
-        .filter(Boolean)
-        .join(', ')}
+      layer={layer}
+      label={words.filter(Boolean).join(', ')}
       onPress={() => onSelect(station)}
     />
   );
@@ -46,28 +46,31 @@ export const StationPin = memo(function StationPin({ station, stock, now, select
 interface ClusterProps extends Point {
   groupKey: string;
   size: number;
+  hasUsable: boolean;
   onOpen(groupKey: string): void;
 }
 
-export const ClusterMarker = memo(function ClusterMarker({
-  groupKey,
-  size,
-  onOpen,
-  ...point
-}: ClusterProps): ReactNode {
+export const ClusterMarker = memo(function ClusterMarker(props: ClusterProps): ReactNode {
+  const { groupKey, size, hasUsable, onOpen, ...point } = props;
   const { t } = useText();
   return (
     <Drawn
-      look={clusterLook(size)}
+      look={clusterLook(size, hasUsable)}
       {...point}
-      layer={LAYERS.cluster}
-      label={t('stations.cluster', { size })}
+      layer="network"
+      label={t(hasUsable ? 'stations.cluster' : 'stations.unusableCluster', { size })}
       onPress={() => onOpen(groupKey)}
     />
   );
 });
 
-export function RiderDot(position: Point): ReactNode {
+export const RiderDot = memo(function RiderDot({ isOutdated, ...point }: Point & { isOutdated: boolean }): ReactNode {
   const { t } = useText();
-  return <Drawn look={RIDER_LOOK} {...position} layer={LAYERS.rider} label={t('stations.youAreHere')} />;
-}
+  const label = t(isOutdated ? 'stations.youWereHere' : 'stations.youAreHere');
+  return <Drawn look={{ shape: isOutdated ? 'riderOutdated' : 'rider' }} {...point} layer="rider" label={label} />;
+});
+
+export const PlaceFlag = memo(function PlaceFlag(point: Point): ReactNode {
+  const { t } = useText();
+  return <Drawn look={{ shape: 'place' }} {...point} layer="place" label={t('places.marker')} />;
+});

@@ -1,39 +1,78 @@
-import { stockLevel, type StockLevel } from '../../../domain/stations/availability';
+import { stockLevel, type Obstacle } from '../../../domain/stations/availability';
 
 // Markers are bundled images, because Android clips and drops markers that are made of views.
 const HIGHEST_COUNT = 12;
-const CLUSTER_STEPS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 15, 20, 30, 50, 100, 200, 500, 1000];
+const CLUSTER_SIZES = [2, 3, 4];
 
+export type PinState = 'stocked' | 'low' | 'old' | 'empty' | 'closed' | 'outOfService' | 'unknown';
+
+/** A number on a marker is always batteries, so a cluster shows its stations as small pins. */
 export type MarkerLook =
-  | { shape: StockLevel | 'closed'; text: string; selected: boolean }
-  | { shape: 'cluster' | 'rider'; text: string; selected?: false };
+  | { shape: 'pin'; state: PinState; text: string; isSelected: boolean }
+  | { shape: 'cluster'; size: number; hasUsable: boolean }
+  | { shape: 'place' | 'rider' | 'riderOutdated' };
 
-export function pinLook(charged: number | null, closed: boolean, selected: boolean): MarkerLook {
-  const text = charged !== null && charged > HIGHEST_COUNT ? `${HIGHEST_COUNT}+` : String(charged ?? '?');
-  return { shape: closed ? 'closed' : stockLevel(charged), text, selected };
+const UNUSABLE_STATES: Record<Obstacle, [state: PinState, text: string]> = {
+  outOfService: ['outOfService', ''],
+  closed: ['closed', ''],
+  closesFirst: ['closed', ''],
+  silent: ['unknown', '?'],
+  unknownStock: ['unknown', '?'],
+  empty: ['empty', '0'],
+};
+
+export interface PinFacts {
+  charged: number | null;
+  obstacle: Obstacle | null;
+  isCountOld: boolean;
+  isSelected: boolean;
 }
 
-export function clusterLook(size: number): MarkerLook {
-  const step = Math.max(...CLUSTER_STEPS.filter((candidate) => candidate <= size));
-  return { shape: 'cluster', text: step < 10 ? String(step) : `${step}+` };
+export function pinLook({ charged, obstacle, isCountOld, isSelected }: PinFacts): MarkerLook {
+  const count = charged ?? 0;
+  const text = count > HIGHEST_COUNT ? `${HIGHEST_COUNT}+` : String(count);
+  if (isCountOld && (obstacle === null || obstacle === 'empty'))
+    return { shape: 'pin', state: 'old', text, isSelected };
+  if (obstacle === null) return { shape: 'pin', state: stockLevel(charged), text, isSelected };
+  const [state, sign] = UNUSABLE_STATES[obstacle];
+  return { shape: 'pin', state, text: sign, isSelected };
 }
 
-export const RIDER_LOOK: MarkerLook = { shape: 'rider', text: '' };
+export function clusterLook(size: number, hasUsable: boolean): MarkerLook {
+  return { shape: 'cluster', size: Math.max(...CLUSTER_SIZES.filter((step) => step <= size)), hasUsable };
+}
 
-export function imageName({ shape, text, selected }: MarkerLook): string {
-  return [shape, text.replace('+', 'plus').replace('?', ''), selected && 'selected'].filter(Boolean).join('_');
+export function imageName(look: MarkerLook): string {
+  if (look.shape === 'cluster') return `cluster_${look.size}_${look.hasUsable ? 'usable' : 'unusable'}`;
+  if (look.shape !== 'pin') return look.shape;
+  const count = look.text.replace('+', 'plus').replace('?', '');
+  return [look.state, count, look.isSelected && 'selected'].filter(Boolean).join('_');
 }
 
 /** The image's size in points, and how far down it the marked spot lies. */
-export function imageBox({ shape, selected }: MarkerLook): { width: number; height: number; anchorY: number } {
-  if (shape === 'cluster' || shape === 'rider') return { width: 52, height: 52, anchorY: 0.5 };
-  return selected ? { width: 72, height: 66, anchorY: 1 } : { width: 52, height: 48, anchorY: 1 };
+export function imageBox(look: MarkerLook): { width: number; height: number; anchorY: number } {
+  if (look.shape === 'pin' && look.isSelected) return { width: 64, height: 64, anchorY: 1 };
+  if (look.shape === 'pin' || look.shape === 'place') return { width: 48, height: 48, anchorY: 1 };
+  if (look.shape === 'cluster') return { width: 48, height: 48, anchorY: 0.5 };
+  // The rider's dot lies on top, so it is kept small enough to tap a pin beside it.
+  return { width: 32, height: 32, anchorY: 0.5 };
 }
 
+/** Each image once. */
 export function everyLook(): MarkerLook[] {
-  const counts = [null, ...Array.from({ length: HIGHEST_COUNT + 2 }, (_, count) => count)];
-  const pins = counts.flatMap((count) =>
-    [false, true].flatMap((closed) => [false, true].map((selected) => pinLook(count, closed, selected))),
+  const both = [false, true];
+  const counts = Array.from({ length: HIGHEST_COUNT + 2 }, (_, charged) => ({ charged, obstacle: null }));
+  const obstacles = (Object.keys(UNUSABLE_STATES) as Obstacle[]).map((obstacle) => ({ charged: 0, obstacle }));
+  const pins = [...counts, ...obstacles].flatMap((facts) =>
+    both.flatMap((isCountOld) => both.map((isSelected) => pinLook({ ...facts, isCountOld, isSelected }))),
   );
-  return [...pins, ...CLUSTER_STEPS.map(clusterLook), RIDER_LOOK];
+  const clusters = CLUSTER_SIZES.flatMap((size) => both.map((hasUsable) => clusterLook(size, hasUsable)));
+  const looks: MarkerLook[] = [
+    ...pins,
+    ...clusters,
+    { shape: 'place' },
+    { shape: 'rider' },
+    { shape: 'riderOutdated' },
+  ];
+  return [...new Map(looks.map((look) => [imageName(look), look])).values()];
 }

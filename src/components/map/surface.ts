@@ -3,9 +3,17 @@ import type { ImageRequireSource } from 'react-native';
 import type { Point } from '../../../domain/geo';
 import type { Camera, Frame } from './camera';
 
-export const LAYERS = { rider: 0, cluster: 1, pin: 2, selected: 3 };
-// Pins and clusters. The selected pin and the rider's dot make it 150 markers.
-export const MAX_GROUPS = 148;
+/** From the bottom up, with how many markers each may hold: 150 in all. */
+export const LAYERS = {
+  network: { zIndex: 0, capacity: 122 },
+  /** The stations on the cards, and starred ones. */
+  featured: { zIndex: 1, capacity: 25 },
+  place: { zIndex: 2, capacity: 1 },
+  selected: { zIndex: 3, capacity: 1 },
+  rider: { zIndex: 4, capacity: 1 },
+};
+
+export type Layer = keyof typeof LAYERS;
 
 export interface CanvasProps {
   /** The canvas starts here, and goes to each new object. */
@@ -17,6 +25,7 @@ export interface CanvasProps {
   onSettled(camera: Camera): void;
   onGesture(): void;
   onPress(): void;
+  onLongPress(point: Point): void;
   onLoaded(): void;
   children: ReactNode;
 }
@@ -26,7 +35,7 @@ export interface MarkerProps extends Point {
   width: number;
   height: number;
   anchorY: number;
-  layer: number;
+  layer: Layer;
   label: string;
   onPress?(): void;
 }

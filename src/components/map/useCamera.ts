@@ -1,26 +1,31 @@
 import { useCallback, useState } from 'react';
-import { firstCamera, nextCamera, type Camera, type Scene } from './camera';
+import { aimedCamera, nextCamera, type Scene } from './aim';
+import type { Camera } from './camera';
 
 interface CameraControl {
   /** Where the surface is asked to go. */
   target: Camera;
-  /** Where it last came to rest. */
-  settled: Camera;
+  /** Where it last came to rest, or is on its way to. */
+  camera: Camera;
   moveTo(camera: Camera): void;
   onSettled(camera: Camera): void;
-  onHandled(): void;
+  onHeld(): void;
 }
 
 export function useCamera(scene: Scene): CameraControl {
-  const [target, moveTo] = useState(() => firstCamera(scene));
-  const [settled, onSettled] = useState(target);
-  const [handled, setHandled] = useState(false);
+  const [target, setTarget] = useState(() => aimedCamera(scene));
+  const [camera, onSettled] = useState(target);
+  const [isHeld, setHeld] = useState(scene.selected !== null);
   const [before, setBefore] = useState(scene);
+  function moveTo(next: Camera): void {
+    setTarget(next);
+    onSettled(next);
+  }
   if (scene !== before) {
     setBefore(scene);
-    if (scene.selected || scene.aim !== before.aim) setHandled(scene.selected !== null);
-    const next = nextCamera(before, scene, settled, handled);
+    if (scene.selected || scene.aim !== before.aim) setHeld(scene.selected !== null);
+    const next = nextCamera(before, scene, camera, isHeld);
     if (next) moveTo(next);
   }
-  return { target, settled, moveTo, onSettled, onHandled: useCallback(() => setHandled(true), []) };
+  return { target, camera, moveTo, onSettled, onHeld: useCallback(() => setHeld(true), []) };
 }

@@ -10,10 +10,12 @@ interface Props extends TextProps {
   fromMatch?: boolean;
 }
 
-export function Highlighted({ text, ranges, fromMatch, ...rest }: Props): ReactNode {
+/** Its children come before the text. */
+export function Highlighted({ text, ranges, fromMatch, children, ...rest }: Props): ReactNode {
   const from = fromMatch ? text.lastIndexOf(' ', ranges[0]?.[0] ?? 0) + 1 : 0;
   return (
     <Text {...rest}>
+      {children}
       {from > 0 && '…'}
       {ranges.flatMap(([start, end], index) => [
         text.slice(ranges[index - 1]?.[1] ?? from, start),

@@ -1,33 +1,31 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SearchResult } from '../../../domain/search';
-import { areaOf } from '../../../domain/stations/area';
-import { stationAddress, placeName, type Station, type Stock } from '../../../domain/stations/station';
+import type { Highlight } from '../../../domain/search/highlight';
+import { placeName, type Station, type Stock } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
-import { colors, radii, space } from '../../styles/theme';
+import { colors, space } from '../../styles/theme';
 import type { Surroundings } from '../../types/surroundings';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
-import { describeTrip, OPENING_COLORS, RANGE_TONES } from './describe';
+import { describeDistance, describeRide, describeWarning } from './describe';
+import { describeArea } from './describePlace';
+import { stationFacts } from './facts';
 import { Highlighted } from './Highlighted';
 import { StockTile } from './StockTile';
-import { useStationFacts } from './useStationFacts';
-
-type Highlight = SearchResult['highlight'];
 
 interface Props {
   station: Station;
   stock: Stock;
   surroundings: Surroundings;
   highlight?: Highlight;
-  closeMatch?: boolean;
+  isCloseMatch?: boolean;
   onPress(station: Station): void;
 }
 
 const noHighlight: Highlight = () => [];
 
 /** The area, unless the match lies in a text that the row would otherwise not show. */
-function secondLine(
+function lastLine(
   station: Station,
   area: string,
   nameMatches: boolean,
@@ -41,51 +39,42 @@ function secondLine(
   return { text: area, ranges: [] };
 }
 
-export const StationRow = memo(function StationRow({
-  station,
-  stock,
-  surroundings,
-  highlight = noHighlight,
-  closeMatch,
-  onPress,
-}: Props): ReactNode {
+export const StationRow = memo(function StationRow(props: Props): ReactNode {
+  const { station, stock, surroundings, highlight = noHighlight, isCloseMatch, onPress } = props;
   const { t, format } = useText();
-  const { charged, opening, km, range, doubtful } = useStationFacts(station, stock, surroundings);
+  const facts = stationFacts(station, stock, surroundings);
+  const { charged, obstacle, isCountOld } = facts;
   const name = placeName(station, format.language);
   const nameRanges = highlight(name);
-  const area = areaOf(stationAddress(station, format.language));
-  const below = secondLine(station, area, nameRanges.length > 0, highlight);
+  const area = describeArea(station, t, format);
+  const below = lastLine(station, area, nameRanges.length > 0, highlight);
+  const warning = describeWarning(facts, t);
+  const trip = [describeDistance(facts, surroundings, t, format), describeRide(facts, surroundings, t, format)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
-    <Touch testID="station-row" onPress={() => onPress(station)} style={styles.row}>
+    <Touch testID="station-row" onPress={() => onPress(station)} style={[styles.row, obstacle && styles.dimmed]}>
       <View style={styles.words}>
-        <Highlighted testID="station-name" bold numberOfLines={2} text={name} ranges={nameRanges} />
-        {below.text !== '' && (
-          <Highlighted size="small" color="secondary" numberOfLines={1} fromMatch={below.text !== area} {...below} />
-        )}
-        <Text size="small" color="label">
-          <Text bold size="small" color={OPENING_COLORS[opening.state]}>
-            {t(`stations.${opening.state}`)}
-          </Text>
-          {km !== null && ` · ${describeTrip(km, t, format)}`}
-        </Text>
-        {range && (
-          <Text bold size="caption" color={RANGE_TONES[range]}>
-            {t(`stations.range.${range}`)}
+        <Highlighted
+          testID="station-name"
+          bold={!obstacle}
+          color={obstacle ? 'secondary' : 'text'}
+          numberOfLines={2}
+          text={name}
+          ranges={nameRanges}
+        />
+        {trip !== '' && (
+          <Text size="small" color={obstacle ? 'secondary' : 'label'}>
+            {trip}
           </Text>
         )}
-        {closeMatch && (
-          <Text size="caption" color="secondary">
-            {t('stations.closeMatch')}
-          </Text>
-        )}
-        {doubtful && (
-          <Text size="caption" color="warning">
-            {t('stations.staleCount')}
-          </Text>
-        )}
+        <Highlighted size="caption" color="secondary" numberOfLines={1} fromMatch={below.text !== area} {...below}>
+          {warning && <Text bold size="caption" color={warning.color}>{`${warning.text} · `}</Text>}
+          {isCloseMatch && `${t('stations.closeMatch')} · `}
+        </Highlighted>
       </View>
-      <StockTile charged={charged} closed={opening.state === 'closed'} />
+      <StockTile charged={charged} obstacle={obstacle} isCountOld={isCountOld} />
     </Touch>
   );
 });
@@ -95,13 +84,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.wideGap,
-    marginBottom: space.gap,
-    padding: space.wideGap,
-    paddingLeft: space.page,
-    borderRadius: radii.control,
-    borderWidth: 1,
+    paddingHorizontal: space.page,
+    paddingVertical: space.tight + 1,
+    borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  dimmed: { backgroundColor: colors.page },
   words: { flex: 1 },
 });

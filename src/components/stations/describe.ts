@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
-import { rideMinutes } from '../../../domain/geo';
 import type { Opening } from '../../../domain/hours';
+import { stockLevel } from '../../../domain/stations/availability';
 import type { Format } from '../../i18n/format';
-import type { ColorName } from '../../styles/theme';
+import type { ColorName, Tone } from '../../styles/theme';
+import type { Surroundings } from '../../types/surroundings';
+import type { CountFacts, StationFacts } from './facts';
 
 export const OPENING_COLORS: Record<Opening['state'], ColorName> = {
   open: 'good',
@@ -17,6 +19,10 @@ export function describeCount(charged: number | null, t: TFunction): string {
   return charged === 0 ? t('stations.noneCharged') : t('stations.charged', { count: charged });
 }
 
+function describeClosed(opening: Opening, t: TFunction): string {
+  return t('isTemporary' in opening && opening.isTemporary ? 'stations.temporarilyClosed' : 'stations.obstacle.closed');
+}
+
 export function describeOpening(opening: Opening, now: number, t: TFunction, format: Format): string {
   if (opening.state === 'unknown') return t('stations.unknown');
   if (opening.state === 'open') {
@@ -25,13 +31,45 @@ export function describeOpening(opening: Opening, now: number, t: TFunction, for
       : t('stations.openUntil', { time: format.upcoming(opening.closesAt, now) });
   }
   return opening.opensAt === null
-    ? t('stations.closed')
+    ? describeClosed(opening, t)
     : t('stations.closedUntil', { time: format.upcoming(opening.opensAt, now) });
 }
 
-export function describeTrip(straightKm: number, t: TFunction, format: Format): string {
-  return t('stations.trip', {
-    distance: format.distance(straightKm),
-    duration: format.duration(rideMinutes(straightKm)),
-  });
+export function countTone({ charged, obstacle, isCountOld }: CountFacts): Tone {
+  if (isCountOld) return 'neutral';
+  if (obstacle) return obstacle === 'empty' ? 'error' : 'neutral';
+  return stockLevel(charged) === 'low' ? 'warning' : 'good';
+}
+
+/** The one thing to know before riding there, unless the count says it already. */
+export function describeWarning(facts: StationFacts, t: TFunction): { text: string; color: ColorName } | null {
+  const { obstacle, opening, range } = facts;
+  if (obstacle === 'empty' || obstacle === 'unknownStock') return null;
+  if (obstacle === 'closed') return { text: describeClosed(opening, t), color: 'error' };
+  if (obstacle)
+    return { text: t(`stations.obstacle.${obstacle}`), color: obstacle === 'outOfService' ? 'error' : 'warning' };
+  return range && { text: t(`stations.shortRange.${range}`), color: RANGE_TONES[range] };
+}
+
+/** From the chosen place if there is one, and otherwise from the rider. */
+export function describeDistance(
+  { km, placeKm }: StationFacts,
+  { outdatedFixAt }: Surroundings,
+  t: TFunction,
+  format: Format,
+): string {
+  if (placeKm !== null) return `${format.distance(placeKm)} ${t('stations.fromThere')}`;
+  if (km === null) return '';
+  return outdatedFixAt === null ? format.distance(km) : `${format.distance(km)} ${t('stations.fromLastFix')}`;
+}
+
+/** Always the rider's own ride. */
+export function describeRide(
+  { minutes }: StationFacts,
+  { place, outdatedFixAt }: Surroundings,
+  t: TFunction,
+  format: Format,
+): string {
+  if (minutes === null || outdatedFixAt !== null) return '';
+  return `~${format.duration(minutes)}${place ? ` ${t('stations.fromYou')}` : ''}`;
 }

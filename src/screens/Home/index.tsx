@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
+import { isRiding } from '../../../domain/rentals/timing';
 import { Motion } from '../../components/Motion';
 import { useOpenRental } from '../../hooks/useRecords';
-import { LowBatteryBanner } from '../Battery/LowBatteryBanner';
 import { Page } from '../shared/Page';
+import { Announcements } from './sections/Announcements';
 import { Co2Tile } from './sections/Co2Tile';
 import { NearestStation } from './sections/NearestStation';
 import { RentalCard } from './sections/RentalCard';
+import { RidingPanel } from './sections/RidingPanel';
 
 export function HomeScreen(): ReactNode {
-  // A new stage of the rental starts at the top, where its next step is.
-  const stage = useOpenRental().value?.state;
+  const rental = useOpenRental().value;
   return (
-    <Page key={stage} root>
-      <LowBatteryBanner />
+    // A new stage of the rental starts at the top, where its next step is.
+    <Page key={rental?.state} root>
+      {isRiding(rental) && <RidingPanel />}
+      <Announcements />
       <Motion effect="fadeUp">
         <RentalCard />
       </Motion>
-      <NearestStation />
+      {!isRiding(rental) && <NearestStation />}
       <Co2Tile />
     </Page>
   );

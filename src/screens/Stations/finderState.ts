@@ -1,60 +1,89 @@
-import type { Station } from '../../../domain/stations/station';
-import type { Aim } from '../../components/map/camera';
+import type { PlaceChoice } from '../../../domain/places/finder';
+import type { Landmark } from '../../../domain/places/landmark';
+import type { Aim } from '../../components/map/aim';
+
+/** What lies over the map or the list. */
+export type Panel =
+  | { kind: 'none' | 'search' }
+  | { kind: 'station'; id: string; isExpanded: boolean }
+  | { kind: 'sameSpot'; ids: string[]; isExpanded: boolean };
 
 export interface FinderState {
   query: string;
-  /** The search is open, and the results cover the map. */
-  typing: boolean;
-  selectedId: string | undefined;
-  /** Stations at one spot, to choose from. */
-  sameSpot: readonly Station[] | null;
-  expanded: boolean;
+  /** Stations are listed from here in place of the rider. */
+  place: Landmark | null;
+  panel: Panel;
   aim: Aim;
 }
 
 export type FinderEvent =
-  | { type: 'focused' | 'closed' | 'located' }
+  | { type: 'searchOpened' | 'closed' | 'placeCleared' | 'riderWanted' | 'reset' }
   | { type: 'typed'; query: string }
-  | { type: 'submitted' | 'sameSpot'; stations: readonly Station[] }
-  | { type: 'chose' | 'pinned'; station: Station }
-  | { type: 'linked'; id: string | undefined }
-  | { type: 'expanded'; expanded: boolean };
+  | { type: 'placeChosen'; choice: PlaceChoice }
+  | { type: 'pannedTo'; place: Landmark }
+  | { type: 'stationChosen' | 'pinTapped' | 'linked'; id: string }
+  | { type: 'sameSpotTapped'; ids: string[] }
+  | { type: 'expanded'; isExpanded: boolean };
 
-const NOTHING_OPEN = { typing: false, selectedId: undefined, sameSpot: null, expanded: false };
+export type Send = (event: FinderEvent) => void;
 
-export function initialFinder(selectedId: string | undefined): FinderState {
-  return { ...NOTHING_OPEN, query: '', selectedId, aim: { at: 'opening' } };
+export type Mode = 'map' | 'list' | 'search' | 'sheetOverMap' | 'sheetOverList';
+
+const NO_PANEL: Panel = { kind: 'none' };
+const sheetOf = (id: string): Panel => ({ kind: 'station', id, isExpanded: false });
+
+export function initialFinder(stationId?: string): FinderState {
+  if (stationId === undefined) return { query: '', place: null, panel: NO_PANEL, aim: { at: 'origin' } };
+  return { query: '', place: null, panel: sheetOf(stationId), aim: { at: 'selected' } };
 }
 
-export function canGoBack({ typing, selectedId, sameSpot }: FinderState): boolean {
-  return typing || selectedId !== undefined || sameSpot !== null;
+export function modeOf({ kind }: Panel, view: 'map' | 'list', hasMap: boolean): Mode {
+  if (kind === 'search') return 'search';
+  if (kind === 'none') return hasMap ? view : 'list';
+  return hasMap ? 'sheetOverMap' : 'sheetOverList';
+}
+
+export function showsMap(mode: Mode): boolean {
+  return mode === 'map' || mode === 'sheetOverMap';
+}
+
+export function selectedIdOf(panel: Panel): string | undefined {
+  return panel.kind === 'station' ? panel.id : undefined;
+}
+
+function aimedAtResults(state: FinderState): FinderState {
+  return { ...state, aim: { at: state.query.trim() && !state.place ? 'results' : 'origin' } };
 }
 
 export function finderReducer(state: FinderState, event: FinderEvent): FinderState {
-  const closed = { ...state, ...NOTHING_OPEN };
+  const { panel } = state;
   switch (event.type) {
-    case 'focused':
-      return { ...closed, typing: true };
+    case 'searchOpened':
+      return panel.kind === 'search' ? state : { ...state, panel: { kind: 'search' } };
     case 'typed':
-      return { ...state, query: event.query };
-    case 'submitted': {
-      if (state.query.trim() === '') return closed;
-      const selectedId = event.stations.length === 1 ? event.stations[0]?.id : undefined;
-      return { ...closed, selectedId, aim: { at: 'results', bestFirst: event.stations } };
-    }
-    case 'chose':
-      return { ...closed, selectedId: event.station.id, aim: { at: 'results', bestFirst: [event.station] } };
-    case 'pinned':
-      return { ...closed, selectedId: event.station.id };
+      // The map is aimed now, so that it shows the results however the search is left.
+      return aimedAtResults({ ...state, query: event.query });
+    case 'placeChosen':
+      return aimedAtResults({ ...state, query: event.choice.words, place: event.choice.place, panel: NO_PANEL });
+    case 'pannedTo':
+      return { ...state, place: event.place };
+    case 'placeCleared':
+      return aimedAtResults({ ...state, place: null });
+    case 'riderWanted':
+      return { ...state, place: null, aim: { at: 'origin' } };
+    case 'stationChosen':
+      return { ...state, panel: sheetOf(event.id), aim: { at: 'selected' } };
+    case 'pinTapped':
+      return { ...state, panel: sheetOf(event.id) };
+    case 'sameSpotTapped':
+      return { ...state, panel: { kind: 'sameSpot', ids: event.ids, isExpanded: false } };
+    case 'expanded':
+      return 'isExpanded' in panel ? { ...state, panel: { ...panel, isExpanded: event.isExpanded } } : state;
+    case 'closed':
+      return panel.kind === 'none' ? state : { ...state, panel: NO_PANEL };
     case 'linked':
       return initialFinder(event.id);
-    case 'sameSpot':
-      return { ...closed, sameSpot: event.stations, aim: { at: 'results', bestFirst: event.stations } };
-    case 'expanded':
-      return { ...state, expanded: event.expanded };
-    case 'located':
-      return { ...closed, aim: { at: 'rider' } };
-    case 'closed':
-      return closed;
+    case 'reset':
+      return initialFinder();
   }
 }

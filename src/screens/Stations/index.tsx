@@ -1,155 +1,109 @@
 import { use, useMemo, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Station } from '../../../domain/stations/station';
-import { tidyTyped } from '../../../domain/typed-text';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { MapSurfaceContext } from '../../components/map/surface';
-import { Notice } from '../../components/Notice';
-import type { SheetFrame } from '../../components/Sheet';
-import { useLatestCallback } from '../../components/useLatestCallback';
-import { useLiveStation, useStationNetwork, useSurroundings } from '../../hooks/useStations';
-import { useUiDispatch, useUiState } from '../../hooks/useStore';
+import { Pending } from '../../components/Pending';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useLocationState } from '../../hooks/useLocationState';
-import { searchUsed } from '../../store/slices/finderSlice';
+import { useStationNetwork, useStationRefresh, useSurroundings } from '../../hooks/useStations';
+import { useUiState } from '../../hooks/useStore';
+import { useText } from '../../i18n/useText';
 import { colors, shadows, space } from '../../styles/theme';
 import type { TabProps } from '../../types/routes';
-import { useAdvice } from './hooks/useAdvice';
+import { modeOf, selectedIdOf, showsMap } from './finderState';
+import { useBackPress } from './hooks/useBackPress';
 import { useFinder } from './hooks/useFinder';
+import { useFinderLayout } from './hooks/useFinderLayout';
 import { useResults } from './hooks/useResults';
-import { useSortOrigin } from './hooks/useSortOrigin';
-import { finderLayout } from './layout';
+import { useReturnToRider } from './hooks/useReturnToRider';
+import { useSearchActions } from './hooks/useSearchActions';
 import { FilterChips } from './sections/FilterChips';
-import { FirstLoad } from './sections/FirstLoad';
-import { MapPane, type MapStatus } from './sections/MapPane';
-import { RecentSearches } from './sections/RecentSearches';
-import { ResultList } from './sections/ResultList';
-import { SameSpotSheet } from './sections/SameSpotSheet';
+import { ListPane } from './sections/ListPane';
+import type { MapStatus } from './sections/MapLoader';
+import { MapNotice } from './sections/MapNotice';
+import { MapPane } from './sections/MapPane';
 import { SearchField } from './sections/SearchField';
-import { StationSheet } from './sections/StationSheet';
-import { THUMB_BAR_HEIGHT, ThumbBar } from './sections/ThumbBar';
-
-const NO_STATIONS: Station[] = [];
+import { FinderSheet } from './sheet/FinderSheet';
 
 export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
-  const dispatch = useUiDispatch();
+  const { t } = useText();
   const filters = useUiState((state) => state.finder.filters);
   const view = useUiState((state) => state.finder.view);
   const [finder, send] = useFinder(screen);
-  const { stations, stock } = useStationNetwork();
-  const { position, status: location } = useLocationState('once');
-  const surroundings = useSurroundings(position);
-  const query = tidyTyped(finder.query);
-  const results = useResults(
-    stations ?? NO_STATIONS,
-    query && finder.query,
-    filters,
-    useSortOrigin(position),
-    surroundings.now,
-  );
-  const selected = useMemo(
-    () => stations?.find(({ id }) => id === finder.selectedId) ?? null,
-    [stations, finder.selectedId],
-  );
+  const { query, place, panel } = finder;
+  const { stations, progress } = useStationNetwork();
+  const { refresh } = useStationRefresh();
+  const surroundings = useSurroundings(useLocationState('once'), place);
+  const results = useResults(finder, filters, surroundings.position, surroundings.now);
+  const selectedId = selectedIdOf(panel);
+  const selected = useMemo(() => stations?.find(({ id }) => id === selectedId) ?? null, [stations, selectedId]);
 
   const surface = use(MapSurfaceContext);
-  const [map, setMap] = useState<MapStatus>(surface ? 'fine' : 'unavailable');
-  const hasMap = map !== 'unavailable';
-  const hasSheet = selected !== null || finder.sameSpot !== null;
-  const keepsList = finder.typing || !hasMap || view === 'list';
-  const inList = keepsList && !(hasMap && hasSheet);
+  const [mapStatus, setMapStatus] = useState<MapStatus>('fine');
+  const hasMap = surface !== null && mapStatus !== 'unavailable';
+  const mode = modeOf(panel, view, hasMap);
+  const { layout, frame, statusBar, onLayout } = useFinderLayout(mode);
+  // A rider who keeps to the list never pays for loading the map.
+  const [wasMapShown, setMapShown] = useState(showsMap(mode));
+  if (!wasMapShown && showsMap(mode)) setMapShown(true);
 
-  const stationGone = useLiveStation(finder.selectedId).isGone;
-  const advice = useAdvice({ results, location, map, live: surroundings.live, stationGone, inList }, send);
+  const { chooseStation, choosePlace, submit, goBack } = useSearchActions(finder, results, send);
+  useBackPress(panel.kind === 'none' ? null : goBack);
+  useReturnToRider(finder, selected, surroundings.position, send);
 
-  const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const statusBar = useSafeAreaInsets().top;
-  const openSheet = finder.expanded ? 'expanded' : 'low';
-  const layout = finderLayout(size?.height ?? 0, statusBar, hasSheet ? openSheet : 'none');
-  const frame: SheetFrame = {
-    height: layout.sheetHeight,
-    tallest: layout.tallestSheet,
-    expanded: finder.expanded,
-    onExpand: (expanded) => send({ type: 'expanded', expanded }),
-    onClose: () => send({ type: 'closed' }),
-  };
-
-  const rememberSearch = (): unknown =>
-    query && results.matchCount > 0 && dispatch(searchUsed(results.found?.reading ?? query));
-  const choose = useLatestCallback((station: Station) => {
-    rememberSearch();
-    send({ type: 'chose', station });
-  });
-  function submit(): void {
-    rememberSearch();
-    send({ type: 'submitted', stations: results.shown });
-  }
-  function goToRider(): void {
-    send({ type: 'located' });
-    advice.askForLocation();
-  }
-
+  const shared = { mode, results, surroundings, send };
   return (
-    <View
-      style={styles.screen}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)}
-    >
-      {surface && hasMap && stations && size && (
+    <View style={styles.screen} onLayout={onLayout}>
+      {stations && hasMap && wasMapShown && (
         <MapPane
+          {...shared}
           surface={surface}
-          width={size.width}
-          height={size.height}
-          top={layout.top}
-          bottom={layout.sheetHeight || THUMB_BAR_HEIGHT}
-          stations={results.shown}
-          stock={stock}
+          frame={frame}
+          finder={finder}
+          filters={filters}
           selected={selected}
-          aim={finder.aim}
-          surroundings={surroundings}
-          covered={inList}
-          send={send}
-          onStatus={setMap}
+          onStatus={setMapStatus}
         />
       )}
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, inList && styles.opaque, { paddingTop: statusBar + space.gap }]}
+        style={[styles.overlay, !showsMap(mode) && styles.opaque, { paddingTop: statusBar + space.gap }]}
       >
-        {layout.showsSearch && (
-          <SearchField query={finder.query} typing={finder.typing} overMap={!inList} send={send} onSubmit={submit} />
+        {layout.showsSearch && <SearchField query={query} mode={mode} send={send} onSubmit={submit} onBack={goBack} />}
+        {layout.showsChips && <FilterChips place={place} send={send} />}
+        {progress !== null && surroundings.isLive && (
+          <ProgressBar label={t('stations.loading')} share={progress} style={styles.floating} />
         )}
-        {layout.showsChips && <FilterChips />}
-        {!stations && <FirstLoad failed={!surroundings.live} />}
-        {stations && !inList && !hasSheet && advice.notices[0] && (
-          <Notice {...advice.notices[0]} style={styles.mapNotice} />
-        )}
-        {stations && keepsList && (
-          <View style={inList ? styles.screen : styles.away}>
-            <ResultList
-              results={results}
-              request={JSON.stringify([query, filters])}
-              surroundings={surroundings}
-              whenEmpty={advice.whenEmpty}
-              onChoose={choose}
-            >
-              {finder.typing && !query && (
-                <RecentSearches onPick={(recent) => send({ type: 'typed', query: recent })} />
-              )}
-              {advice.notices.map((notice) => (
-                <Notice key={notice.message} {...notice} />
-              ))}
-            </ResultList>
+        {!stations && (
+          <View style={styles.pending}>
+            <Pending failed={!surroundings.isLive} onRetry={refresh} />
           </View>
         )}
+        {stations && mode === 'map' && (
+          <MapNotice
+            results={results}
+            surroundings={surroundings}
+            isMapSlow={mapStatus === 'slow'}
+            style={styles.floating}
+          />
+        )}
+        {stations && (view === 'list' || !showsMap(mode)) && (
+          <ListPane
+            {...shared}
+            request={JSON.stringify([query, place, filters])}
+            hasMap={hasMap}
+            onChoose={chooseStation}
+            onChoosePlace={choosePlace}
+          />
+        )}
       </KeyboardAvoidingView>
-      {stations && hasMap && !hasSheet && !finder.typing && (
-        <ThumbBar inList={inList} count={results.shown.length} onLocate={goToRider} />
-      )}
-      {size && selected && (
-        <StationSheet station={selected} surroundings={surroundings} frame={frame} onChoose={choose} />
-      )}
-      {finder.sameSpot && (
-        <SameSpotSheet stations={finder.sameSpot} surroundings={surroundings} frame={frame} onChoose={choose} />
-      )}
+      <FinderSheet
+        panel={panel}
+        selected={selected}
+        layout={layout}
+        surroundings={surroundings}
+        send={send}
+        onChoose={chooseStation}
+      />
     </View>
   );
 }
@@ -158,6 +112,11 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   opaque: { backgroundColor: colors.page, pointerEvents: 'auto' },
-  away: { display: 'none' },
-  mapNotice: { marginHorizontal: space.page, backgroundColor: colors.card, ...shadows.floating },
+  pending: { flex: 1, padding: space.page },
+  floating: {
+    marginHorizontal: space.page,
+    marginBottom: space.tight,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
 });

@@ -1,28 +1,38 @@
-import { sizes, space } from '../../styles/theme';
+import { COMPACT_TEXT, sizes, space } from '../../styles/theme';
 
-const LOW_SHEET_HEIGHT = 400;
+const LOW_SHEET_HEIGHT = 330;
 // The selected pin, standing on the middle of what is left of the map.
-const ROOM_FOR_PIN = 136;
+const ROOM_FOR_PIN = 100;
+/** The cards, and the buttons above them. */
+const FOOT_HEIGHT = 176;
+const FOOT_TEXT_HEIGHT = 80;
 
-interface Layout {
-  sheetHeight: number;
-  tallestSheet: number;
+export interface Layout {
+  lowSheetHeight: number;
+  fullSheetHeight: number;
   showsSearch: boolean;
   showsChips: boolean;
-  /** How much of the map's top is covered. */
+  /** How much of the map is covered. */
   top: number;
+  bottom: number;
 }
 
-/** On a small phone the chips, and then the search field, give way so that the pin stays in view above the sheet. */
-export function finderLayout(height: number, statusBar: number, sheet: 'none' | 'low' | 'expanded'): Layout {
-  const tallestSheet = Math.round(Math.min(height * 0.8, height - statusBar - ROOM_FOR_PIN));
-  const sheetHeight = { none: 0, low: Math.round(Math.min(LOW_SHEET_HEIGHT, height * 0.58)), expanded: tallestSheet }[
-    sheet
-  ];
+/** On a small phone the chips, and then the search field, give way so that the pin stays in view above a sheet. */
+export function finderLayout(height: number, statusBar: number, fontScale: number, hasSheet: boolean): Layout {
+  const textScale = Math.min(Math.max(1, fontScale), COMPACT_TEXT.maxFontSizeMultiplier);
+  const fullSheetHeight = height - statusBar;
+  const lowSheetHeight = Math.round(Math.min(LOW_SHEET_HEIGHT * textScale, fullSheetHeight - ROOM_FOR_PIN));
   const belowSearch = statusBar + space.gap + sizes.field;
   const belowChips = belowSearch + sizes.target;
-  const top =
-    [belowChips, belowSearch].find((edge) => sheet === 'none' || height - sheetHeight - edge >= ROOM_FOR_PIN) ??
-    statusBar;
-  return { sheetHeight, tallestSheet, top, showsSearch: top >= belowSearch, showsChips: top >= belowChips };
+  const leavesRoom = (edge: number): boolean => !hasSheet || height - lowSheetHeight - edge >= ROOM_FOR_PIN;
+  const top = [belowChips, belowSearch].find(leavesRoom) ?? statusBar;
+  const bottom = hasSheet ? lowSheetHeight : Math.round(FOOT_HEIGHT + FOOT_TEXT_HEIGHT * (textScale - 1));
+  return {
+    lowSheetHeight,
+    fullSheetHeight,
+    top,
+    bottom,
+    showsSearch: top >= belowSearch,
+    showsChips: top >= belowChips,
+  };
 }

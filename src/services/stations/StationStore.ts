@@ -29,7 +29,7 @@ function isSameStock(a: Stock, b: Stock): boolean {
 
 /** The network as the rider sees it: the pack, under any newer reading of a single station. */
 export class StationStore {
-  readonly network = observable<StationNetwork>({ stations: null, stock: new Map(), progress: null });
+  readonly network = observable<StationNetwork>({ stations: null, stock: new Map(), progress: 0 });
 
   private pack: PackState<Station> = { head: null, parts: new Map() };
   private packedPlaces = new Map<string, Station>();

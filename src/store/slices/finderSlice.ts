@@ -8,11 +8,9 @@ interface FinderState {
   filters: Filters;
   view: 'map' | 'list';
   recentSearches: string[];
-  /** Each rise sends the finder back to the rider and the nearest stations. */
-  restarts: number;
 }
 
-const initialState: FinderState = { filters: NO_FILTERS, view: 'map', recentSearches: [], restarts: 0 };
+const initialState: FinderState = { filters: NO_FILTERS, view: 'map', recentSearches: [] };
 
 export const finderSlice = createSlice({
   name: 'finder',
@@ -20,10 +18,6 @@ export const finderSlice = createSlice({
   reducers: {
     filtersSet(state, { payload }: PayloadAction<Partial<Filters>>) {
       Object.assign(state.filters, payload);
-    },
-    chargeWanted(state) {
-      state.filters.charged = true;
-      state.restarts++;
     },
     viewChosen(state, { payload }: PayloadAction<FinderState['view']>) {
       state.view = payload;
@@ -39,4 +33,4 @@ export const finderSlice = createSlice({
   extraReducers: (builder) => builder.addCase(riderLeft, () => initialState),
 });
 
-export const { filtersSet, chargeWanted, viewChosen, searchUsed, recentSearchesCleared } = finderSlice.actions;
+export const { filtersSet, viewChosen, searchUsed, recentSearchesCleared } = finderSlice.actions;

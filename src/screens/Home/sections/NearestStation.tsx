@@ -1,46 +1,41 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { stockOf } from '../../../../domain/stations/station';
 import { Card } from '../../../components/Card';
-import { Heading } from '../../../components/Heading';
 import { MenuRow } from '../../../components/MenuRow';
-import { StationRow } from '../../../components/stations/StationRow';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useNearestUsable, useStationNetwork, useSurroundings } from '../../../hooks/useStations';
-import { useLocationState } from '../../../hooks/useLocationState';
+import { useBestStation } from '../../../hooks/useBestStation';
+import { useStationNetwork } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
-import { space } from '../../../styles/theme';
+import { AnswerCard } from '../../shared/AnswerCard';
 
 export function NearestStation(): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
-  // Stations asks for the permission, where its use is plain to see.
-  const surroundings = useSurroundings(useLocationState('never').position);
-  const [station] = useNearestUsable(surroundings.position, surroundings, 1);
-  const { stock } = useStationNetwork();
-  if (!station) {
+  const { station, surroundings } = useBestStation();
+  const { stock, progress } = useStationNetwork();
+  if (station) {
     return (
-      <Card compact>
-        <MenuRow
-          icon="map-outline"
-          title={t('stations.browse')}
-          hint={t('stations.browseHint')}
-          onPress={() => go.toTab('Stations')}
-        />
-      </Card>
-    );
-  }
-  return (
-    <View style={styles.section}>
-      <Heading>{t('stations.nearest')}</Heading>
-      <StationRow
+      <AnswerCard
         station={station}
         stock={stockOf(stock, station)}
         surroundings={surroundings}
+        title={t('stations.nearest')}
+        isNearest
         onPress={({ id }) => go.toStation(id)}
       />
-    </View>
+    );
+  }
+  const isNoneUsable = surroundings.position !== null && progress === null;
+  return (
+    <Card compact>
+      <MenuRow
+        icon="map-outline"
+        title={t('stations.browse')}
+        hint={t(isNoneUsable ? 'stations.noneUsable' : 'stations.browseHint')}
+        onPress={() => go.toTab('Stations')}
+      />
+      {progress !== null && surroundings.isLive && <ProgressBar label={t('stations.loading')} share={progress} />}
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: space.gap, marginBottom: -space.gap } });

@@ -1,36 +1,39 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useReducer, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { useEffect, useEffectEvent, useReducer } from 'react';
+import { Keyboard } from 'react-native';
 import { useLatestCallback } from '../../../components/useLatestCallback';
-import { useUiState } from '../../../hooks/useStore';
 import type { TabProps } from '../../../types/routes';
-import { canGoBack, finderReducer, initialFinder, type FinderEvent, type FinderState } from '../finderState';
-import { useLinkedStation } from './useLinkedStation';
+import {
+  finderReducer,
+  initialFinder,
+  selectedIdOf,
+  type FinderEvent,
+  type FinderState,
+  type Send,
+} from '../finderState';
 
-export function useFinder(screen: TabProps<'Stations'>): [FinderState, (event: FinderEvent) => void] {
-  const [state, dispatch] = useReducer(finderReducer, screen.route.params?.stationId, initialFinder);
+/** The finder's state, kept in step with the route's `stations/<id>` whichever changes first. */
+export function useFinder({ route, navigation }: TabProps<'Stations'>): [FinderState, Send] {
+  const { stationId: linkedId, nearRider } = route.params ?? {};
+  const [state, dispatch] = useReducer(finderReducer, linkedId, initialFinder);
   const send = useLatestCallback((event: FinderEvent) => {
-    if (state.typing && !finderReducer(state, event).typing) Keyboard.dismiss();
+    if (state.panel.kind === 'search' && finderReducer(state, event).panel.kind !== 'search') Keyboard.dismiss();
     dispatch(event);
   });
-  useLinkedStation(screen, state.selectedId, send);
 
-  const restarts = useUiState(({ finder }) => finder.restarts);
-  const [restartsAtMount] = useState(restarts);
+  const selectedId = selectedIdOf(state.panel);
+  const followLink = useEffectEvent((id: string | undefined) => {
+    if (id !== selectedId) send(id === undefined ? { type: 'closed' } : { type: 'linked', id });
+  });
+  const updateLink = useEffectEvent((id: string | undefined) => {
+    if (id !== linkedId) navigation.setParams({ stationId: id });
+  });
+  useEffect(() => followLink(linkedId), [linkedId]);
+  useEffect(() => updateLink(selectedId), [selectedId]);
+
   useEffect(() => {
-    if (restarts !== restartsAtMount) send({ type: 'linked', id: undefined });
-  }, [restarts, restartsAtMount, send]);
-
-  const catchesBack = canGoBack(state);
-  useFocusEffect(
-    useCallback(() => {
-      if (!catchesBack || process.env.EXPO_OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        send({ type: 'closed' });
-        return true;
-      });
-      return () => subscription.remove();
-    }, [catchesBack, send]),
-  );
+    if (!nearRider) return;
+    send({ type: 'reset' });
+    navigation.setParams({ nearRider: undefined });
+  }, [nearRider, navigation, send]);
   return [state, send];
 }

@@ -1,60 +1,81 @@
-import { useEffect, useMemo } from 'react';
-import { nearestFirst, type Point } from '../../../../domain/geo';
-import { buildStationIndex, type SearchResult, type StationIndex } from '../../../../domain/search';
+import { useMemo } from 'react';
+import { distanceKm, type Point } from '../../../../domain/geo';
+import type { SearchResult } from '../../../../domain/places/finder';
+import type { Landmark } from '../../../../domain/places/landmark';
+import type { Highlight } from '../../../../domain/search/highlight';
+import type { StationList } from '../../../../domain/search/station-list';
 import { stationFilter, type Filters } from '../../../../domain/stations/filters';
-import { byName } from '../../../../domain/stations/order';
-import type { Station } from '../../../../domain/stations/station';
+import { filteredList, unsearchedList } from '../../../../domain/stations/lists';
+import { tidyTyped } from '../../../../domain/typed-text';
+import { useSearcher } from '../../../hooks/useSearcher';
 import { useStationNetwork } from '../../../hooks/useStations';
 import { useText } from '../../../i18n/useText';
-
-const INDEX_AFTER_MS = 400;
+import type { FinderState } from '../finderState';
 
 export interface Results {
   /** Null without a query. */
   found: SearchResult | null;
-  closeIds: ReadonlySet<string>;
-  /** How many match the query, before the filters. */
+  /** The stations that match and pass the filters. */
+  list: StationList;
+  /** How many match, before the filters. */
   matchCount: number;
-  shown: readonly Station[];
+  /** The chosen place, if no station is there. */
+  emptyPlace: Landmark | null;
+  highlight: Highlight | undefined;
+  order: 'distance' | 'name' | 'match';
+  /** More may yet be found. */
+  isIndexing: boolean;
 }
 
-const indexes = new WeakMap<readonly Station[], StationIndex>();
+const AT_A_SPOT_KM = 5;
+const AREA_KINDS = ['province', 'district', 'subdistrict'];
 
-function indexOf(stations: readonly Station[]): StationIndex {
-  const index = indexes.get(stations) ?? buildStationIndex(stations);
-  indexes.set(stations, index);
-  return index;
+function hasNoStation(place: Landmark, near: StationList): boolean {
+  const [first] = near.first(1);
+  if (!first) return false;
+  return AREA_KINDS.includes(place.kind) ? first.isOutside : distanceKm(place, first.station) > AT_A_SPOT_KM;
 }
 
 export function useResults(
-  stations: readonly Station[],
-  query: string,
+  { query, place, panel }: FinderState,
   filters: Filters,
-  origin: Point | null,
+  rider: Point | null,
   now: number,
 ): Results {
   const { language } = useText().format;
-  const { stock } = useStationNetwork();
+  const { stations, stock } = useStationNetwork();
+  const words = tidyTyped(query) && query;
+  const searcher = useSearcher(words !== '' || place !== null);
+  // New words may name another place, so the chosen one only ranks them until the search is left.
+  const listedFrom = panel.kind === 'search' && words ? null : place;
 
-  // After the first paint, and before the first keystroke.
-  useEffect(() => {
-    const timer = setTimeout(() => indexOf(stations), INDEX_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [stations]);
-
-  const ordered = useMemo(
-    () => (origin ? nearestFirst(stations, origin) : byName(stations, language)),
-    [stations, origin, language],
+  const unsearched = useMemo(() => unsearchedList(stations ?? [], rider, language), [stations, rider, language]);
+  const found = useMemo(
+    () => (words && searcher?.search(words, place ?? rider)) || null,
+    [searcher, words, place, rider],
   );
-  const found = useMemo(() => (query ? indexOf(stations).search(query, origin) : null), [stations, query, origin]);
+  const near = useMemo(() => listedFrom && searcher?.near({ place: listedFrom, words }), [searcher, listedFrom, words]);
+  const searched = near ?? found?.stations;
+  const matches = searched ?? unsearched;
 
-  return useMemo(() => {
-    const matches = found?.hits.map((hit) => hit.station) ?? ordered;
-    return {
+  const isFiltered = filters.charged || filters.openNow;
+  const keep = useMemo(
+    () => (isFiltered ? stationFilter(filters, stock, now) : null),
+    [isFiltered, filters, stock, now],
+  );
+  const isIndexing = searcher?.isIndexing ?? false;
+  const unsearchedOrder = place || rider ? 'distance' : 'name';
+  const order = found && !near ? 'match' : unsearchedOrder;
+  return useMemo(
+    () => ({
       found,
-      closeIds: new Set(found?.hits.filter((hit) => hit.close).map((hit) => hit.station.id)),
-      matchCount: matches.length,
-      shown: matches.filter(stationFilter(filters, stock, now)),
-    };
-  }, [found, ordered, filters, stock, now]);
+      list: keep ? filteredList(matches, keep) : matches,
+      matchCount: matches.count,
+      emptyPlace: listedFrom && hasNoStation(listedFrom, matches) ? listedFrom : null,
+      highlight: searched?.highlight,
+      order,
+      isIndexing,
+    }),
+    [found, listedFrom, matches, searched, keep, order, isIndexing],
+  );
 }

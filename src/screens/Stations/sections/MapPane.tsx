@@ -1,47 +1,104 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Point } from '../../../../domain/geo';
+import { placeAt } from '../../../../domain/places/landmark';
+import type { Filters } from '../../../../domain/stations/filters';
 import type { Station } from '../../../../domain/stations/station';
-import { ErrorBoundary } from '../../../components/ErrorBoundary';
-import { StationMap, type StationMapProps } from '../../../components/map/StationMap';
-import type { FinderEvent } from '../finderState';
+import type { Frame } from '../../../components/map/camera';
+import type { MapSurface } from '../../../components/map/surface';
+import { useLatestCallback } from '../../../components/useLatestCallback';
+import { useStarredIds } from '../../../hooks/useStars';
+import { useStationNetwork } from '../../../hooks/useStations';
+import type { Surroundings } from '../../../types/surroundings';
+import { showsMap, type FinderState, type Mode, type Send } from '../finderState';
+import { useAnswers } from '../hooks/useAnswers';
+import { usePannedCentre } from '../hooks/usePannedCentre';
+import type { Results } from '../hooks/useResults';
+import { AnswerPager } from './AnswerPager';
+import { MapButtons } from './MapButtons';
+import { MapLoader, type MapStatus } from './MapLoader';
+import { NoAnswer } from './NoAnswer';
 
-// Google's map may never say that its tiles have loaded.
-const SLOW_AFTER_MS = 10_000;
-
-export type MapStatus = 'fine' | 'slow' | 'unavailable';
-
-interface Props extends Omit<StationMapProps, `on${string}`> {
-  send(event: FinderEvent): void;
+interface Props {
+  surface: MapSurface;
+  mode: Mode;
+  frame: Frame;
+  finder: FinderState;
+  filters: Filters;
+  results: Results;
+  selected: Station | null;
+  surroundings: Surroundings;
+  send: Send;
   onStatus(status: MapStatus): void;
 }
 
-export function MapPane({ send, onStatus, ...map }: Props): ReactNode {
-  // A rider who keeps to the list never pays for loading the map.
-  const [wanted, setWanted] = useState(false);
-  if (!wanted && !map.covered) setWanted(true);
+function Pane(props: Props): ReactNode {
+  const { surface, mode, frame, finder, filters, results, selected, surroundings, send, onStatus } = props;
+  const { aim, query } = finder;
+  const { list, order, found } = results;
+  const origin = surroundings.place ?? surroundings.position;
+  const request = useMemo(() => ({ aim, filters }), [aim, filters]);
+  // In name order no station is a better answer than another.
+  const answers = useAnswers(order === 'name' ? null : list, surroundings, request);
+  const stations = useMemo(() => list.all(), [list]);
+  const scene = useMemo(
+    () => ({ aim, frame, origin, answers: answers.stations, page: answers.page, selected, stations }),
+    [aim, frame, origin, answers.stations, answers.page, selected, stations],
+  );
 
-  const [loaded, setLoaded] = useState(false);
-  useEffect(() => {
-    if (!wanted || loaded) return undefined;
-    const timer = setTimeout(() => onStatus('slow'), SLOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [wanted, loaded, onStatus]);
-
-  const onLoaded = useCallback(() => {
-    setLoaded(true);
-    onStatus('fine');
-  }, [onStatus]);
-  const onSelect = useCallback((station: Station) => send({ type: 'pinned', station }), [send]);
-  const onSameSpot = useCallback((stations: Station[]) => send({ type: 'sameSpot', stations }), [send]);
-  const onPress = useCallback(() => send({ type: 'closed' }), [send]);
+  const { pannedCentre, ...panEvents } = usePannedCentre(scene);
+  const listFromHere = useLatestCallback(() => {
+    const centre = pannedCentre();
+    if (centre) send({ type: 'pannedTo', place: placeAt(centre) });
+  });
+  const dropFlag = useLatestCallback((point: Point) =>
+    send({ type: 'placeChosen', choice: { place: placeAt(point), words: query } }),
+  );
+  const select = useCallback(({ id }: Station) => send({ type: 'pinTapped', id }), [send]);
+  const offer = useCallback(
+    (here: Station[]) => send({ type: 'sameSpotTapped', ids: here.map(({ id }) => id) }),
+    [send],
+  );
+  const close = useCallback(() => send({ type: 'closed' }), [send]);
 
   return (
-    <View testID="map" aria-hidden={map.covered} style={StyleSheet.absoluteFill}>
-      <ErrorBoundary onError={() => onStatus('unavailable')}>
-        {wanted && (
-          <StationMap {...map} onSelect={onSelect} onSameSpot={onSameSpot} onPress={onPress} onLoaded={onLoaded} />
-        )}
-      </ErrorBoundary>
-    </View>
+    <>
+      <MapLoader
+        surface={surface}
+        scene={scene}
+        stock={useStationNetwork().stock}
+        starredIds={useStarredIds()}
+        surroundings={surroundings}
+        covered={!showsMap(mode)}
+        onSelect={select}
+        onSameSpot={offer}
+        onPress={close}
+        onLongPress={dropFlag}
+        onStatus={onStatus}
+        {...panEvents}
+      />
+      {mode === 'map' && (
+        <View style={styles.foot}>
+          <MapButtons count={list.count} send={send} onOpenList={listFromHere} />
+          {answers.stations.length === 0 && <NoAnswer results={results} />}
+          {answers.stations.length > 0 && (
+            <AnswerPager
+              answers={answers}
+              surroundings={surroundings}
+              isSearched={found !== null}
+              width={frame.width}
+              onChoose={select}
+            />
+          )}
+        </View>
+      )}
+    </>
   );
 }
+
+/** The map with its cards. While the list covers it, it rests, so typing and filtering never wait for clustering. */
+export const MapPane = memo(Pane, (before, after) => !showsMap(before.mode) && !showsMap(after.mode));
+
+const styles = StyleSheet.create({
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

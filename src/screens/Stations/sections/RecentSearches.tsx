@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -8,6 +8,7 @@ import { Touch } from '../../../components/Touch';
 import { useUiDispatch, useUiState } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
 import { recentSearchesCleared } from '../../../store/slices/finderSlice';
+import { space } from '../../../styles/theme';
 
 export function RecentSearches({ onPick }: { onPick(query: string): void }): ReactNode {
   const { t } = useText();
@@ -15,7 +16,7 @@ export function RecentSearches({ onPick }: { onPick(query: string): void }): Rea
   const searches = useUiState((state) => state.finder.recentSearches);
   if (searches.length === 0) return null;
   return (
-    <View>
+    <View style={styles.searches}>
       <Row>
         <Text bold fill size="small" color="label">
           {t('stations.recent')}
@@ -35,3 +36,5 @@ export function RecentSearches({ onPick }: { onPick(query: string): void }): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({ searches: { paddingHorizontal: space.page } });

@@ -3,25 +3,27 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { useText } from '../../../i18n/useText';
-import { colors, radii, shadows, sizes, space, typing as typedText } from '../../../styles/theme';
-import type { FinderEvent } from '../finderState';
+import { colors, radii, shadows, sizes, space, typing } from '../../../styles/theme';
+import { showsMap, type Mode, type Send } from '../finderState';
 
-const LONGEST_QUERY = 200;
+// Room for a pasted delivery note or map link.
+const MAX_QUERY_LENGTH = 2000;
 
 interface Props {
   query: string;
-  typing: boolean;
-  overMap: boolean;
-  send(event: FinderEvent): void;
+  mode: Mode;
+  send: Send;
   onSubmit(): void;
+  onBack(): void;
 }
 
-export function SearchField({ query, typing, overMap, send, onSubmit }: Props): ReactNode {
+export function SearchField({ query, mode, send, onSubmit, onBack }: Props): ReactNode {
   const { t } = useText();
+  const isTyping = mode === 'search';
   return (
-    <View style={[styles.field, overMap && styles.floating, typing && styles.focused]}>
-      {typing ? (
-        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => send({ type: 'closed' })} />
+    <View style={[styles.field, showsMap(mode) && styles.floating, isTyping && styles.focused]}>
+      {isTyping ? (
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
       ) : (
         <View style={styles.magnifier}>
           <Icon name="search-outline" size={20} color="secondary" />
@@ -33,14 +35,14 @@ export function SearchField({ query, typing, overMap, send, onSubmit }: Props): 
         placeholder={t('stations.search')}
         placeholderTextColor={colors.secondaryOnInset}
         value={query}
-        maxLength={LONGEST_QUERY}
+        maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={1.4}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={typedText}
-        onFocus={() => send({ type: 'focused' })}
+        style={typing}
+        onFocus={() => send({ type: 'searchOpened' })}
         onChangeText={(text) => send({ type: 'typed', query: text })}
         onSubmitEditing={onSubmit}
       />

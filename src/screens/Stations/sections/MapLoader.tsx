@@ -1,0 +1,47 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from '../../../components/ErrorBoundary';
+import { StationMap, type StationMapProps } from '../../../components/map/StationMap';
+
+// Google's map may never say that its tiles have loaded.
+const SLOW_AFTER_MS = 10_000;
+
+export type MapStatus = 'fine' | 'slow' | 'unavailable';
+
+interface Props extends Omit<StationMapProps, 'onLoaded'> {
+  onStatus(status: MapStatus): void;
+}
+
+/** Loads the map, and reports one that is slow or fails. */
+export function MapLoader({ onStatus, ...map }: Props): ReactNode {
+  // The cards are the answer, so they are painted before the map starts to load.
+  const [isStarted, setStarted] = useState(false);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setStarted(true))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+
+  const [isLoaded, setLoaded] = useState(false);
+  useEffect(() => {
+    if (isLoaded) return undefined;
+    const timer = setTimeout(() => onStatus('slow'), SLOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isLoaded, onStatus]);
+  const onLoaded = useCallback(() => {
+    setLoaded(true);
+    onStatus('fine');
+  }, [onStatus]);
+
+  return (
+    // If this view could be flattened, aria-hidden would give the map a new parent, and Android would make it anew.
+    <View testID="map" aria-hidden={map.covered} collapsable={false} style={StyleSheet.absoluteFill}>
+      <ErrorBoundary onError={() => onStatus('unavailable')}>
+        {isStarted && <StationMap {...map} onLoaded={onLoaded} />}
+      </ErrorBoundary>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { createFinder, type Finder } from '../../domain/places/finder';
+import { observable, type Observable } from './observable';
+import { operatorLandmarks, stationNetwork } from './stationService';
+
+// Half a frame, so that neither typing nor the map waits for the index.
+const SLICE_MS = 8;
+const ANNOUNCE_EVERY_MS = 400;
+
+/** A new object whenever the same search could give a better answer. */
+export interface Searcher extends Pick<Finder, 'search' | 'near'> {
+  isIndexing: boolean;
+}
+
+const finder = createFinder();
+const searcherFor = (isIndexing: boolean): Searcher => ({ search: finder.search, near: finder.near, isIndexing });
+const current = observable(searcherFor(true));
+
+export const searcher: Observable<Searcher> = current;
+
+let nextSlice: ReturnType<typeof setTimeout> | undefined;
+let announcedAt = 0;
+
+function indexSlice(): void {
+  const startedAt = performance.now();
+  let hasMore = finder.step();
+  while (hasMore && performance.now() - startedAt < SLICE_MS) hasMore = finder.step();
+  nextSlice = hasMore ? setTimeout(indexSlice) : undefined;
+  if (hasMore && startedAt - announcedAt < ANNOUNCE_EVERY_MS) return;
+  announcedAt = startedAt;
+  current.set(searcherFor(hasMore));
+}
+
+let indexedStations: unknown;
+
+function reindex(): void {
+  indexedStations = stationNetwork.get().stations;
+  finder.setStations(stationNetwork.get().stations ?? []);
+  finder.setLandmarks(operatorLandmarks.get());
+  nextSlice ??= setTimeout(indexSlice);
+}
+
+/** Keeps the index in step with the stations and the landmarks until the result is called. */
+export function keepIndexed(): () => void {
+  const stops = [
+    stationNetwork.subscribe(() => stationNetwork.get().stations !== indexedStations && reindex()),
+    operatorLandmarks.subscribe(reindex),
+  ];
+  reindex();
+  return () => stops.forEach((stop) => stop());
+}
