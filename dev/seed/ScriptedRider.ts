@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Answer, CallableName, Outputs } from '../../domain/callables';
 import { sumThb } from '../../domain/money';
+import { Refusal } from '../../domain/reasons';
 import type { Payment, PaymentPurpose, Rental, Swap } from '../../domain/records/rider';
 import type { LocalBackend } from '../backend/inProcess';
 import { PICKUP_POINTS, PLANS } from './catalogue';
@@ -31,15 +32,13 @@ export class ScriptedRider {
 
   async saveProfile(changes: object = {}): Promise<this> {
     const { db, clock } = this.local.context;
-    await db
-      .doc(`users/${this.uid}`)
-      .set({
-        ...SAMPLE_PROFILE,
-        idNumber: idNumberOf(this.uid),
-        authUid: this.uid,
-        createdAt: new Date(clock()),
-        ...changes,
-      });
+    await db.doc(`users/${this.uid}`).set({
+      ...SAMPLE_PROFILE,
+      idNumber: idNumberOf(this.uid),
+      authUid: this.uid,
+      createdAt: new Date(clock()),
+      ...changes,
+    });
     return this;
   }
 
@@ -49,7 +48,7 @@ export class ScriptedRider {
       { requestId: randomUUID(), ...input },
       { uid: this.uid, signedInAt: Date.now(), address: this.uid },
     );
-    if ('reason' in answer) throw new Error(answer.reason);
+    if ('reason' in answer) throw new Refusal(answer.reason, answer.retryAfterMs);
     return answer.record;
   }
 

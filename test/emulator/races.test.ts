@@ -1,4 +1,6 @@
 import { expect, it } from 'vitest';
+import { rideBike } from '../../dev/backOffice/bikes';
+import { idNumberOf } from '../../dev/seed/ScriptedRider';
 import { createBackend } from '../../functions/src/backend';
 import { MINUTE_MS } from '../../domain/time';
 import { inFreshWorld, MONDAY_NOON, outcomes, world } from '../support/world';
@@ -22,9 +24,15 @@ it('charges one of ten riders who want the last bike', async () => {
   await expectAllWell();
 });
 
+it('gives a rental to one of two accounts of one person', async () => {
+  const second = await world.rider('second', { idNumber: idNumberOf('first') });
+  expect((await outcomes([rider.book(), second.book()])).sort()).toEqual(['id_in_use', 'ok']);
+  await expectAllWell();
+});
+
 it('gives one battery to one of two riders', async () => {
   const riders = [rider, await world.rider('other')];
-  for (const each of riders) await each.startRiding();
+  for (const each of riders) await rideBike(world.db, (await each.startRiding()).id, 60);
   const results = await outcomes(riders.map((each) => each.swap('hub', 'BAT-HUB-1')));
   expect(results.filter((result) => result !== 'ok')).toEqual([
     expect.stringMatching(/^(battery_taken|wrong_battery)$/),

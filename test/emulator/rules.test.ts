@@ -48,10 +48,8 @@ async function allowedTo(db, name) {
     update: () => updateDoc(doc(db, name, 'owner'), { language: 'th' }),
     delete: () => deleteDoc(doc(db, name, 'owner')),
   };
-  const allowed = [];
-  for (const [operation, attempt] of Object.entries(operations))
-    if (await isAllowed(attempt())) allowed.push(operation);
-  return allowed;
+  const verdicts = await Promise.all(Object.values(operations).map((attempt) => isAllowed(attempt())));
+  return Object.keys(operations).filter((_, index) => verdicts[index]);
 }
 
 const READ_ALL = ['get', 'list', 'listOwned'];

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { latestMessages } from '../../dev/backend/outbox';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { hashOf } from '../../functions/src/store/hash';
 import { inFreshWorld, world } from '../support/world';
 
 inFreshWorld();
@@ -59,15 +60,20 @@ describe.each([
   ['sendSignInCode', { phone: '0812345678' }, 'sms'],
   ['sendPasswordReset', { email: 'nobody@example.com' }, 'mail'],
 ])('%s', (name, input, sender) => {
-  it('sends three times in 30 minutes and ten in a day', async () => {
+  it('sends three times in 30 minutes and ten a day for one caller, who cannot use up the owner’s day', async () => {
     const sent = [];
-    for (const wait of [0, 30 * MINUTE_MS, 30 * MINUTE_MS, 30 * MINUTE_MS, 30 * MINUTE_MS, DAY_MS]) {
+    for (const wait of [0, 30 * MINUTE_MS, 30 * MINUTE_MS, 30 * MINUTE_MS, 30 * MINUTE_MS]) {
       world.now += wait;
       let count = 0;
       while ((await call(name, input)).reason !== 'too_many_tries' && count < 9) count++;
       sent.push(count);
     }
-    expect(sent).toEqual([3, 3, 3, 1, 0, 3]);
+    expect(sent).toEqual([3, 3, 3, 1, 0]);
+    expect(await call(name, input, 'the owner')).toHaveProperty('record');
+    const { retryAfterMs } = await call(name, input);
+    expect(retryAfterMs).toBe(DAY_MS - 2 * HOUR_MS);
+    world.now += retryAfterMs;
+    expect(await call(name, input)).toHaveProperty('record');
   });
 
   it('is refused with no sender', async () => {
@@ -76,10 +82,32 @@ describe.each([
   });
 });
 
+it('sends codes only to mobile numbers', async () => {
+  for (const phone of ['021234567', '+881631234567', '+870773111632', '+449098790000', '+442079460000'])
+    expect(await call('sendSignInCode', { phone }), phone).toEqual({ reason: 'not_mobile' });
+  for (const phone of ['+447400123456', '+12133734253'])
+    expect(await call('sendSignInCode', { phone })).toHaveProperty('record');
+  expect(await latestMessages(world.db)).toHaveLength(2);
+});
+
+it.each([
+  ['all foreign numbers together', ['dailySendsAbroad', 'all'], 500, 'sms_unavailable'],
+  ['one address', ['dailySendsFromAddress', 'here'], 200, 'too_many_tries'],
+])('caps a day’s codes for %s', async (_, key, max, reason) => {
+  const uses = Array(max - 1).fill(world.now - 2 * HOUR_MS);
+  await world.db.doc(`limits/${hashOf(...key)}`).set({ uses, expiresAt: new Date() });
+  expect(await call('sendSignInCode', { phone: '+447400123456' })).toHaveProperty('record');
+  expect(await call('sendSignInCode', { phone: '+4915123456789' })).toMatchObject({ reason });
+  expect(await call('sendSignInCode', { phone: '0812345678' }, 'elsewhere')).toHaveProperty('record');
+});
+
 it('caps the sends from one address', async () => {
   for (let count = 10; count < 70; count++)
     expect(await call('sendSignInCode', { phone: `08123456${count}` })).toHaveProperty('record');
-  expect(await call('sendSignInCode', { phone: '0899999999' })).toEqual({ reason: 'too_many_tries' });
+  expect(await call('sendSignInCode', { phone: '0899999999' })).toEqual({
+    reason: 'too_many_tries',
+    retryAfterMs: HOUR_MS,
+  });
   expect(await call('sendSignInCode', { phone: '0899999999' }, 'elsewhere')).toHaveProperty('record');
 });
 

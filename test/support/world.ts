@@ -5,12 +5,13 @@ import { writeBikes, writeCatalogue, writeStationBatteries } from '../../dev/see
 import { ScriptedRider } from '../../dev/seed/ScriptedRider';
 import { writeStations } from '../../dev/seed/stations';
 import { localAdmin } from '../../dev/stack/admin';
+import { emptyFirestore } from '../../dev/stack/emulators';
 import { fromStored } from '../../domain/stored';
-import { emptyFirestore } from './emulator';
 import { requireIndexes } from './indexes';
 import { station } from './places';
 
 export const MONDAY_NOON = Date.parse('2027-03-01T12:00:00+07:00');
+export const PROMPTPAY = { kind: 'promptpay', number: '0812345678' };
 
 const STATIONS = [
   station('hub', { chargedAvailable: 2 }),
@@ -67,6 +68,15 @@ export const world = {
     return rider.startRiding();
   },
 };
+
+export const loseWebhooks = () => (world.gateway.deliver = async () => undefined);
+
+export function timeOutAfter(method) {
+  const real = world.gateway[method].bind(world.gateway);
+  vi.spyOn(world.gateway, method).mockImplementationOnce((...args) =>
+    real(...args).then(() => Promise.reject(new Error('time-out'))),
+  );
+}
 
 /** Gives each test a fresh world, and hands over its first rider. */
 export function inFreshWorld(takeRider) {

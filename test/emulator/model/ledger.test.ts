@@ -1,21 +1,34 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
+import { gatewaySettingsSchema } from '../../../dev/backend/FakeGateway';
+import { idNumberOf } from '../../../dev/seed/ScriptedRider';
+import { ACTION_COLLECTIONS } from '../../../domain/callables';
 import { DAY_MS } from '../../../domain/time';
-import { world } from '../../support/world';
-import { expectBooksBalance, expectConsistent, expectLegalMoves, snapshot } from './invariants';
-import { anyStep, HAPPENINGS, ODD_PLAN, requestOf, RIDERS } from './steps';
+import { PROMPTPAY, world } from '../../support/world';
+import { HAPPENINGS } from './happenings';
+import {
+  expectBikesReserved,
+  expectBooksBalance,
+  expectConsistent,
+  expectLegalMoves,
+  expectNoOverpayment,
+  snapshot,
+} from './invariants';
+import { anyStep, ODD_PLAN, requestOf, RIDERS } from './steps';
 
 // The backend picks a bike at random, which would keep a seed from replaying.
 vi.mock('node:crypto', async (original) => ({ ...(await original()), randomInt: () => 0 }));
 
 const STEPS_A_RUN = 100;
 const STEPS = Number(process.env.MODEL_STEPS ?? 400);
+const REFUSED_AFTER_COMMIT = ['bike_withdrawn', 'no_bike_refunded', 'id_in_use', 'gateway_no_answer'];
 
 /** Makes the gateway follow the current step's outcome and fault. Returns every webhook that it sends. */
 function rigGateway(currentStep) {
   const { gateway } = world;
   const [deliver, sentWebhooks] = [gateway.deliver, []];
-  gateway.nextOutcome = async () => currentStep().outcome;
+  gateway.settings = async () =>
+    gatewaySettingsSchema.parse({ next: currentStep().outcome, refunds: currentStep().refunds });
   gateway.deliver = async (webhook) => sentWebhooks.push(webhook) && currentStep().fault === 'none' && deliver(webhook);
   for (const method of ['start', 'refund']) {
     const real = gateway[method].bind(gateway);
@@ -29,12 +42,29 @@ function rigGateway(currentStep) {
   return sentWebhooks;
 }
 
-async function play(steps) {
+/** Any request that meets this payment's deadline asks the gateway first, and keeps the answer even if refused. */
+function awaitsLastAsking({ payments }, uid) {
+  return payments.some(
+    ({ userId, checkAt, askedAt, expiresAt }) =>
+      userId === uid && checkAt && askedAt < expiresAt && expiresAt <= world.now,
+  );
+}
+
+/** Lets the gateway, the riders and the staff each do what is left to do. */
+async function settleUp() {
+  await HAPPENINGS.staff({ variant: 1 }, await snapshot());
+  await world.sweepAfter(DAY_MS);
+  for (const uid in RIDERS) await world.backend.call('setPayoutAccount', { payoutAccount: PROMPTPAY }, { uid });
+  await HAPPENINGS.staff({ variant: 1 }, await snapshot());
+  await world.sweepAfter(0);
+}
+
+async function play(steps, seen) {
   await world.reset(2);
   await Promise.all([
     world.edit('plans/lom-city-daily', ODD_PLAN),
     world.edit('stations/hub', { chargedAvailable: 12 }),
-    ...RIDERS.map((uid) => world.rider(uid)),
+    ...Object.entries(RIDERS).map(([uid, person]) => world.rider(uid, { idNumber: idNumberOf(person) })),
   ]);
   let step;
   const sentWebhooks = rigGateway(() => step);
@@ -49,9 +79,10 @@ async function play(steps) {
     const earlier = step.kind === 'replay' && answered[step.choice % answered.length];
     if (name) {
       const request = [name, { ...input, requestId: `request-${index}` }, { uid: step.uid }];
-      const { record } = await world.backend.call(...request);
-      if (record && name !== 'recheckPayment') answered.push({ request, id: record.id });
-      mustStandStill = !record;
+      const { record, reason } = await world.backend.call(...request);
+      if (record && name in ACTION_COLLECTIONS) answered.push({ request, id: record.id });
+      mustStandStill = !record && !REFUSED_AFTER_COMMIT.includes(reason) && !awaitsLastAsking(before, step.uid);
+      if (reason) seen(`refused ${reason}`);
     } else if (earlier) {
       expect((await world.backend.call(...earlier.request)).record.id).toBe(earlier.id);
       // A replay may only finish a start that never reached the gateway.
@@ -62,32 +93,46 @@ async function play(steps) {
     const after = await snapshot();
     if (mustStandStill) expect(after, 'refusals and replays move nothing').toEqual(before);
     expectConsistent(after);
+    expectNoOverpayment(after);
     expectLegalMoves(before, after);
+    if (step.kind === 'sweep') expectBikesReserved(after);
     before = after;
   }
 
   step = { fault: 'none', outcome: 'succeed' };
-  await world.sweepAfter(DAY_MS);
+  await settleUp();
   const end = await snapshot();
   expectConsistent(end);
   expectBooksBalance(end);
+  expect(end.refunds.filter(({ status }) => status !== 'succeeded')).toEqual([]);
+  expect(console.error.mock.calls.flat().filter((message) => /sweep (skipped|job failed)/.test(message))).toEqual([]);
   return end;
 }
 
 it(`keeps every rule and every satang over ${STEPS} random steps`, { timeout: STEPS * 1000 }, async () => {
-  const seen = {};
+  const counts = {};
+  const seen = (what) => (counts[what] = (counts[what] ?? 0) + 1);
   const run = fc.asyncProperty(fc.array(anyStep, { minLength: STEPS_A_RUN, maxLength: STEPS_A_RUN }), async (steps) => {
-    const { rentals, payments, refunds } = await play(steps);
-    const endings = [
-      ...rentals.map(({ state, cancelReason }) => `rental ${cancelReason ?? state}`),
-      ...payments.map(({ purpose, status }) => `${purpose} payment ${status}`),
-      ...refunds.map(({ reason }) => `refund ${reason}`),
-    ];
-    for (const ending of endings) seen[ending] = (seen[ending] ?? 0) + 1;
+    const { rentals, payments, refunds } = await play(steps, seen);
+    for (const { state, cancelReason, reviewFlags, waivedThb, previousPlate } of rentals) {
+      const facts = [cancelReason ?? state, ...reviewFlags, waivedThb && 'waived', previousPlate && 'bike replaced'];
+      for (const fact of facts.filter(Boolean)) seen(`rental ${fact}`);
+    }
+    for (const { purpose, status } of payments) seen(`${purpose} payment ${status}`);
+    for (const { reason, amountThb, payoutThb } of refunds) {
+      seen(`refund ${reason}`);
+      if (payoutThb) seen(payoutThb < amountThb ? 'payout of the rest' : 'payout of all');
+    }
   });
   await fc.assert(run, { numRuns: STEPS / STEPS_A_RUN, endOnFailure: true });
-  if (process.env.MODEL_STEPS) console.table(Object.fromEntries(Object.entries(seen).sort()));
-  expect(Object.keys(seen)).toEqual(
-    expect.arrayContaining(['rental returned', 'swap_fee payment succeeded', 'refund deposit', 'refund too_late']),
+  if (process.env.MODEL_STEPS) console.table(Object.fromEntries(Object.entries(counts).sort()));
+  expect(Object.keys(counts)).toEqual(
+    expect.arrayContaining([
+      'rental returned',
+      'swap_fee payment succeeded',
+      'refund deposit',
+      'payout of all',
+      'refused id_in_use',
+    ]),
   );
 });
