@@ -72,11 +72,6 @@ export class Refusal extends Error {
   }
 }
 
-/** These say nothing of whether the request, or an earlier try of it, has run. */
-export function leavesDoubt(reason: Reason): boolean {
-  return ['no_answer', 'no_connection', 'not_signed_in'].includes(reason);
-}
-
 export function reasonOf(error: unknown): Reason {
   // A newer server may send a reason that this app has no words for.
   return error instanceof Refusal && REASONS.includes(error.reason) ? error.reason : 'unexpected';

@@ -2,23 +2,6 @@ import type { Payment, Rental, RentalState } from '../records/rider';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 export const PAYMENT_WINDOW_MS = 15 * MINUTE_MS;
-const FURTHEST_START_MS = 7 * DAY_MS;
-// A chosen time may pass while the rider reads the terms.
-const JUST_PASSED_MS = 10 * MINUTE_MS;
-
-/** A `chosen` of null means now. The result is null when the time is past or too far ahead. */
-export function startOf(chosen: number | null, now: number): number | null {
-  if (chosen === null) return now;
-  return chosen < now - JUST_PASSED_MS || chosen > now + FURTHEST_START_MS ? null : Math.max(chosen, now);
-}
-
-/** The full hours at which a rental booked now can start. */
-export function startHours(now: number): number[] {
-  return Array.from(
-    { length: FURTHEST_START_MS / HOUR_MS },
-    (_, index) => now - (now % HOUR_MS) + (index + 1) * HOUR_MS,
-  );
-}
 
 export function paymentExpiry({ expiresAt, createdAt }: Payment): number {
   return expiresAt ?? createdAt + PAYMENT_WINDOW_MS;

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-import { onCall, onRequest, type Request } from 'firebase-functions/https';
+import { onCall, onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { CALLABLE_INPUTS, type CallableName } from '../../domain/callables';
 import { REGION } from '../../domain/region';
@@ -11,6 +11,7 @@ import { keepPacked } from './packs';
 
 // A new project's Cloud Run quota can refuse a function that asks for more, or sets no number.
 const MAX_INSTANCES = 10;
+const MAX_BODY_BYTES = 4000;
 
 function callerAddress({ headers }: Request): string {
   // Google's front end appends the address that it saw. What comes before that is the caller's own claim.
@@ -20,6 +21,19 @@ function callerAddress({ headers }: Request): string {
       .at(-1) ?? '';
   // One IPv6 subscriber has a whole /64.
   return address.trim().split(':').slice(0, 4).join(':');
+}
+
+/**
+ * Empties a body that is larger than any real request, so that it is refused as invalid. Firebase decodes a body
+ * recursively before a handler sees it, and would fail with HTTP 500 on one that is nested very deeply.
+ */
+function withBodyLimit<Callable extends HttpsFunction>(callable: Callable): Callable {
+  return new Proxy(callable, {
+    apply(target, _, [request, response]: Parameters<HttpsFunction>) {
+      if (request.rawBody?.length > MAX_BODY_BYTES) request.body = { data: null };
+      return target(request, response);
+    },
+  });
 }
 
 export function cloudFunctions(
@@ -35,12 +49,14 @@ export function cloudFunctions(
 
   const callables = (Object.keys(CALLABLE_INPUTS) as CallableName[]).map((name) => [
     name,
-    onCall(options, ({ auth, data, rawRequest }) =>
-      backend().call(name, data, {
-        uid: auth?.uid,
-        signedInAt: (auth?.token?.auth_time ?? 0) * 1000,
-        address: callerAddress(rawRequest),
-      }),
+    withBodyLimit(
+      onCall(options, ({ auth, data, rawRequest }) =>
+        backend().call(name, data, {
+          uid: auth?.uid,
+          signedInAt: (auth?.token?.auth_time ?? 0) * 1000,
+          address: callerAddress(rawRequest),
+        }),
+      ),
     ),
   ]);
   return {

@@ -14,8 +14,7 @@ async function sandbox(settings) {
     async (sent) => (webhook = sent),
     () => Date.now() + skewMs,
   );
-  const usual = gatewaySettingsSchema.parse(settings);
-  await gateway.configure(usual);
+  await gateway.configure(gatewaySettingsSchema.parse({ next: 'hang', ...settings }));
   return {
     gateway,
     complete: (paymentId, outcome) => gateway.finish(paymentId, outcome).then(() => webhook),

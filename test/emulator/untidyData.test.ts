@@ -96,7 +96,7 @@ it('logs missing factors, and reads none of the rentals that wait for them', asy
 it.each([
   ['half a surrogate pair', '"a\\ud800"'],
   ['a reserved name across two lines', '"__\\n__"'],
-  ['deep nesting', `${'['.repeat(500)}${']'.repeat(500)}`],
+  ['deep nesting', `${'['.repeat(1980)}${']'.repeat(1980)}`],
   ['very deep nesting', `${'['.repeat(20_000)}${']'.repeat(20_000)}`],
 ])('refuses an id of %s over HTTP', async (_, json) => {
   const response = await fetch(functionUrl('recheckPayment'), {

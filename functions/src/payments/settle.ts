@@ -45,8 +45,10 @@ async function succeed(unit: UnitOfWork, payment: Payment, takenSatang: number, 
 
 async function followPending(unit: UnitOfWork, payment: Payment, answer: GatewayStatus | null): Promise<void> {
   if (answer?.status === 'failed' || isExpired(payment, unit.now)) {
-    await failAttempt(unit, payment.id, answer?.status === 'failed' ? answer.reason : 'expired');
-    await HANDLERS_BY_PURPOSE[payment.purpose].release?.(unit, payment);
+    const reason = answer?.status === 'failed' ? answer.reason : 'expired';
+    await failAttempt(unit, payment.id, reason);
+    // A rider who backs out of a payment page keeps the hold for another method, as with `abandonPayment`.
+    if (reason !== 'cancelled') await HANDLERS_BY_PURPOSE[payment.purpose].release?.(unit, payment);
   } else if (answer?.status === 'pending') {
     unit.update('payments', payment, {
       qrPayload: answer.qrPayload ?? payment.qrPayload,
