@@ -1,6 +1,6 @@
 import { bangkokClock, bangkokWeekday, MINUTE_MS } from '../time';
 import { DAY_MINUTES, type TimeRange } from './time-range';
-import { readWeek, type Week } from './week';
+import { readWeek, saysTemporary, type Week } from './week';
 
 export type { TimeRange };
 
@@ -8,8 +8,8 @@ export type Opening =
   | { state: 'unknown' }
   /** `closesAt` is null when it never closes. */
   | { state: 'open'; closesAt: number | null }
-  /** `opensAt` is null when it is closed until further notice. */
-  | { state: 'closed'; opensAt: number | null };
+  /** `opensAt` is null when the hours do not say. `isTemporary` is for "temporarily closed". */
+  | { state: 'closed'; opensAt: number | null; isTemporary?: true };
 
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const EPOCH_MINUTE_OF_WEEK = bangkokWeekday(0) * DAY_MINUTES + bangkokClock(0).hour() * 60;
@@ -25,7 +25,7 @@ function openSpans(week: Week): TimeRange[] {
   const spans: TimeRange[] = [];
   [...week, ...week, ...week].forEach((ranges, day) => {
     const midnight = day * DAY_MINUTES - WEEK_MINUTES;
-    for (const { from, to } of ranges) {
+    for (const { from, to } of ranges ?? []) {
       const last = spans.at(-1);
       if (last && midnight + from <= last.to) last.to = Math.max(last.to, midnight + to);
       else spans.push({ from: midnight + from, to: midnight + to });
@@ -59,9 +59,14 @@ export function openingAt(hours: string, epochMs: number): Opening {
   const now = (epochMinute + EPOCH_MINUTE_OF_WEEK) % WEEK_MINUTES;
   const monday = epochMinute - now;
   const span = schedule.spans.find(({ to }) => to > now);
-  if (!span) return { state: 'closed', opensAt: null };
-  if (span.from > now) return { state: 'closed', opensAt: (monday + span.from) * MINUTE_MS };
-  return { state: 'open', closesAt: span.to - span.from > WEEK_MINUTES ? null : (monday + span.to) * MINUTE_MS };
+  if (!span) return { state: 'closed', opensAt: null, ...(saysTemporary(hours) && { isTemporary: true }) };
+  if (span.from <= now) {
+    return { state: 'open', closesAt: span.to - span.from > WEEK_MINUTES ? null : (monday + span.to) * MINUTE_MS };
+  }
+  const today = Math.floor(now / DAY_MINUTES);
+  if (!schedule.week[today]) return { state: 'unknown' };
+  const daysUntilOpen = [...schedule.week, ...schedule.week].slice(today, Math.floor(span.from / DAY_MINUTES));
+  return { state: 'closed', opensAt: daysUntilOpen.includes(null) ? null : (monday + span.from) * MINUTE_MS };
 }
 
 /** Null when the hours cannot be read with certainty. */

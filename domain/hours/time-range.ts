@@ -1,5 +1,5 @@
 export const DAY_MINUTES = 24 * 60;
-const NOON = 12 * 60;
+export const NOON = 12 * 60;
 
 /** Minutes after the day's midnight. `to` passes 24:00 when the range runs into the next day. */
 export interface TimeRange {

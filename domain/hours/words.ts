@@ -1,10 +1,10 @@
 import { tidyTyped } from '../typed-text';
-import { DAY_MINUTES, readTimeRange, TIME_PATTERN, type TimeRange } from './time-range';
+import { DAY_MINUTES, NOON, readTimeRange, TIME_PATTERN, type TimeRange } from './time-range';
 
 /** Monday is 0. */
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-type Mark = 'through' | 'open' | 'closed' | 'except' | 'break' | 'holiday' | 'pause' | 'stop' | 'filler';
+type Mark = 'through' | 'open' | 'closed' | 'except' | 'break' | 'holiday' | 'pause' | 'stop' | 'filler' | 'unknown';
 export type Word = { kind: Mark } | { kind: 'days'; days: number[] } | { kind: 'times'; range: TimeRange };
 type Reader = [pattern: RegExp, read: (match: RegExpExecArray) => Word | null];
 
@@ -21,6 +21,9 @@ const DAY_NAMES = [
 const THROUGH = String.raw`-|~|(?:จน)?ถึง|(?:to|till|until|through|thru)(?![a-z])`;
 const UNTIL_TIME = String.raw` ?(?:[-,/] ?)?(?:${THROUGH}|ปิด|closes?(?: at)?) ?(?:เวลา ?)?`;
 
+const DAWN = 6 * 60;
+const LATE_MORNING = 11 * 60;
+
 const here = (source: string): RegExp => new RegExp(source, 'y');
 const always = (source: string, word: Word): Reader => [here(source), () => word];
 const mark = (kind: Mark, pattern: RegExp): Reader => always(pattern.source, { kind });
@@ -32,7 +35,28 @@ function readTimes(match: RegExpExecArray): Word | null {
   return range && { kind: 'times', range };
 }
 
+const partOfDay = (names: string): RegExp =>
+  here(`(?:ช่วง|รอบ|กะ|ภาค|ตอน)?(?:${names})[ :]*(?:เวลา ?)?${TIME_PATTERN}${UNTIL_TIME}${TIME_PATTERN}`);
+
+/** เย็น 5.00-9.00 is 17:00 to 21:00. */
+function readAfternoonTimes(match: RegExpExecArray): Word | null {
+  const range = readTimeRange(match.slice(1));
+  if (!range || range.from >= LATE_MORNING) return range && { kind: 'times', range };
+  const from = range.from + NOON;
+  const to = range.to <= NOON ? range.to + NOON : range.to;
+  return from < to ? { kind: 'times', range: { from, to } } : null;
+}
+
+/** A night may start at 1.00, but "night 8.00-11.00" is not in the morning. */
+function readNightTimes(match: RegExpExecArray): Word | null {
+  const range = readTimeRange(match.slice(1));
+  return range && range.from < DAWN ? { kind: 'times', range } : readAfternoonTimes(match);
+}
+
 const READERS: Reader[] = [
+  [partOfDay('เช้า|สาย|กลางวัน|mornings?|daytime'), readTimes],
+  [partOfDay('บ่าย|เย็น|ค่ำ|afternoons?|evenings?'), readAfternoonTimes],
+  [partOfDay('กลางคืน|ดึก|nights?'), readNightTimes],
   [here(TIME_PATTERN + UNTIL_TIME + TIME_PATTERN), readTimes],
   always(
     /24 ?[/x] ?7|(?:ตลอด ?)?24[ -]?(?:ชั่วโมง|ช\.? ?ม|hour\(s\)|(?:hours?|hrs?|h)\b)|ตลอดเวลา|ทั้งวันทั้งคืน|always open|a?round the clock/
@@ -49,13 +73,13 @@ const READERS: Reader[] = [
   mark('holiday', /(?:public )?holidays?|ph\b|(?:วันหยุด|วัน)?นักขัตฤกษ์|วันหยุด(?:ราชการ)?/),
   mark('open', /เปิด(?: ?[-/]? ?ปิด)?|open(?:ing|s)?/),
   mark('break', /(?:ปิด|หยุด)?พัก(?:เที่ยง|กลางวัน)?|(?:closed for )?lunch(?: break)?|break/),
-  mark('closed', /(?:ปิด|หยุด|งด)(?:ปรับปรุง|กิจการ|ถาวร)?|closed?|off\b/),
+  mark('closed', /(?:ปิด|หยุด|งด)(?:ปรับปรุง|กิจการ|ถาวร)?|closed?(?: for (?:renovation|maintenance))?|off\b/),
   mark('except', /(?:ยก)?เว้น|except/),
   mark('through', here(THROUGH)),
   mark('stop', /[;|]/),
   mark('pause', /[,(/]/),
   mark('filler', /[ :.)&]|และ|เวลา|ทำการ|(?:ให้)?บริการ|ตั้งแต่|ชั่วคราว/),
-  mark('filler', /(?:and|from|on|every|hours|business|temporarily|permanently)\b/),
+  mark('filler', /(?:and|from|on|every|hours|business|temporar(?:il)?y|permanently)\b/),
 ];
 
 function evenOut(text: string): string {
@@ -69,22 +93,20 @@ function evenOut(text: string): string {
     .replace(/ +/g, ' ');
 }
 
-function wordAt(text: string, position: number): { word: Word | null; length: number } {
+function wordAt(text: string, position: number): { word: Word; length: number } {
   for (const [pattern, read] of READERS) {
     pattern.lastIndex = position;
     const match = pattern.exec(text);
-    if (match) return { word: read(match), length: match[0].length };
+    if (match) return { word: read(match) ?? { kind: 'unknown' }, length: match[0].length };
   }
-  return { word: null, length: 0 };
+  return { word: { kind: 'unknown' }, length: text.slice(position).search(/[ ,;|]|$/) };
 }
 
-/** Null at the first unknown word, since any word may change what the others mean. */
-export function readWords(written: string): Word[] | null {
+export function readWords(written: string): Word[] {
   const text = evenOut(written);
   const words: Word[] = [];
   for (let position = 0; position < text.length;) {
     const { word, length } = wordAt(text, position);
-    if (!word) return null;
     if (word.kind !== 'filler') words.push(word);
     position += length;
   }

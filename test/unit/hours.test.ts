@@ -7,7 +7,9 @@ const DAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
 /** A week as "8-17 ×5, ×2": hours of each run of equal days, from Monday. */
 function summary(text) {
-  const days = weeklyHours(text)?.map((ranges) => ranges.map(({ from, to }) => `${from / 60}-${to / 60} `).join(''));
+  const days = weeklyHours(text)?.map(
+    (ranges) => ranges?.map(({ from, to }) => `${from / 60}-${to / 60} `).join('') ?? '? ',
+  );
   if (!days) return null;
   const runs = [];
   for (const day of days) {
@@ -56,6 +58,14 @@ describe('reading opening hours', () => {
     ['อ.-พฤ. 9.00-17.00', '×1, 9-17 ×3, ×3'],
     ['08.00-17.00 น. (พักเที่ยง 12.00-13.00 น.)', '8-12 13-17 ×7'],
     ['11:00-14:00 / 17:00-22:00', '11-14 17-22 ×7'],
+    ['เช้า 06.00-10.00 น. เย็น 16.00-20.00 น.', '6-10 16-20 ×7'],
+    ['จ-ศ ช่วงเช้า 8.00-12.00, ช่วงบ่าย 1.00-5.00', '8-12 13-17 ×5, ×2'],
+    ['Morning: 7am-11am / Evening: 5:00-21:00', '7-11 17-21 ×7'],
+    ['กะดึก 22.00-06.00', '22-30 ×7'],
+    ['Monday: 9:00 AM – 5:00 PM\nTuesday: call ahead\nWednesday: Closed', '9-17 ×1, ? ×1, ×1, ? ×4'],
+    ['Mo-Fr 08:00-18:00; Sa 9:00-5:00; Su off', '8-18 ×5, ? ×1, ×1'],
+    ['จันทร์-ศุกร์ 8.00-17.00 เสาร์ โทรสอบถาม อาทิตย์ 9.00-12.00', '8-17 ×5, ? ×1, 9-12 ×1'],
+    ['Daily 06:00-22:00; Sun by appointment', '6-22 ×6, ? ×1'],
     ['Temporarily closed', '×7'],
     ['ปิดปรับปรุง', '×7'],
   ])('reads %j', (text, week) => expect(summary(text)).toBe(week));
@@ -78,6 +88,8 @@ describe('reading opening hours', () => {
     'sunrise-sunset',
     'Mo-Fr 08:00-17:00; PH off',
     'Mo-Fr 08:00-12:00, We 14:00-18:00',
+    'Mon-Fri 08:00-17:00, 1st Sat 09:00-12:00',
+    'Mon-Fri 08:00-17:00, Sat 09:00-12:00 (temporarily closed)',
     'Apr-Oct 08:00-17:00',
     '08.00-17.00 ปิดวันพระ',
     '08:00-17:00 '.repeat(1000),
@@ -125,6 +137,18 @@ describe('the next change', () => {
   it('joins whole days, and skips a closed weekend', () => {
     expect(openingAt('Mo-Fr 00:00-24:00', at('2027-03-02T12:00')).closesAt).toBe(at('2027-03-06T00:00'));
     expect(openingAt('Mo-Fr 06:00-22:00', at('2027-03-06T12:00')).opensAt).toBe(at('2027-03-08T06:00'));
+  });
+
+  it('is unknown only on a day that cannot be read, and is not promised across one', () => {
+    const hours = 'Mo-Fr 08:00-18:00; Sa ask staff; Su 10:00-16:00';
+    expect(openingAt(hours, at('2027-03-04T19:00'))).toEqual({ state: 'closed', opensAt: at('2027-03-05T08:00') });
+    expect(openingAt(hours, at('2027-03-05T19:00'))).toEqual({ state: 'closed', opensAt: null });
+    expect(openingAt(hours, at('2027-03-06T12:00'))).toEqual({ state: 'unknown' });
+    expect(isOpenAt(hours, at('2027-03-07T12:00'))).toBe(true);
+  });
+
+  it.each(['Temporarily closed', 'ปิดให้บริการชั่วคราว', 'ปิดปรับปรุง'])('knows that %s is not for good', (hours) => {
+    expect(openingAt(hours, 0)).toEqual({ state: 'closed', opensAt: null, isTemporary: true });
   });
 
   it('has none for a station that is always open or always closed', () => {
