@@ -82,6 +82,10 @@ const READERS: Reader[] = [
   mark('filler', /(?:and|from|on|every|hours|business|temporar(?:il)?y|permanently)\b/),
 ];
 
+const ANY_DAY = `(?:วัน)?(?:${DAY_NAMES.flatMap(([english, thai]) => [english, thai]).join('|')})`;
+/** "Tuesday: -" would otherwise share the hours of the day after it. */
+const BLANK_DAY = new RegExp(`(${ANY_DAY}) ?(?:: ?-*|-+) ?(?=[,;] ?${ANY_DAY})`, 'g');
+
 function evenOut(text: string): string {
   return tidyTyped(text.replace(/\n/g, ','))
     .toLowerCase()
@@ -90,7 +94,8 @@ function evenOut(text: string): string {
     .replace(/\((closed|ปิด|หยุด)\)/g, ' $1,')
     .replace(/(?:12 ?)?midnight|เที่ยงคืน/g, ' 00:00')
     .replace(/(?:12 ?)?\bnoon/g, '12pm')
-    .replace(/ +/g, ' ');
+    .replace(/ +/g, ' ')
+    .replace(BLANK_DAY, '$1 ?');
 }
 
 function wordAt(text: string, position: number): { word: Word; length: number } {
