@@ -20,6 +20,9 @@ const MAX_DISTRICT_KM = 90;
 
 /** Thai leaves no space around these. */
 const JOINED_WORDS = /ถนน|ซอย|ตำบล|แขวง|อำเภอ|เขต|จังหวัด|กรุงเทพ(?:มหานคร)?|กทม/g;
+const STREET_NAME = String.raw`\s*([ก-๏]{3,}(?:\s*[\d๐-๙]{1,3}(?![\d๐-๙]))?)`;
+const SOI = new RegExp(String.raw`(?:ซอย|ซ\.)${STREET_NAME}`);
+const ROAD = new RegExp(String.raw`(?:ถนน|ถ\.)${STREET_NAME}`);
 const wordsOf = (list: string): string[] => foldLetters(list.split(' '));
 const BEFORE_DISTRICT = wordsOf('อำเภอ อ เขต amphoe amphur khet');
 const BEFORE_SUBDISTRICT = wordsOf('ตำบล ต แขวง tambon khwaeng');
@@ -116,4 +119,10 @@ export function subdistrictNamedIn(
     // The district's own name stands for its subdistrict too only when it is written twice.
     mentions[1];
   return mention?.areas[0];
+}
+
+/** The soi and the road of a Thai address, with their numbers, the more exact first. */
+export function streetsNamedIn(address: string): string[] {
+  const spaced = address.replace(JOINED_WORDS, ' $& ');
+  return [SOI, ROAD].flatMap((street) => street.exec(spaced)?.[1] ?? []);
 }

@@ -12,7 +12,7 @@ export interface AreaLine {
 }
 
 /** A station, or a point with no address. */
-type Located = Point & { address?: string; addressEn?: string };
+export type Located = Point & { address?: string; addressEn?: string };
 
 const NEAR_SPOT_KM = 1.5;
 const NEAR_TOWN_KM = 60;

@@ -1,7 +1,6 @@
 import { distanceKm, type Point } from '../geo';
-import type { Station } from '../stations/station';
 import { subdistrictNamedIn } from './address';
-import { addressedDistrict, nearest } from './area-line';
+import { addressedDistrict, nearest, type Located } from './area-line';
 import { builtIn, type District } from './built-in';
 import type { Landmark } from './landmark';
 import type { LandmarkIndex } from './landmark-index';
@@ -10,7 +9,7 @@ import type { LandmarkIndex } from './landmark-index';
 export interface Area {
   /** No part of it is farther than this from its landmark. */
   radiusKm: number;
-  has(station: Station): boolean;
+  has(station: Located): boolean;
 }
 
 /** A point whose district is known. */
@@ -55,7 +54,7 @@ export function areaOf(place: Landmark, loaded: LandmarkIndex): Area | null {
   const around = districts.filter((_, at) => (distances[at] ?? 0) <= 1.5 * radiusKm);
   let markers: Marker[] | undefined;
 
-  function has(station: Station): boolean {
+  function has(station: Located): boolean {
     const addressed = addressedDistrict(station);
     if (addressed && (kind !== 'subdistrict' || !isOwn(addressed))) return isOwn(addressed);
     markers ??= around.flatMap((district) => markersOf(district, loaded));
@@ -63,7 +62,7 @@ export function areaOf(place: Landmark, loaded: LandmarkIndex): Area | null {
     if (!district || !isOwn(district)) return false;
     if (kind !== 'subdistrict') return true;
     const siblings = subdistrictsOf(district, loaded);
-    return (subdistrictNamedIn(station.address, district, siblings) ?? nearest(siblings, station))?.name === name;
+    return (subdistrictNamedIn(station.address ?? '', district, siblings) ?? nearest(siblings, station))?.name === name;
   }
   return { radiusKm, has };
 }

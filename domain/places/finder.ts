@@ -2,16 +2,18 @@ import { distanceKm, type Point } from '../geo';
 import { highlighter, type Highlight } from '../search/highlight';
 import { interpret } from '../search/interpret';
 import { rankByReach } from '../search/ranking';
+import { NO_SCORES } from '../search/scores';
 import { createStationIndex, type StationIndex } from '../search/station-index';
 import type { StationList } from '../search/station-list';
 import { foldFields } from '../search/text/fold';
 import type { Station } from '../stations/station';
 import { areaOf } from './area';
-import { bestPlace, type PlaceReading, type Search } from './best-place';
+import { bestPlace } from './best-place';
 import { builtInLandmarks } from './built-in';
 import { placeAt, type Landmark } from './landmark';
 import { bestLandmarks, createLandmarkIndex, type LandmarkIndex } from './landmark-index';
 import { readPasted } from './pasted';
+import type { PlaceReading, Search } from './search';
 import { stationsNear } from './stations-near';
 
 /** A place to list stations from. It is plain data. */
@@ -64,15 +66,14 @@ function withoutRepeats(choices: PlaceChoice[]): PlaceChoice[] {
 }
 
 /** Gives the station terms back as they were typed. They are the first terms of the query or the last. */
-function toChoice({ query, found }: Search, { place, stationTerms }: PlaceReading): PlaceChoice {
+function toChoice({ query, terms }: Search, { place, stationTerms }: PlaceReading): PlaceChoice {
   if (stationTerms.length === 0) return { place, words: '' };
-  const text = found.reading ?? query;
-  const comeFirst = stationTerms[0] === found.terms[0];
-  const before = comeFirst ? stationTerms : found.terms.slice(0, -stationTerms.length);
+  const comeFirst = stationTerms[0] === terms[0];
+  const before = comeFirst ? stationTerms : terms.slice(0, -stationTerms.length);
   const origins: number[] = [];
-  foldFields([text], origins);
+  foldFields([query], origins);
   const cut = origins[before.reduce((sum, { letters }) => sum + letters.length, 0)];
-  return { place, words: (comeFirst ? text.slice(0, cut) : text.slice(cut)).trim() };
+  return { place, words: (comeFirst ? query.slice(0, cut) : query.slice(cut)).trim() };
 }
 
 export function createFinder(): Finder {
@@ -87,7 +88,7 @@ export function createFinder(): Finder {
     const area = areaOf(place, loaded);
     if (!words) return { ...stationsNear(index, place, area), highlight: () => [] };
     const found = interpret([index.scorer], words);
-    return { ...stationsNear(index, place, area, found.scores[0]), highlight: highlighter(found) };
+    return { ...stationsNear(index, place, area, found), highlight: highlighter(found) };
   }
 
   function searchText(query: string, rider: Point | null): SearchResult {
@@ -98,8 +99,10 @@ export function createFinder(): Finder {
     for (const scorer of scorers) scorer.beginSearch();
     const found = interpret(scorers, query);
 
-    const search = { stations, landmarks, query, rider, found };
-    const matches = bestLandmarks(landmarks, { ...found, scores: found.scores.slice(1) }, rider, 3 * MAX_SUGGESTIONS);
+    const [scores = NO_SCORES, ...landmarkScores] = found.scores;
+    const { terms, reading = null } = found;
+    const search = { query: reading ?? query, rider, stations, landmarks, terms, scores };
+    const matches = bestLandmarks(landmarks, { terms, scores: landmarkScores }, rider, 3 * MAX_SUGGESTIONS);
     const best = bestPlace(search, matches[0]);
     const choice = best ? toChoice(search, best) : null;
     const offers = matches.map(({ landmark }) => ({ place: landmark, words: '' }));
@@ -109,7 +112,7 @@ export function createFinder(): Finder {
       stations: choice?.words
         ? near(choice)
         : { ...rankByReach(stations, found, rider), highlight: highlighter(found) },
-      reading: found.reading ?? null,
+      reading,
       isUnreadableLink: false,
     };
   }

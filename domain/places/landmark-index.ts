@@ -91,7 +91,6 @@ export function bestLandmarks(
       const { kind } = landmark;
       const km = kmTo ? kmTo(item) : 0;
       const isWhole = isWholeName(cost);
-      const isKnownEverywhere = kind === 'province' || (kind === 'district' && isWhole);
       // Each shortfall outweighs all those after it.
       let rank = 0;
       if (!isInName(cost)) rank += isConvincing(cost) ? 2048 : 4096;
@@ -99,7 +98,8 @@ export function bestLandmarks(
       if (!isWhole) rank += 512;
       if (line && !landmark.name.startsWith(line)) rank += 256;
       if (isWhole && cost > best) rank += cost < Tier.close ? 64 : 128;
-      if (km > REACH_KM && !isKnownEverywhere) rank += 32;
+      // A far district that is named in full yields only to the best-known spots, as สำโรง does to BTS สำโรง.
+      if (km > REACH_KM && kind !== 'province') rank += kind === 'district' && isWhole ? 3 : 32;
       rank += FAME.get(kind) ?? FAME.size;
       queue.push({ landmark, cost }, rank * MAX_KM + km);
     }

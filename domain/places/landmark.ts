@@ -42,6 +42,10 @@ export function knownKind(kind: string): LandmarkKind {
   return LANDMARK_KINDS.find((known) => known === kind) ?? 'place';
 }
 
+export function isRegion({ kind }: Landmark): boolean {
+  return kind === 'province' || kind === 'district';
+}
+
 /** A pasted or long-pressed point, named by its coordinates. `areaLine` says what it is near. */
 export function placeAt({ lat, lng }: Point): Landmark {
   return { kind: 'place', name: `${lat.toFixed(5)}, ${lng.toFixed(5)}`, lat, lng };

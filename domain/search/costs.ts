@@ -2,24 +2,26 @@ import { Flaw, LONGEST_FRAGMENT } from './matchers/matcher';
 import type { Run } from './runs';
 import type { Corpus } from './text/corpus';
 
-// A cost is one number, and the lowest ranks first. From its top bits down it holds a tier, points and two flags.
+// A cost is one number, and the lowest ranks first. From its top bits down it holds a tier, points and some flags.
 
 export const Tier = { exact: 0, close: 0x1000000, guess: 0x3000000 } as const;
-export const NOT_FOUND = 0x4000000;
 
 /** The match is not the whole of a name. */
 const PARTIAL = 1;
 /** The match may be of other words than those that were meant. */
 const DOUBTFUL = 2;
-const POINT_BITS = Tier.close - 1 - PARTIAL - DOUBTFUL;
+/** The match lacks an optional word, such as ซอย or BTS. */
+const LACKS_WORD = 1024;
+export const NOT_FOUND = 0x4000000 | PARTIAL | DOUBTFUL | LACKS_WORD;
+const POINT_BITS = Tier.close - 1 - PARTIAL - DOUBTFUL - LACKS_WORD;
 
 // Small points tell apart matches of the same words, and count only where there is no distance to go by.
 const ENDS_INSIDE_WORD = 4;
 const OTHER_SPELLING = 8;
-const KIND_WORD_MISSING = 12;
 
+const GRADE_SHIFT = 11;
 /** More than all the small points of a query. */
-const GRADE = 2048;
+const GRADE = 1 << GRADE_SHIFT;
 const STARTS_INSIDE_WORD = GRADE;
 /** ข้าว and ขาว are different words, where a long name with another tone mark is the same name. */
 const SHORT_WITH_OTHER_MARKS = GRADE;
@@ -33,6 +35,7 @@ const RUN = 128 * GRADE;
 
 /** From this many letters, a sound is the word that was meant even with no space around it. */
 const SHORTEST_UNMISTAKABLE = 6;
+const SHORTEST_UNMISTAKABLE_LATIN = 8;
 const CLOSE = Tier.close;
 const UNSURE = Tier.close | DOUBTFUL;
 const GUESS = Tier.guess | DOUBTFUL;
@@ -40,22 +43,28 @@ const GUESS = Tier.guess | DOUBTFUL;
 const FLAW_COSTS: [flaw: number, cost: number][] = [
   [Flaw.otherMarks, OTHER_SPELLING],
   [Flaw.otherForm, OTHER_SPELLING],
-  [Flaw.kindWordMissing, KIND_WORD_MISSING],
+  [Flaw.kindWordMissing, LACKS_WORD],
   [Flaw.everydaySound, CLOSE + OTHER_SPELLING],
+  [Flaw.inLatin, CLOSE + OTHER_SPELLING],
   [Flaw.respaced, UNSURE + SLIP],
   [Flaw.slip, UNSURE + SLIP],
+  [Flaw.secondSlip, SLIP],
   [Flaw.guess, GUESS],
 ];
-const { officialSound: OFFICIAL_SOUND, otherMarks: OTHER_MARKS, slip: SLIPPED } = Flaw;
-const BY_EAR = Flaw.officialSound | Flaw.everydaySound;
+const { inLatin: IN_LATIN, officialSound: OFFICIAL_SOUND, otherMarks: OTHER_MARKS, slip: SLIPPED } = Flaw;
+const BY_EAR = Flaw.officialSound | Flaw.everydaySound | Flaw.inLatin;
 
 /** The words that were typed are there, in some script and spelling. */
 export function isSure(cost: number): boolean {
-  return cost < NOT_FOUND && !(cost & DOUBTFUL);
+  return !(cost & DOUBTFUL);
 }
 
 export function isWholeName(cost: number): boolean {
   return cost < Tier.guess && !(cost & PARTIAL);
+}
+
+export function lacksWord(cost: number): boolean {
+  return (cost & LACKS_WORD) !== 0;
 }
 
 /** The words stand together in a name. */
@@ -70,9 +79,9 @@ export function isConvincing(cost: number): boolean {
 
 /** Matches of the same words have the same grade, whatever their script, spelling or spacing. Below GRADES. */
 export function gradeOf(cost: number): number {
-  return Math.floor((cost & DOUBTFUL ? cost : cost & POINT_BITS) / GRADE);
+  return (cost & DOUBTFUL ? cost : cost & POINT_BITS) >> GRADE_SHIFT;
 }
-export const GRADES = NOT_FOUND / GRADE;
+export const GRADES = NOT_FOUND >> GRADE_SHIFT;
 
 /**
  * The cost from which a match is not worth showing beside the best one: a close match in more runs than the
@@ -113,7 +122,7 @@ export function runPricer(corpus: Corpus, endsQuery: boolean): (run: Run) => num
     const firstCode = letters.charCodeAt(start);
     const startsWord = edges[start];
     const endsWord = edges[end];
-    const isShort = end - start < SHORTEST_UNMISTAKABLE;
+    const isShort = end - start < (flaws & IN_LATIN ? SHORTEST_UNMISTAKABLE_LATIN : SHORTEST_UNMISTAKABLE);
     const isShortSound = isShort && flaws & BY_EAR;
     const startsByChance = !startsWord && (firstCode <= LAST_LATIN || isShortSound);
 

@@ -1,7 +1,7 @@
 import { costLimit, runPricer, withOneMoreRun } from './costs';
 import type { Interpretation } from './interpret';
 import type { SoughtTerm } from './query/term-matchers';
-import { continueRuns, findMatches, startRuns, type Run } from './runs';
+import { continueRuns, startRuns, type Run } from './runs';
 import { NO_SCORES } from './scores';
 import { addFields, createCorpus, type Corpus } from './text/corpus';
 import { foldFields } from './text/fold';
@@ -22,8 +22,10 @@ const CLUSTER =
 function bestRuns(corpus: Corpus, terms: SoughtTerm[], best: number): Run[] {
   let runs: Run[] = [];
   const candidates = terms.flatMap((term, lastTerm) => {
-    const matches = term.matchers.flatMap((matcher) => findMatches(corpus, matcher));
-    runs = continueRuns(corpus, runs, term.matchers).concat(startRuns(corpus, terms.slice(0, lastTerm), term, matches));
+    const before = runs;
+    runs = [];
+    continueRuns(corpus, before, term, (run) => runs.push(run));
+    startRuns(corpus, term, null, (run) => runs.push(run));
     const price = runPricer(corpus, lastTerm === terms.length - 1);
     return runs.map((run) => ({ run, first: run.firstTerm, last: lastTerm, cost: price(run) }));
   });

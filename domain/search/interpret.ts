@@ -10,7 +10,7 @@ import { usesOf } from './text/corpus';
 
 /** One reading of a query, across several corpora. */
 export interface Interpretation {
-  /** The terms before any repair. */
+  /** All the terms, before any repair. */
   terms: Term[];
   /** For each scorer, in their order. */
   scores: Scores[];
@@ -80,5 +80,6 @@ export function interpret(scorers: readonly Scorer[], wholeQuery: string): Inter
 
   // The list would otherwise go blank for the first letters of each new word.
   const shorter = typed.slice(0, -1);
-  return { ...withRepairs(scorers, shorter, readPlainly(scorers, withKnownForms(shorter))), isShortened: true };
+  const shortened = withRepairs(scorers, shorter, readPlainly(scorers, withKnownForms(shorter)));
+  return { ...shortened, terms: plain.terms, isShortened: true };
 }

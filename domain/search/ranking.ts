@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 import type { Point } from '../geo';
-import { costLimit, gradeOf, GRADES, isInName, isSure, isWholeName, Tier } from './costs';
+import { costLimit, gradeOf, GRADES, isInName, isSure, isWholeName, lacksWord, Tier } from './costs';
 import type { Interpretation } from './interpret';
 import { kmFrom, MAX_KM, REACH_KM } from './positions';
 import type { Term } from './query/terms';
@@ -26,7 +26,9 @@ export function isCommonName(terms: readonly Term[], { costs, found }: Scores): 
 export function namedInFull(terms: readonly Term[], scores: Scores): number[] {
   const { costs, found, best } = scores;
   if (!isWholeName(best) || isCommonName(terms, scores)) return [];
-  return found.filter((at) => isWholeName(costs[at] ?? 0) && gradeOf(costs[at] ?? 0) <= gradeOf(best));
+  const isNamed = (cost: number): boolean =>
+    isWholeName(cost) && gradeOf(cost) <= gradeOf(best) && lacksWord(cost) === lacksWord(best);
+  return found.filter((at) => isNamed(costs[at] ?? 0));
 }
 
 /**
@@ -39,23 +41,22 @@ export function rankByReach(index: StationIndex, found: Interpretation, rider: P
   const limit = costLimit(scores.best);
   const named = namedInFull(found.terms, scores);
   const kmTo = rider && kmFrom(index.positions, rider);
-  const queue = new FlatQueue<number>();
-  const members: number[] = [];
+  const queue = new FlatQueue(scores.found.length);
 
   for (const at of scores.found) {
     const cost = costs[at] ?? 0;
     if (cost >= limit) continue;
-    if (kmTo) {
-      const km = kmTo(at);
-      if (named.length > 0 && named.includes(at)) queue.push(at, km - MAX_KM);
-      else if (km <= REACH_KM) queue.push(at, gradeOf(cost) * MAX_KM + km);
-      else if (isSure(cost)) queue.push(at, SECTION + gradeOf(cost) * MAX_KM + km);
-      else continue;
-    } else queue.push(at, cost * index.stations.length + (index.nameOrder()[at] ?? 0));
-    members.push(at);
+    if (!kmTo) {
+      queue.push(at, cost * index.stations.length + (index.nameOrder()[at] ?? 0));
+      continue;
+    }
+    const km = kmTo(at);
+    if (named.length > 0 && named.includes(at)) queue.push(at, km - MAX_KM);
+    else if (km <= REACH_KM) queue.push(at, gradeOf(cost) * MAX_KM + km);
+    else if (isSure(cost)) queue.push(at, SECTION + gradeOf(cost) * MAX_KM + km);
   }
 
-  return lazyList(index.stations, members, queue, (station, at, rank) => ({
+  return lazyList(index.stations, queue, (station, at, rank) => ({
     station,
     isClose: found.isShortened === true || (costs[at] ?? 0) >= Tier.close,
     isFar: rider !== null && rank >= SECTION,

@@ -2,7 +2,6 @@
 interface RecentCache<Value> {
   get(key: string, compute: () => Value): Value;
   nextRound(): void;
-  clear(): void;
 }
 
 export function createRecentCache<Value>(): RecentCache<Value> {
@@ -13,10 +12,6 @@ export function createRecentCache<Value>(): RecentCache<Value> {
       const value = current.get(key) ?? earlier.get(key) ?? compute();
       current.set(key, value);
       return value;
-    },
-    clear() {
-      earlier.clear();
-      current.clear();
     },
     nextRound() {
       earlier = current;

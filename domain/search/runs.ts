@@ -1,6 +1,5 @@
 import { Flaw, type Matcher } from './matchers/matcher';
-import type { Term } from './query/terms';
-import { Role } from './text/alphabet';
+import type { SoughtTerm } from './query/term-matchers';
 import type { Corpus } from './text/corpus';
 import { sectionAt } from './text/sections';
 import type { Report } from './text/vocabulary';
@@ -16,18 +15,12 @@ export interface Run {
   costBefore: number;
 }
 
-export function findMatches(corpus: Corpus, matcher: Matcher): Run[] {
-  const matches: Run[] = [];
-  const { fields } = corpus;
-  matcher.findAll?.(corpus, (start, end, flaws) => {
-    matches.push({ field: sectionAt(fields, start), start, end, flaws, firstTerm: 0, costBefore: 0 });
-  });
-  return matches;
-}
+export type VisitRun = (run: Run) => void;
 
-/** The runs that go on with the next term. */
-export function continueRuns(corpus: Corpus, runs: readonly Run[], matchers: readonly Matcher[]): Run[] {
-  const continued: Run[] = [];
+/** Visits the runs that go on with the next term. */
+export function continueRuns(corpus: Corpus, runs: readonly Run[], { matchers }: SoughtTerm, visit: VisitRun): void {
+  const { sounds } = corpus;
+  const matchersBySound = new Map<number, Matcher[]>();
   let run: Run;
   let lastEnd: number;
   const report: Report = (_, end, flaws) => {
@@ -35,43 +28,38 @@ export function continueRuns(corpus: Corpus, runs: readonly Run[], matchers: rea
     if (end === lastEnd) return;
     lastEnd = end;
     const { field, start, firstTerm, costBefore } = run;
-    continued.push({ field, start, end, flaws: run.flaws | flaws, firstTerm, costBefore });
+    const again = run.flaws & flaws & Flaw.slip ? Flaw.secondSlip : 0;
+    visit({ field, start, end, flaws: run.flaws | flaws | again, firstTerm, costBefore });
+  };
+  const chooseMatchers = (sound: number): Matcher[] => {
+    const chosen = matchers.filter(({ firstSounds }) => firstSounds?.includes(String.fromCharCode(sound)) ?? true);
+    matchersBySound.set(sound, chosen);
+    return chosen;
   };
   for (run of runs) {
     lastEnd = -1;
-    for (let at = 0; at < matchers.length; at++) matchers[at]?.findAt(corpus, run.end, report);
+    const sound = sounds.charCodeAt(run.end);
+    for (const matcher of matchersBySound.get(sound) ?? chooseMatchers(sound)) matcher.findAt(corpus, run.end, report);
   }
-  return continued;
-}
-
-/** True when a match need hold none of these terms. */
-export function areOptional(terms: readonly Term[]): boolean {
-  return terms.every((term) => term.optional);
 }
 
 /**
- * The runs that start with a term, from its `matches`. `allowed` holds, by item, what the `earlier` terms cost, and
- * 0 for an item that is ruled out.
+ * Visits the runs that start with a term. `costs` holds, by item, what the terms before it cost, and 0 for an item
+ * that lacks them. Without it no item is ruled out.
  */
-export function startRuns(
-  { itemOf, edges }: Corpus,
-  earlier: readonly Term[],
-  term: Term,
-  matches: Run[],
-  allowed?: Int32Array,
-): Run[] {
-  const opens = areOptional(earlier);
-  const added = (term.respaced ? Flaw.respaced : 0) | (opens && earlier.length > 0 ? Flaw.kindWordMissing : 0);
-  if (opens && !added && !allowed) return matches;
-
+export function startRuns(corpus: Corpus, term: SoughtTerm, costs: Int32Array | null, visit: VisitRun): void {
+  const { fields, itemOf } = corpus;
+  const { opens, place } = term;
+  const added = (term.respaced ? Flaw.respaced : 0) | (opens && place > 0 ? Flaw.kindWordMissing : 0);
+  const firstTerm = opens ? 0 : place;
   // Thai typed with no space stands together in Thai, but โรงพยาบาลศิริราช is Siriraj Hospital in English.
   const onlyInLatin = term.attached && !opens;
-  const firstTerm = opens ? 0 : earlier.length;
-  const runs: Run[] = [];
-  for (const { field, start, end, flaws } of matches) {
-    const cost = allowed?.[itemOf[field] ?? 0] ?? 0;
-    if ((allowed && !cost) || (onlyInLatin && edges[start] !== Role.latin)) continue;
-    runs.push({ field, start, end, flaws: flaws | added, firstTerm, costBefore: opens ? 0 : cost });
+  const report: Report = (start, end, flaws) => {
+    const field = sectionAt(fields, start);
+    const costBefore = costs ? (costs[itemOf[field] ?? 0] ?? 0) : 0;
+    if (costBefore || !costs) visit({ field, start, end, flaws: flaws | added, firstTerm, costBefore });
+  };
+  for (const matcher of term.matchers) {
+    if (!onlyInLatin || /[a-z]/.test(matcher.firstSounds ?? '')) matcher.findAll?.(corpus, report);
   }
-  return runs;
 }

@@ -1,5 +1,5 @@
 import { NOT_FOUND, runPricer } from './costs';
-import type { Run } from './runs';
+import type { VisitRun } from './runs';
 import type { Corpus } from './text/corpus';
 
 /** What the cheapest way to find all the terms costs in each item. */
@@ -21,13 +21,15 @@ function lowerCost(scores: Scores, item: number, cost: number): void {
   if (cost < scores.best) scores.best = cost;
 }
 
-export function scoreRuns(corpus: Corpus, runs: readonly Run[], endsQuery: boolean): Scores {
-  if (runs.length === 0) return NO_SCORES;
+export function scoreRuns(corpus: Corpus, endsQuery: boolean, findRuns: (visit: VisitRun) => void): Scores {
   const { itemOf, itemCount } = corpus;
   const price = runPricer(corpus, endsQuery);
-  const scores: Scores = { costs: new Int32Array(itemCount), found: [], best: NOT_FOUND };
-  for (const run of runs) lowerCost(scores, itemOf[run.field] ?? 0, price(run));
-  return scores;
+  let scores: Scores | undefined;
+  findRuns((run) => {
+    scores ??= { costs: new Int32Array(itemCount), found: [], best: NOT_FOUND };
+    lowerCost(scores, itemOf[run.field] ?? 0, price(run));
+  });
+  return scores ?? NO_SCORES;
 }
 
 /** Each item at the lower of its two costs. */

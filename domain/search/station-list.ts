@@ -21,12 +21,11 @@ export interface StationList {
 }
 
 /**
- * `queue` holds the places in `stations` of the `members`, best first. `toHit` may instead put a station back in
+ * `queue` holds places in `stations`, best first. `toHit` may instead put a station back in
  * the queue, further down, and return null.
  */
 export function lazyList(
   stations: readonly Station[],
-  members: readonly number[],
   queue: FlatQueue<number>,
   toHit: (station: Station, at: number, rank: number) => SearchHit | null,
 ): StationList {
@@ -44,8 +43,11 @@ export function lazyList(
   }
 
   return {
-    count: members.length,
-    all: () => members.map((at) => stations[at]).filter((station) => station !== undefined),
+    count: queue.length,
+    all() {
+      const unread = Array.from(queue.ids.slice(0, queue.length), (at) => stations[at]);
+      return [...ordered.map(({ station }) => station), ...unread.filter((station) => station !== undefined)];
+    },
     first(limit, keep) {
       const hits: SearchHit[] = [];
       for (let place = 0; hits.length < limit; place++) {

@@ -1,4 +1,5 @@
-import { fillerEnd } from '../query/word-forms';
+import { FILLER_SOUNDS, fillerEnd } from '../query/word-forms';
+import { firstSoundOf } from '../sound/thai-sounds';
 import { Role } from '../text/alphabet';
 import { usesOf, type Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
@@ -8,37 +9,42 @@ import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
 const { none: NO_FLAW, otherMarks: OTHER_MARKS } = Flaw;
 
-function reportAsTyped({ script, marks }: Word, corpus: Corpus, report: Report): (start: number) => void {
-  const { length } = marks;
-  if (script !== Role.thai) return (start) => report(start, start + length, NO_FLAW);
-  return (start) => report(start, start + length, corpus.marks.startsWith(marks, start) ? NO_FLAW : OTHER_MARKS);
+function wordEnd(edges: Uint8Array, start: number): number {
+  let end = start + 1;
+  while (edges[end] === 0) end++;
+  return end;
+}
+
+function reportAsTyped({ script, marks }: Word, corpus: Corpus, start: number, report: Report): void {
+  const isAsTyped = script !== Role.thai || corpus.marks.startsWith(marks, start);
+  report(start, start + marks.length, isAsTyped ? NO_FLAW : OTHER_MARKS);
 }
 
 /** The letters as typed, in any part of a word or across words. */
 export function anywhere(word: Word): Matcher {
-  const { letters, marks } = word;
+  const { letters } = word;
   return {
-    key: `anywhere ${letters} ${marks}`,
-    findAll: (corpus, report) => forEachOccurrence(corpus.letters, letters, reportAsTyped(word, corpus, report)),
+    firstSounds: firstSoundOf(letters),
+    findAll(corpus, report) {
+      forEachOccurrence(corpus.letters, letters, (start) => reportAsTyped(word, corpus, start, report));
+    },
     findAt(corpus, start, report) {
-      if (corpus.letters.startsWith(letters, start)) reportAsTyped(word, corpus, report)(start);
+      if (corpus.letters.startsWith(letters, start)) reportAsTyped(word, corpus, start, report);
     },
   };
 }
 
-/** A few letters are somewhere in nearly every station, so they start a match only where a word of a name starts. */
-export function startingWordOfName(word: Word): Matcher {
-  const { key, findAt } = anywhere(word);
+/** A few letters are somewhere in nearly every address, so they start a match only in a name. */
+export function inName(word: Word, where: 'anywhere' | 'starting a word'): Matcher {
   return {
-    key: `starting ${key}`,
+    ...anywhere(word),
     findAll(corpus, report) {
       const { letters, edges, namesEnd } = corpus;
-      const reportAt = reportAsTyped(word, corpus, report);
-      forEachOccurrence(letters.slice(0, namesEnd), word.letters, (start) => {
-        if (edges[start]) reportAt(start);
-      });
+      const typed = word.letters;
+      for (let at = letters.indexOf(typed); at >= 0 && at < namesEnd; at = letters.indexOf(typed, at + 1)) {
+        if (edges[at] || where === 'anywhere') reportAsTyped(word, corpus, at, report);
+      }
     },
-    findAt,
   };
 }
 
@@ -46,13 +52,13 @@ export function startingWordOfName(word: Word): Matcher {
 export function wholeWord(letters: string, flaws: number): Matcher {
   const { length } = letters;
   return {
-    key: `word ${flaws} ${letters}`,
+    firstSounds: letters[0],
     findAll(corpus, report) {
       usesOf(corpus, letters).forEach((start) => report(start, start + length, flaws));
     },
     findAt({ letters: text, edges }, start, report) {
       if (!edges[start] || !text.startsWith(letters, start)) return;
-      if (edges.indexOf(1, start + 1) === start + length) report(start, start + length, flaws);
+      if (wordEnd(edges, start) === start + length) report(start, start + length, flaws);
     },
   };
 }
@@ -62,10 +68,10 @@ export function numberStart(digits: string): Matcher {
   const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
     const end = start + digits.length;
     if (!edges[start] || !letters.startsWith(digits, start)) return;
-    if (edges.indexOf(1, start + 1) > end) report(start, end, Flaw.guess);
+    if (wordEnd(edges, start) > end) report(start, end, Flaw.guess);
   };
   return {
-    key: `number ${digits}`,
+    firstSounds: digits[0],
     findAll: (corpus, report) => forEachOccurrence(corpus.letters, digits, (start) => findAt(corpus, start, report)),
     findAt,
   };
@@ -76,7 +82,7 @@ export function otherForm(form: string, flaws: number): Matcher {
   if (form.length === 1 || /^[a-z\d]/.test(form)) return wholeWord(form, flaws);
   const { length } = form;
   return {
-    key: `form ${flaws} ${form}`,
+    firstSounds: firstSoundOf(form),
     findAll({ letters, edges }, report) {
       forEachOccurrence(letters, form, (start) => {
         if (length > 2 || (edges[start] && edges[start + length])) report(start, start + length, flaws);
@@ -103,7 +109,7 @@ export function chainSpelling(spelling: string, flaws: number): Matcher {
     report(start, end, isCutShort || isOtherNumber ? Flaw.guess : flaws);
   };
   return {
-    key: `chain ${flaws} ${spelling}`,
+    firstSounds: firstSoundOf(spelling),
     findAll: (corpus, report) => forEachOccurrence(corpus.letters, spelling, (at) => reportAt(corpus, at, report)),
     findAt(corpus, start, report) {
       if (corpus.letters.startsWith(spelling, start)) reportAt(corpus, start, report);
@@ -113,14 +119,13 @@ export function chainSpelling(spelling: string, flaws: number): Matcher {
 
 /** Lets a match go on without a kind word. */
 export const LEFT_OUT: Matcher = {
-  key: 'left out',
   findAt: (_, start, report) => report(start, start, Flaw.kindWordMissing),
 };
 
 /** Continues a match over a word that was not typed, as the ซอย of สุขุมวิท ซอย 71. */
 export function afterFiller(matcher: Matcher): Matcher {
   return {
-    key: `after filler ${matcher.key}`,
+    firstSounds: FILLER_SOUNDS,
     findAt(corpus, start, report) {
       const end = fillerEnd(corpus.letters, start);
       if (end >= 0) matcher.findAt(corpus, end, report);

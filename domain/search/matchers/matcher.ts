@@ -9,10 +9,13 @@ export const Flaw = {
   kindWordMissing: 4,
   officialSound: 8,
   everydaySound: 16,
-  slip: 32,
-  respaced: 64,
+  /** Thai that was found in Latin letters. */
+  inLatin: 32,
+  slip: 64,
+  secondSlip: 128,
+  respaced: 256,
   /** Such as the first digits of a longer number. */
-  guess: 128,
+  guess: 512,
 } as const;
 
 /** Up to this many letters, a piece of a Latin word or of a sound turns up by chance. */
@@ -20,14 +23,14 @@ export const LONGEST_FRAGMENT = 3;
 
 /** One way to find one word of a query. */
 export interface Matcher {
-  /** Matchers with the same key find the same text. */
-  key: string;
+  /** The sounds that a match can start with, where that is known. In Latin text they are the letters. */
+  firstSounds?: string;
   /** Reports every match in the corpus. A matcher without it only continues the matches of the word before. */
   findAll?(corpus: Corpus, report: Report): void;
   /** Reports the matches that start at an offset, which is where the word before ended. */
   findAt(corpus: Corpus, start: number, report: Report): void;
 }
 
-export function onlyFollowing({ key, findAt }: Matcher): Matcher {
-  return { key: `following ${key}`, findAt };
+export function onlyFollowing({ firstSounds, findAt }: Matcher): Matcher {
+  return { firstSounds, findAt };
 }

@@ -68,8 +68,9 @@ export function wordsOneSlipAway({ letters }: Vocabulary, typed: string): string
 /** Text that is one slip of the finger away from the word. */
 export function slip({ letters, script }: Word): Matcher {
   const isLatin = script === Role.latin;
+  const [first, second] = [letters.charCodeAt(0), letters.charCodeAt(1)];
+  const isOpening = (code: number): boolean => code === first || code === second;
   return {
-    key: `slip ${letters}`,
     findAll(corpus, report) {
       const fromWordStart: Report = (start, end, flaws) => {
         const isUnspaced = !isLatin && (letters.length >= SHORTEST_INSIDE_WORD || corpus.edges[end]);
@@ -85,7 +86,10 @@ export function slip({ letters, script }: Word): Matcher {
       }
     },
     findAt(corpus, start, report) {
-      const end = endAfterSlip(corpus.letters, start, letters);
+      const text = corpus.letters;
+      // One slip leaves one of the first two letters among the first two.
+      if (letters.length > 1 && !isOpening(text.charCodeAt(start)) && !isOpening(text.charCodeAt(start + 1))) return;
+      const end = endAfterSlip(text, start, letters);
       if (end > start && (letters.length >= SHORTEST_PART || corpus.edges[end])) report(start, end, Flaw.slip);
     },
   };

@@ -2,10 +2,10 @@ import {
   afterFiller,
   anywhere,
   chainSpelling,
+  inName,
   LEFT_OUT,
   numberStart,
   otherForm,
-  startingWordOfName,
   wholeWord,
 } from '../matchers/literal';
 import { Flaw, LONGEST_FRAGMENT, onlyFollowing, type Matcher } from '../matchers/matcher';
@@ -20,6 +20,10 @@ export interface SoughtTerm extends Term {
   /** Terms with the same key find the same text. */
   key: string;
   matchers: Matcher[];
+  /** How many terms come before it. */
+  place: number;
+  /** A match need hold none of them. */
+  opens: boolean;
 }
 
 const MAX_REMEMBERED = 100;
@@ -38,12 +42,14 @@ function numberMatchers({ letters, finished }: Term): Matcher[] {
 function literalMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
   if (isChain(term.letters)) return [chainSpelling(term.letters, Flaw.none)];
   if (term.script === Role.digit) return numberMatchers(term);
-  const isFragment = term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT && !isOnlyTerm;
-  if (!isFragment && !isTiny(term)) return [anywhere(term)];
+  const isFragment =
+    term.script === Role.latin && term.letters.length <= LONGEST_FRAGMENT && !(isOnlyTerm && term.doubtful);
+  const isThaiFragment = term.letters.length === 2 && !term.finished && !term.doubtful;
+  if (!isFragment && !isTiny(term)) return [isThaiFragment ? inName(term, 'anywhere') : anywhere(term)];
   const whole = wholeWord(term.letters, Flaw.none);
   if (term.letters.length > 1 || (term.doubtful && term.script === Role.latin))
-    return [startingWordOfName(term), whole];
-  return term.finished ? [onlyFollowing(anywhere(term)), whole] : [startingWordOfName(term)];
+    return [inName(term, 'starting a word'), whole];
+  return term.finished ? [onlyFollowing(anywhere(term)), whole] : [inName(term, 'starting a word')];
 }
 
 function formsMeant({ letters, finished, doubtful }: Term): string[] {
@@ -78,7 +84,7 @@ function soundMatchers(term: Term): Matcher[] {
     ];
   }
   if (term.script !== Role.latin || length > LONGEST_BY_SOUND) return [];
-  const matcher = latinSound(term.letters, term.finished);
+  const matcher = latinSound(term.letters, term.finished, term.finished || term.doubtful || length >= SHORTEST_HINT);
   const isSyllable = /[aeiouy]/.test(term.letters) && (term.finished || !isTiny(term));
   return [isSyllable ? matcher : onlyFollowing(matcher)];
 }
@@ -102,11 +108,12 @@ const remembered = new Map<string, SoughtTerm>();
 
 export function seek(terms: readonly Term[]): SoughtTerm[] {
   if (remembered.size > MAX_REMEMBERED) remembered.clear();
-  return terms.map((term, at) => {
-    const before = terms[at - 1];
+  return terms.map((term, place) => {
+    const before = terms[place - 1];
     const { marks, finished, attached, optional, doubtful, respaced, mended } = term;
-    const key = [marks, before?.letters, finished, attached, optional, doubtful, respaced, mended].join();
-    const sought = remembered.get(key) ?? { ...term, key, matchers: matchersFor(term, before) };
+    const opens = terms.slice(0, place).every((earlier) => earlier.optional);
+    const key = [marks, before?.letters, place, opens, finished, attached, optional, doubtful, respaced, mended].join();
+    const sought = remembered.get(key) ?? { ...term, key, place, opens, matchers: matchersFor(term, before) };
     remembered.set(key, sought);
     return sought;
   });

@@ -1,4 +1,3 @@
-import { LONGEST_FRAGMENT } from '../matchers/matcher';
 import { Role } from '../text/alphabet';
 import { foldLetters, foldWords, sliceWord, type Word } from '../text/fold';
 import { isChain, isDispensable, KNOWN_FORMS } from './word-forms';
@@ -30,28 +29,6 @@ const KNOWN_THAI_FORM = new RegExp(`(${LONG_FORMS.join('|')}|^${foldLetters(['à¸
 /** Too short to say which station is meant. */
 export function isTiny({ script, letters }: Word): boolean {
   return script === Role.latin ? letters.length <= 2 : script === Role.thai && letters.length === 1;
-}
-
-function isLiteralThai(term: Term): boolean {
-  return term.script === Role.thai && !term.doubtful && !isTiny(term);
-}
-
-/** A fragment may continue a match where it would not start one, so it cannot rule a station out. */
-function rulesOut(term: Term): boolean {
-  return !term.optional && (term.letters.length > LONGEST_FRAGMENT || isLiteralThai(term));
-}
-
-/**
- * The longest term that every match must hold, unless the search starts with it anyway. The last term is taken only
- * when no other will do, since each keystroke changes it.
- */
-export function anchorOf<Sought extends Term>(terms: readonly Sought[]): Sought | undefined {
-  const [longest] = terms
-    .slice(0, -1)
-    .filter(rulesOut)
-    .sort((a, b) => b.letters.length - a.letters.length);
-  const anchor = longest ?? terms.find(rulesOut);
-  return anchor === terms[0] ? undefined : anchor;
 }
 
 /** Each repeat of a common word would be followed up in thousands of stations, and rule none of them out. */

@@ -1,4 +1,4 @@
-import { foldLetters } from '../text/fold';
+import { foldLetters, foldWords } from '../text/fold';
 import { stickyTest } from '../text/occurrences';
 import { GAP } from '../text/vocabulary';
 import { CHAIN_SPELLINGS } from './chains';
@@ -110,8 +110,11 @@ export const kindWordEnd = stickyTest(() =>
     .join('|'),
 );
 
-/** Where a word ends that may stand between a road and its number, or -1. */
-export const fillerEnd = stickyTest(() => groups(['ซอย ซ soi ที่ สาย sai']).flat().join('|'));
+/** Words that may stand between a road and its number. */
+const FILLERS = foldWords('ซอย ซ soi ที่ สาย sai');
+export const FILLER_SOUNDS = FILLERS.map(({ sounds }) => sounds[0]).join('');
+/** Where such a word at an offset ends, or -1. */
+export const fillerEnd = stickyTest(() => FILLERS.map(({ letters }) => letters).join('|'));
 
 export function otherForms(letters: string): readonly string[] {
   return OTHER_FORMS.get(letters) ?? [];

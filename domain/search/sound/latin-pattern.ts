@@ -6,6 +6,10 @@ function table(rows: Record<string, string>): Map<string, string[]> {
   return new Map(Object.entries(rows).map(([thai, latin]) => [packThai(thai), latin.split(' ')]));
 }
 
+/** The ห of หนอง is silent, and that of พหล is not. No sound is written with this letter, so it can stand for those. */
+const MAYBE_SILENT_H = 'ฮ';
+const H_BEFORE_SONORANT = new RegExp(packThai('ห(?=[เ-ไ]?[งญนมยรลว])'), 'g');
+
 // The Thai below is in the reduced alphabet of thai-sounds.ts, and the Latin is regular expressions. They cover
 // English loan words as well as Thai names, since a mall or a condominium is as often the one as the other.
 
@@ -32,7 +36,8 @@ const CONSONANTS = table({
   ร: 'rr? o?r?n|r|',
   ล: 'll? ll?|n',
   ว: 'w|v|u ua|ue|o|w|u|v',
-  ห: 'h h|',
+  ห: 'h h',
+  [MAYBE_SILENT_H]: 'h? h',
   อ: '(?:) o[rh]?|a[wu]?',
 });
 
@@ -41,7 +46,7 @@ const VOWELS = table({
   า: 'a[arh]?',
   'ั': 'a|u|o|e',
   'ัว': 'ua|oa',
-  รร: '[au]n?',
+  รร: '[au]r?n?',
   ำ: '[au]m',
   'ิ': 'ee|ea|i|y|e|(?<=[tm])',
   'ึ': 'ue|eu|u',
@@ -62,6 +67,7 @@ const VOWELS = table({
   โ: 'o[ah]?',
   โะ: 'o',
   ไ: 'a[iy]|igh|i|y',
+  ไย: 'a[iy](?:y?a)?',
   [SILENT]: '[dklnrst]?e?',
 });
 
@@ -88,7 +94,7 @@ function loneConsonant(thai: string, isLast: boolean): string {
  * so that ลาดพร้าว finds the "Lat" that may be the start of "Lat Phrao".
  */
 export function latinPattern(sounds: string): string {
-  const spoken = sounds.replace(DANGLING_VOWEL, '');
+  const spoken = sounds.replace(DANGLING_VOWEL, '').replace(H_BEFORE_SONORANT, packThai(MAYBE_SILENT_H));
   const piecePattern = (match: RegExpExecArray): string => {
     const [piece, lead, trail = '', second, secondTrail = '', otherVowel, consonant = '', vowelAfter] = match;
     const isLast = match.index + piece.length === spoken.length;
@@ -100,4 +106,14 @@ export function latinPattern(sounds: string): string {
     return `${vowel(lead)}(?:${rest}|(?=${GAP}))|a?${opening(second)}${vowel(lead + secondTrail)}`;
   };
   return Array.from(spoken.matchAll(PIECE), (match) => `(?:${piecePattern(match)}|(?=${GAP}))`).join('');
+}
+
+const VOWEL_CARRIER = packThai('อ');
+
+/** The Latin letters with which a spelling of some Thai sounds can start. */
+export function firstLettersOf(sounds: string): string {
+  if (sounds.startsWith(VOWEL_CARRIER)) return 'aeiouy';
+  if (sounds.search(H_BEFORE_SONORANT) === 0) return 'hlmnrvwy';
+  const [spellings = ''] = CONSONANTS.get(sounds.charAt(0)) ?? VOWELS.get(sounds.charAt(0)) ?? [];
+  return [...new Set(spellings.match(/[a-z]/g))].join('');
 }

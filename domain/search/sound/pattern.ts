@@ -113,10 +113,20 @@ function droppedTwin({ piece, before, after, style }: Place): string {
   return twins.length > 0 ? `${either(twins)}?` : '';
 }
 
+const MAX_REMEMBERED = 2000;
+// A keystroke changes only the last pieces of a word.
+const remembered = new Map<string, string>();
+
 function piecePatterns(word: string, style: Style): string[] {
-  return latinPieces(word).map((piece, at, pieces) => {
+  if (remembered.size > MAX_REMEMBERED) remembered.clear();
+  const pieces = latinPieces(word);
+  const texts = pieces.map(({ consonant, vowel }) => `${consonant}-${vowel}`);
+  return pieces.map((piece, at) => {
+    const key = `${style} ${texts[at - 1]} ${texts[at]} ${texts[at + 1]} ${texts[at + 2]}`;
     const place = { piece, before: pieces[at - 1], after: pieces[at + 1], afterNext: pieces[at + 2], style };
-    return droppedTwin(place) + (piece.vowel ? syllable(place) : loneConsonant(place));
+    const pattern = remembered.get(key) ?? droppedTwin(place) + (piece.vowel ? syllable(place) : loneConsonant(place));
+    remembered.set(key, pattern);
+    return pattern;
   });
 }
 
@@ -131,4 +141,13 @@ export function unfinishedSoundPattern(word: string): string {
   const cut = piecePatterns(word + MORE, 'everyday');
   const fork = whole.findIndex((pattern, at) => pattern !== cut[at]);
   return `${whole.slice(0, fork).join('')}(?:${whole.slice(fork).join('')}|${cut.slice(fork).join('')})`;
+}
+
+/** The Thai sounds with which a Latin word can start, also while it is being typed. */
+export function firstSoundsOf(word: string): string {
+  const [first] = latinPieces(word + MORE);
+  const consonant = first?.vowel === MORE ? first.consonant + MORE : (first?.consonant ?? '');
+  // A y with no vowel after it is a vowel itself.
+  const onsets = [...formsOf(ONSETS, consonant, 'everyday'), word === 'y' ? VOWEL_CARRIER : ''];
+  return [...new Set(onsets.map((onset) => onset.charAt(0)))].join('');
 }

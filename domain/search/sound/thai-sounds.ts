@@ -31,3 +31,9 @@ export function respellBySound(codes: Uint16Array, marks: Uint16Array, start: nu
     if ((marks[at] ?? 0) >> MARK_SHIFT === SILENCER) silence(codes, start, at);
   }
 }
+
+/** A vowel that Thai writes first is spoken after the next letter, which may be any if it is not typed yet. */
+export function firstSoundOf(letters: string): string | undefined {
+  const code = letters.charCodeAt((SOUND_OF[letters.charCodeAt(0)] ?? 0) >= FIRST_LEADING_VOWEL ? 1 : 0);
+  return code ? String.fromCharCode(SOUND_OF[code] ?? code) : undefined;
+}

@@ -88,6 +88,7 @@ export function addFields(corpus: Corpus, part: 'names' | 'addresses', fields: r
     corpus.isTranslated.push(isTranslated);
   }
   appendText(corpus, folded);
+  for (const { startsOfStems } of corpus.thai) startsOfStems.clear();
   if (part === 'names') corpus.namesEnd = corpus.letters.length;
 }
 

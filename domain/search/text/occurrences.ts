@@ -11,17 +11,3 @@ export function stickyTest(pattern: () => string): (text: string, start: number)
     return sticky.test(text) ? sticky.lastIndex : -1;
   };
 }
-
-/** Visits every match of a pattern, also those that overlap. It is compiled at its first use on a text with a word. */
-export function scanner(pattern: () => string): (text: string, visit: (start: number, end: number) => void) => void {
-  let global: RegExp | undefined;
-  return (text, visit) => {
-    if (text.length <= 1) return;
-    global ??= new RegExp(pattern(), 'g');
-    for (let match = global.exec(text); match; match = global.exec(text)) {
-      const end = global.lastIndex;
-      global.lastIndex = match.index + 1;
-      visit(match.index, end);
-    }
-  };
-}

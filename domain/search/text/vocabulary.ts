@@ -13,12 +13,21 @@ export interface Vocabulary {
   /** By word, the offsets at which the corpus uses it. */
   uses: number[][];
   usesByMarks: Map<string, number[]>;
+  /** Where the first letters of recent Latin words were heard. A new word makes it out of date. */
+  startsOfStems: Map<string, number[]>;
 }
 
 export type Report = (start: number, end: number, flaws: number) => void;
 
 export function createVocabulary(): Vocabulary {
-  return { letters: GAP, sounds: GAP, words: createSections(), uses: [], usesByMarks: new Map() };
+  return {
+    letters: GAP,
+    sounds: GAP,
+    words: createSections(),
+    uses: [],
+    usesByMarks: new Map(),
+    startsOfStems: new Map(),
+  };
 }
 
 /** Enters the word between two offsets of a text, which the corpus has at `use`. */
@@ -37,13 +46,27 @@ export function addUse(vocabulary: Vocabulary, text: Folded, start: number, end:
   addSection(vocabulary.words, vocabulary.letters.length - GAP.length);
 }
 
-/** Reports a range of the vocabulary at each place where the corpus uses its word. */
-export function spread(vocabulary: Vocabulary, start: number, end: number, flaws: number, report: Report): void {
+/** The first offset of the corpus that an offset of the vocabulary stands for. */
+export function firstUse({ words, uses }: Vocabulary, offset: number): number {
+  const word = sectionAt(words, offset);
+  return offset + (uses[word]?.[0] ?? 0) - (words.starts[word] ?? 0) - GAP.length;
+}
+
+/** Reports a range of the vocabulary at each place before `limit` where the corpus uses its word. */
+export function spread(
+  vocabulary: Vocabulary,
+  start: number,
+  end: number,
+  flaws: number,
+  report: Report,
+  limit = Infinity,
+): void {
   const word = sectionAt(vocabulary.words, start);
   const wordStart = (vocabulary.words.starts[word] ?? 0) + GAP.length;
   const uses = vocabulary.uses[word] ?? [];
   for (let at = 0; at < uses.length; at++) {
     const shift = (uses[at] ?? 0) - wordStart;
+    if (start + shift >= limit) return;
     report(start + shift, end + shift, flaws);
   }
 }
