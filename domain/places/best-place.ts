@@ -1,17 +1,16 @@
 import { distanceKm, type Point } from '../geo';
 import { gradeOf, isConvincing, isSure, isWholeName, lacksWord, Tier } from '../search/costs';
 import { kmFrom, REACH_KM } from '../search/positions';
-import { isCommonName, namedInFull } from '../search/ranking';
+import { FEWEST_IN_CHAIN, isCommonName, namedInFull } from '../search/ranking';
 import { placeOfAddress } from './address-place';
 import { isRegion, type Landmark } from './landmark';
 import { kindAsked, type LandmarkMatch } from './landmark-index';
 import { hasStationAt, namesChain, readNameAndPlace } from './name-and-place';
 import type { PlaceReading, Search } from './search';
 
-function hasMatchInReach({ stations, scores, rider }: Search): boolean {
-  if (!rider) return isConvincing(scores.best);
+function countMatchesNear({ stations, scores }: Search, rider: Point): number {
   const kmTo = kmFrom(stations.positions, rider);
-  return scores.found.some((at) => isConvincing(scores.costs[at] ?? 0) && kmTo(at) <= REACH_KM);
+  return scores.found.filter((at) => isConvincing(scores.costs[at] ?? 0) && kmTo(at) <= REACH_KM).length;
 }
 
 /** Whether the query is likelier to mean this landmark than the stations whose text it matches. */
@@ -30,11 +29,13 @@ function meansLandmark(search: Search, { landmark, cost }: LandmarkMatch): boole
   const isNamedAsWell = isWhole && (cost < Tier.close || scores.best >= Tier.close);
   if (isNamedAsWell && isRegion(landmark)) {
     // วิภาวดี is a main road of Bangkok, and a remote district with no station.
-    return !hasMatchInReach(search) || hasStationAt(search, { place: landmark, stationTerms: [] });
+    const hasRivals = !rider || countMatchesNear(search, rider) >= FEWEST_IN_CHAIN;
+    const isInReach = rider !== null && distanceKm(rider, landmark) <= REACH_KM;
+    return isInReach || !hasRivals || hasStationAt(search, { place: landmark, stationTerms: [] });
   }
   if (kind !== 'rail' && kind !== 'quarter' && kind !== 'town' && isCommonName(terms, scores)) return false;
   if (isNamedAsWell && kind !== 'stop' && kind !== 'subdistrict') return true;
-  return rider !== null && distanceKm(rider, landmark) <= REACH_KM && !hasMatchInReach(search);
+  return rider !== null && distanceKm(rider, landmark) <= REACH_KM && countMatchesNear(search, rider) === 0;
 }
 
 /** A station of just that name is what was meant, unless it is far from both the rider and the place. */

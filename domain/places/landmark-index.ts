@@ -93,7 +93,7 @@ export function bestLandmarks(
       const isWhole = isWholeName(cost);
       // Each shortfall outweighs all those after it.
       let rank = 0;
-      if (!isInName(cost)) rank += isConvincing(cost) ? 2048 : 4096;
+      if (!isInName(cost)) rank += isWhole || isConvincing(cost) ? 2048 : 4096;
       if (asked && kind !== asked) rank += 1024;
       if (!isWhole) rank += 512;
       if (line && !landmark.name.startsWith(line)) rank += 256;

@@ -53,6 +53,8 @@ export function readNameAndPlace(search: Search): PlaceReading | undefined {
     for (const { stationTerms, placeTerms } of splits) {
       const isOfChain = namesChain(stationTerms);
       if (!stationTerms.some(isName) || (!isOfChain && (isInName(best) || isWholeName(best)))) continue;
+      // The BTS of "คลองเตย BTS อโศก" goes with the name after it.
+      if (placeTerms[0] === terms[0] && placeTerms.at(-1)?.optional) continue;
       const place = landmarkNamed(search, placeTerms, isOfChain && !isConvincing(best) && !isWholeName(best));
       // In "พระนคร เสาชิงช้า" the spot is the name, and the district is the place.
       if (!place || (!isOfChain && !isRegion(place) && isConvincing(best))) continue;

@@ -35,7 +35,7 @@ const RUN = 128 * GRADE;
 
 /** From this many letters, a sound is the word that was meant even with no space around it. */
 const SHORTEST_UNMISTAKABLE = 6;
-const SHORTEST_UNMISTAKABLE_LATIN = 8;
+const SHORTEST_UNMISTAKABLE_LOOSE = 8;
 const CLOSE = Tier.close;
 const UNSURE = Tier.close | DOUBTFUL;
 const GUESS = Tier.guess | DOUBTFUL;
@@ -45,14 +45,14 @@ const FLAW_COSTS: [flaw: number, cost: number][] = [
   [Flaw.otherForm, OTHER_SPELLING],
   [Flaw.kindWordMissing, LACKS_WORD],
   [Flaw.everydaySound, CLOSE + OTHER_SPELLING],
-  [Flaw.inLatin, CLOSE + OTHER_SPELLING],
+  [Flaw.looseSound, CLOSE + OTHER_SPELLING],
   [Flaw.respaced, UNSURE + SLIP],
   [Flaw.slip, UNSURE + SLIP],
   [Flaw.secondSlip, SLIP],
   [Flaw.guess, GUESS],
 ];
-const { inLatin: IN_LATIN, officialSound: OFFICIAL_SOUND, otherMarks: OTHER_MARKS, slip: SLIPPED } = Flaw;
-const BY_EAR = Flaw.officialSound | Flaw.everydaySound | Flaw.inLatin;
+const { looseSound: LOOSE_SOUND, officialSound: OFFICIAL_SOUND, otherMarks: OTHER_MARKS, slip: SLIPPED } = Flaw;
+const BY_EAR = Flaw.officialSound | Flaw.everydaySound | Flaw.looseSound;
 
 /** The words that were typed are there, in some script and spelling. */
 export function isSure(cost: number): boolean {
@@ -122,7 +122,7 @@ export function runPricer(corpus: Corpus, endsQuery: boolean): (run: Run) => num
     const firstCode = letters.charCodeAt(start);
     const startsWord = edges[start];
     const endsWord = edges[end];
-    const isShort = end - start < (flaws & IN_LATIN ? SHORTEST_UNMISTAKABLE_LATIN : SHORTEST_UNMISTAKABLE);
+    const isShort = end - start < (flaws & LOOSE_SOUND ? SHORTEST_UNMISTAKABLE_LOOSE : SHORTEST_UNMISTAKABLE);
     const isShortSound = isShort && flaws & BY_EAR;
     const startsByChance = !startsWord && (firstCode <= LAST_LATIN || isShortSound);
 
@@ -131,7 +131,7 @@ export function runPricer(corpus: Corpus, endsQuery: boolean): (run: Run) => num
     if (!endsWord) cost += isShortSound || flaws & SLIPPED ? LOOSE_ENDS_INSIDE_WORD : ENDS_INSIDE_WORD;
     if (startsByChance) cost += STARTS_INSIDE_WORD;
     if (isShort && flaws & OTHER_MARKS) cost += SHORT_WITH_OTHER_MARKS;
-    if (isShortSound && !(startsWord && endsWord)) cost |= UNSURE;
+    if (isShortSound && (!startsWord || !endsWord || flaws & LOOSE_SOUND)) cost |= UNSURE;
     // The road-sign spelling of Thai with no English is its English name, and as good as exact.
     if (flaws & OFFICIAL_SOUND && (!endsWord || isTranslated[field])) cost |= CLOSE;
     if (firstTerm === 0 && endsQuery) return cost;

@@ -1,4 +1,4 @@
-import { isConvincing, Tier } from './costs';
+import { isConvincing, isInName, Tier } from './costs';
 import { otherLayoutReadings } from './query/keyboard';
 import { repairs } from './query/repairs';
 import { seek, type SoughtTerm } from './query/term-matchers';
@@ -31,6 +31,11 @@ function bestOf({ scores }: Interpretation): number {
   return Math.min(...scores.map(({ best }) => best));
 }
 
+/** The words of a query turn up apart by chance among thousands of landmarks, so there they must stand together. */
+function isSettled({ scores }: Interpretation): boolean {
+  return scores.some(({ best }, at) => (at === 0 ? isConvincing(best) : isInName(best)));
+}
+
 function isBarelyBegun(term: Term): boolean {
   return !term.finished && (isTiny(term) || startsDispensable(term.letters));
 }
@@ -45,13 +50,13 @@ function readOnOtherLayout(scorers: readonly Scorer[], query: string): Interpret
     scorers.some(({ corpus }) => usesOf(corpus, chunk.toLowerCase()).length > 0);
   for (const reading of otherLayoutReadings(query, isKnownWord)) {
     const switched = readPlainly(scorers, withKnownForms(typedTerms(reading)));
-    if (isConvincing(bestOf(switched))) return { ...switched, reading: reading.trim() };
+    if (isSettled(switched)) return { ...switched, reading: reading.trim() };
   }
   return null;
 }
 
 export function withRepairs(scorers: readonly Scorer[], typed: Term[], plain: Interpretation): Interpretation {
-  if (isConvincing(bestOf(plain))) return plain;
+  if (isSettled(plain)) return plain;
   const scores = [...plain.scores];
   const splits = new Set(plain.splits);
   const corpora = scorers.map(({ corpus }) => corpus);
@@ -72,7 +77,7 @@ export function interpret(scorers: readonly Scorer[], wholeQuery: string): Inter
   const typed = typedTerms(query);
   const plain = readPlainly(scorers, withKnownForms(typed));
   const isTrusted = plain.terms.some((term) => term.letters.length >= SHORTEST_TRUSTED_WORD);
-  if (isTrusted && isConvincing(bestOf(plain))) return plain;
+  if (isTrusted && isSettled(plain)) return plain;
 
   const looser = readOnOtherLayout(scorers, query) ?? withRepairs(scorers, typed, plain);
   const last = typed.at(-1);

@@ -10,7 +10,7 @@ import type { StationIndex } from './station-index';
 import { lazyList, type StationList } from './station-list';
 
 /** Words that are in the names of this many stations are those of a chain, listed or not. */
-const FEWEST_IN_CHAIN = 8;
+export const FEWEST_IN_CHAIN = 8;
 /** More than the rank of any grade and distance. */
 export const SECTION = GRADES * MAX_KM;
 

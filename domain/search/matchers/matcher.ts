@@ -9,8 +9,8 @@ export const Flaw = {
   kindWordMissing: 4,
   officialSound: 8,
   everydaySound: 16,
-  /** Thai that was found in Latin letters. */
-  inLatin: 32,
+  /** Latin text that only resembles the Thai that was typed, as an English word does its Thai spelling. */
+  looseSound: 32,
   slip: 64,
   secondSlip: 128,
   respaced: 256,

@@ -61,7 +61,7 @@ export function latinSound(letters: string, finished: boolean, isThorough: boole
         for (const start of likelyStarts(vocabulary, letters)) {
           const use = firstUse(vocabulary, start);
           // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
-          limit = letters.length > LONGEST_FRAGMENT || (finished && edges[use]) ? Infinity : namesEnd;
+          limit = letters.length > LONGEST_FRAGMENT || (isThorough && edges[use]) ? Infinity : namesEnd;
           const end = use < limit ? everydayEnd(vocabulary.sounds, start) : -1;
           if (end >= 0 && canBeName(vocabulary, start, end)) grade(vocabulary.sounds, start, end, atEachUse);
         }
@@ -108,10 +108,24 @@ export function thaiSound({ letters, sounds }: Word): Matcher {
 export function latinSpelling({ sounds }: Word): Matcher {
   const firstSounds = firstLettersOf(sounds);
   const spellingEnd = stickyTest(() => latinPattern(sounds));
+  const flawsBySpelling = new Map<string, number>();
+
+  /** The spelling of a Thai name reads back as that name. That of an English loan word does not. */
+  function flawsOf(spelling: string): number {
+    let flaws = flawsBySpelling.get(spelling);
+    if (flaws === undefined) {
+      const readsBack = new RegExp(`^${soundPattern(spelling, 'everyday')}$`).test(sounds);
+      flawsBySpelling.set(spelling, (flaws = readsBack ? Flaw.everydaySound : Flaw.looseSound));
+    }
+    return flaws;
+  }
+
   const findAt: Matcher['findAt'] = ({ letters, edges }, start, report) => {
-    const end = spellingEnd(letters, start);
+    let end = spellingEnd(letters, start);
+    if (end <= start + 1) return;
     // The า of บางนา may be spelled "ar", and so takes the first letter of the "Road" after it.
-    if (end > start + 1) report(start, !edges[end] && edges[end - 1] ? end - 1 : end, Flaw.inLatin);
+    if (!edges[end] && edges[end - 1]) end--;
+    report(start, end, edges[end] ? flawsOf(letters.slice(start, end)) : Flaw.looseSound);
   };
   return {
     firstSounds,

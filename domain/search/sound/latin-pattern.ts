@@ -16,8 +16,8 @@ const H_BEFORE_SONORANT = new RegExp(packThai('ห(?=[เ-ไ]?[งญนมย�
 /** How a consonant is written where it opens a syllable, and where it closes one. */
 const CONSONANTS = table({
   ก: 'k|g|c|q ck|k|g|c|x',
-  ค: '[kc]h?|q ck|kh?|c|que',
-  ง: 'ng ng?',
+  ค: 'kh?|c|ch(?=r)|q ck|kh?|c|que',
+  ง: 'ng ng|n(?=[kc])',
   จ: 'ch?|j|g t|d?ge?|j',
   ช: '[cs]h|j|ti [cs]h|t|j|d',
   ส: 'ss?|c|z|x|(?<=x) ss?|t|d|c|z|(?<=[xt])',
@@ -71,6 +71,7 @@ const VOWELS = table({
   [SILENT]: '[dklnrst]?e?',
 });
 
+const VOWEL_CARRIER = packThai('อ');
 const TRAIL = 'ิย|ึอ|าะ|[ิาะ]|[อย](?![ะ-ไ])';
 /** A vowel that Thai writes first, with the consonant and vowel after it; or another vowel; or a consonant. */
 const PIECE = new RegExp(
@@ -85,6 +86,7 @@ const opening = (thai: string): string => `(?:${CONSONANTS.get(thai)?.[0] ?? '[]
 /** With no vowel written, a consonant closes a syllable, starts a cluster, carries an a or o, or does two of these. */
 function loneConsonant(thai: string, isLast: boolean): string {
   const closing = `(?:${CONSONANTS.get(thai)?.[1] ?? '[]'})`;
+  if (thai === VOWEL_CARRIER) return closing;
   if (isLast) return `(?:${closing}e?|${opening(thai)})`;
   return `(?:${opening(thai)}[aoe]?|${closing}(?:e|${opening(thai)}a)?)`;
 }
@@ -107,8 +109,6 @@ export function latinPattern(sounds: string): string {
   };
   return Array.from(spoken.matchAll(PIECE), (match) => `(?:${piecePattern(match)}|(?=${GAP}))`).join('');
 }
-
-const VOWEL_CARRIER = packThai('อ');
 
 /** The Latin letters with which a spelling of some Thai sounds can start. */
 export function firstLettersOf(sounds: string): string {
