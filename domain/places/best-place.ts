@@ -3,7 +3,7 @@ import { gradeOf, isConvincing, isSure, isWholeName, lacksWord, Tier } from '../
 import { kmFrom, REACH_KM } from '../search/positions';
 import { FEWEST_IN_CHAIN, isCommonName, namedInFull } from '../search/ranking';
 import { placeOfAddress } from './address-place';
-import { isRegion, type Landmark } from './landmark';
+import { isMinor, isRegion, type Landmark } from './landmark';
 import { kindAsked, type LandmarkMatch } from './landmark-index';
 import { hasStationAt, namesChain, readNameAndPlace } from './name-and-place';
 import type { PlaceReading, Search } from './search';
@@ -34,7 +34,7 @@ function meansLandmark(search: Search, { landmark, cost }: LandmarkMatch): boole
     return isInReach || !hasRivals || hasStationAt(search, { place: landmark, stationTerms: [] });
   }
   if (kind !== 'rail' && kind !== 'quarter' && kind !== 'town' && isCommonName(terms, scores)) return false;
-  if (isNamedAsWell && kind !== 'stop' && kind !== 'subdistrict') return true;
+  if (isNamedAsWell && !isMinor(landmark)) return true;
   return rider !== null && distanceKm(rider, landmark) <= REACH_KM && countMatchesNear(search, rider) === 0;
 }
 

@@ -1,13 +1,13 @@
 import FlatQueue from 'flatqueue';
 import type { Point } from '../geo';
-import { costLimit, isConvincing, isInName, isWholeName, Tier } from '../search/costs';
+import { costLimit, isConvincing, isClearlyInName, isWholeName, Tier } from '../search/costs';
 import { addPosition, createPositions, kmFrom, MAX_KM, REACH_KM, type Positions } from '../search/positions';
 import type { Term } from '../search/query/terms';
 import { createScorer, type Scorer } from '../search/scorer';
 import { NO_SCORES, type Scores } from '../search/scores';
 import { addInSlices, createCorpus, fieldPair, type Field } from '../search/text/corpus';
 import { foldLetters } from '../search/text/fold';
-import { LANDMARK_KINDS, type Landmark } from './landmark';
+import { isMinor, isRegion, LANDMARK_KINDS, type Landmark } from './landmark';
 
 export interface LandmarkIndex {
   landmarks: readonly Landmark[];
@@ -93,14 +93,15 @@ export function bestLandmarks(
       const isWhole = isWholeName(cost);
       // Each shortfall outweighs all those after it.
       let rank = 0;
-      if (!isInName(cost)) rank += isWhole || isConvincing(cost) ? 2048 : 4096;
+      if (!isClearlyInName(cost)) rank += isWhole ? 2048 : isConvincing(cost) ? 4096 : 8192;
       if (asked && kind !== asked) rank += 1024;
       if (!isWhole) rank += 512;
       if (line && !landmark.name.startsWith(line)) rank += 256;
       if (isWhole && cost > best) rank += cost < Tier.close ? 64 : 128;
       // A far district that is named in full yields only to the best-known spots, as สำโรง does to BTS สำโรง.
       if (km > REACH_KM && kind !== 'province') rank += kind === 'district' && isWhole ? 3 : 32;
-      rank += FAME.get(kind) ?? FAME.size;
+      if (isWhole) rank += FAME.get(kind) ?? FAME.size;
+      else if (!isRegion(landmark)) rank += isMinor(landmark) ? 2 : 1;
       queue.push({ landmark, cost }, rank * MAX_KM + km);
     }
   });

@@ -46,6 +46,11 @@ export function isRegion({ kind }: Landmark): boolean {
   return kind === 'province' || kind === 'district';
 }
 
+/** There are thousands of these, and many are named with an everyday word or after a road. */
+export function isMinor({ kind }: Landmark): boolean {
+  return kind === 'subdistrict' || kind === 'stop';
+}
+
 /** A pasted or long-pressed point, named by its coordinates. `areaLine` says what it is near. */
 export function placeAt({ lat, lng }: Point): Landmark {
   return { kind: 'place', name: `${lat.toFixed(5)}, ${lng.toFixed(5)}`, lat, lng };

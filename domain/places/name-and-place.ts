@@ -3,6 +3,8 @@ import { isConvincing, isInName, isWholeName } from '../search/costs';
 import { readPlainly, withRepairs } from '../search/interpret';
 import { isName, type Term } from '../search/query/terms';
 import { isChain } from '../search/query/word-forms';
+import { Role } from '../search/text/alphabet';
+import { placeOfAddress } from './address-place';
 import { areaOf } from './area';
 import { isRegion, type Landmark } from './landmark';
 import { bestLandmarks, kindAsked } from './landmark-index';
@@ -41,25 +43,37 @@ export function hasStationAt(
   return hit !== undefined && (area ? !hit.isOutside : distanceKm(place, hit.station) <= AT_SPOT_KM);
 }
 
-/** "ปตท บางนา" and "บางนา ปตท". A name that is not a chain's must be that of a station there. */
+/** A chain needs no station at the place, since the list then shows its nearest and says so. */
+function placeForChain(search: Search, stationTerms: Term[], placeTerms: Term[]): Landmark | undefined {
+  const { best } = search.scores;
+  let place = landmarkNamed(search, placeTerms, !isConvincing(best) && !isWholeName(best));
+  // "ปตท บางนา กรุงเทพ", but not a whole address that starts with the name of a shop.
+  if (placeTerms.length > 1 && placeTerms.every(({ script }) => script !== Role.digit))
+    place ??= placeOfAddress(search);
+  return place && (!isInName(best) || hasStationAt(search, { place, stationTerms })) ? place : undefined;
+}
+
+function placeForName(search: Search, stationTerms: Term[], placeTerms: Term[]): Landmark | undefined {
+  const { best } = search.scores;
+  if (isInName(best) || isWholeName(best)) return undefined;
+  const place = landmarkNamed(search, placeTerms, false);
+  // In "พระนคร เสาชิงช้า" the spot is the name, and the district is the place.
+  if (!place || (!isRegion(place) && isConvincing(best))) return undefined;
+  const secondPlace = landmarkNamed(search, stationTerms, false);
+  if (secondPlace && isRegion(secondPlace)) return undefined;
+  return hasStationAt(search, { place, stationTerms }) ? place : undefined;
+}
+
+/** Reads "ปตท บางนา" and "บางนา ปตท", taking the longest name of a place that leaves a name for the stations. */
 export function readNameAndPlace(search: Search): PlaceReading | undefined {
   const { terms } = search;
-  const { best } = search.scores;
   for (let size = Math.min(MAX_TERMS_IN_PLACE, terms.length - 1); size > 0; size--) {
-    const splits = [
-      { stationTerms: terms.slice(0, -size), placeTerms: terms.slice(-size) },
-      { stationTerms: terms.slice(size), placeTerms: terms.slice(0, size) },
-    ];
-    for (const { stationTerms, placeTerms } of splits) {
-      const isOfChain = namesChain(stationTerms);
-      if (!stationTerms.some(isName) || (!isOfChain && (isInName(best) || isWholeName(best)))) continue;
-      // The BTS of "คลองเตย BTS อโศก" goes with the name after it.
-      if (placeTerms[0] === terms[0] && placeTerms.at(-1)?.optional) continue;
-      const place = landmarkNamed(search, placeTerms, isOfChain && !isConvincing(best) && !isWholeName(best));
-      // In "พระนคร เสาชิงช้า" the spot is the name, and the district is the place.
-      if (!place || (!isOfChain && !isRegion(place) && isConvincing(best))) continue;
-      const isCertain = isOfChain && !isInName(best);
-      if (isCertain || hasStationAt(search, { place, stationTerms })) return { place, stationTerms };
+    const splits = [{ stationTerms: terms.slice(0, -size), placeTerms: terms.slice(-size) }];
+    // The BTS of "คลองเตย BTS อโศก" goes with the name after it.
+    if (!terms[size - 1]?.optional) splits.push({ stationTerms: terms.slice(size), placeTerms: terms.slice(0, size) });
+    for (const { stationTerms, placeTerms } of splits.filter((split) => split.stationTerms.some(isName))) {
+      const place = (namesChain(stationTerms) ? placeForChain : placeForName)(search, stationTerms, placeTerms);
+      if (place) return { place, stationTerms };
     }
   }
   return undefined;

@@ -72,6 +72,11 @@ export function isInName(cost: number): boolean {
   return isSure(cost) && (cost & POINT_BITS) < RUN + ADDRESS;
 }
 
+/** The same, and either as they were typed or as the whole name. */
+export function isClearlyInName(cost: number): boolean {
+  return isInName(cost) && (cost < CLOSE || isWholeName(cost));
+}
+
 /** Exact, or sure and all in one run: reading the query more loosely would find nothing likelier. */
 export function isConvincing(cost: number): boolean {
   return cost < CLOSE || (isSure(cost) && (cost & POINT_BITS) < 2 * RUN);

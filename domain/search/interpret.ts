@@ -1,4 +1,4 @@
-import { isConvincing, isInName, Tier } from './costs';
+import { isConvincing, isClearlyInName, Tier } from './costs';
 import { otherLayoutReadings } from './query/keyboard';
 import { repairs } from './query/repairs';
 import { seek, type SoughtTerm } from './query/term-matchers';
@@ -31,9 +31,9 @@ function bestOf({ scores }: Interpretation): number {
   return Math.min(...scores.map(({ best }) => best));
 }
 
-/** The words of a query turn up apart by chance among thousands of landmarks, so there they must stand together. */
+/** Among thousands of landmarks, scattered words and pieces of sound turn up by chance, so more is asked of them. */
 function isSettled({ scores }: Interpretation): boolean {
-  return scores.some(({ best }, at) => (at === 0 ? isConvincing(best) : isInName(best)));
+  return scores.some(({ best }, at) => (at === 0 ? isConvincing(best) : isClearlyInName(best)));
 }
 
 function isBarelyBegun(term: Term): boolean {

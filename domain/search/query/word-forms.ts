@@ -28,7 +28,9 @@ const ASIDES = groups(['สถานี station ปั๊ม แถว ใกล
 const SAME_MEANING = groups([
   'กรุงเทพมหานคร กรุงเทพ กทม bangkok bkk',
   'นครราชสีมา โคราช korat khorat',
+  'พระนครศรีอยุธยา อยุธยา ayutthaya',
   'พระราม rama',
+  'เดอะ the',
   'ศรีนครินทร์ srinagarindra',
   'วิทยุ wireless',
   'โรงพยาบาล รพ hospital',
