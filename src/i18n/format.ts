@@ -14,8 +14,6 @@ export interface Format {
   language: Language;
   time(epochMs: number): string;
   date(epochMs: number): string;
-  /** The weekday, day and month. */
-  shortDate(epochMs: number): string;
   /** As a rider would type it. */
   numericDate(epochMs: number): string;
   month(epochMs: number): string;
@@ -57,7 +55,6 @@ export function createFormat(language: Language, t: TFunction): Format {
     language,
     time: as('HH:mm'),
     date: as(`D MMM ${year}`),
-    shortDate: as('ddd D MMM'),
     numericDate: as(`DD/MM/${year}`),
     month: as(`MMMM ${year}`),
     shortMonth: as('MMM'),

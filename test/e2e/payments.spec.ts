@@ -33,6 +33,8 @@ test('a draft for later survives a restart, is booked in Bangkok time, and is re
   await app.choosePoint('Patong');
   await card(page, 'The earliest').click();
   await option(page, 'Later').click();
+  await button(page, 'Next month').waitFor();
+  if (!(await day.count())) await button(page, 'Next month').click();
   await day.click();
   await option(page, '09:00').first().click();
   await expect.poll(() => deviceStorage(page)).toContain(String(Date.parse(`${tomorrow} 09:00 +0700`)));

@@ -20,6 +20,8 @@ export const booking = defineText(
     start: 'Start',
     when: { earliest: 'Earliest', later: 'Later' },
     hour: 'Time in Bangkok',
+    earlierMonth: 'Previous month',
+    laterMonth: 'Next month',
     point: 'Pickup point',
     summary: 'Price',
     price: 'Rental price',
@@ -38,7 +40,6 @@ export const booking = defineText(
     startDropped: 'The start you chose is no longer on offer, so this is the earliest.',
     far: 'This pickup point is {{distance}} from you.',
     change: 'Change the booking',
-    day: 'Day',
   },
   {
     rent: 'เช่ามอเตอร์ไซค์',
@@ -59,6 +60,8 @@ export const booking = defineText(
     start: 'เริ่มเช่า',
     when: { earliest: 'เร็วที่สุด', later: 'จองล่วงหน้า' },
     hour: 'เวลา',
+    earlierMonth: 'เดือนก่อนหน้า',
+    laterMonth: 'เดือนถัดไป',
     point: 'จุดรับรถ',
     summary: 'สรุปราคา',
     price: 'ค่าเช่า',
@@ -77,6 +80,5 @@ export const booking = defineText(
     startDropped: 'เวลาที่เลือกไว้จองไม่ได้แล้ว จึงเปลี่ยนเป็นเวลาที่เร็วที่สุด',
     far: 'จุดรับรถนี้อยู่ห่างจากคุณ {{distance}}',
     change: 'แก้ไขการจอง',
-    day: 'วันที่',
   },
 );

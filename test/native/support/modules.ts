@@ -18,6 +18,7 @@ const LOADED_ONCE = [
   'react-hook-form',
   'react-i18next',
   'react-native-animatable',
+  'react-native-calendars',
   'react-native-gesture-handler',
   'react-native-qrcode-svg',
   'react-native-screens',
