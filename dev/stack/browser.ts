@@ -15,13 +15,18 @@ async function installChromium(): Promise<void> {
   await run(['env', 'DEBIAN_FRONTEND=noninteractive', 'apt-get', 'install', '-y', '-qq', 'chromium']);
 }
 
+/** Resolves to its address. */
+export async function serveBuild(folder: string): Promise<string> {
+  const server = createServer(sirv(folder, { single: true, dotfiles: true, maxAge: 3600 }));
+  await once(server.listen(0, LOOPBACK), 'listening');
+  return `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
+}
+
 /** Gets a browser, and serves an optimised web build of the local app at the address in APP_URL. */
 export async function prepareBrowserRun(): Promise<void> {
   enterLocalEnvironment();
   await installChromium();
   drawArtwork();
   await run(['npx', 'expo', 'export', 'dev/app', '--platform', 'web'], { quiet: true });
-  const server = createServer(sirv('dev/app/dist', { single: true, dotfiles: true, maxAge: 3600 }));
-  await once(server.listen(0, LOOPBACK), 'listening');
-  process.env.APP_URL = `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
+  process.env.APP_URL = await serveBuild('dev/app/dist');
 }
