@@ -30,6 +30,7 @@ function indexSlice(): void {
   current.set(searcherFor(hasMore));
 }
 
+let isStarted = false;
 let indexedStations: unknown;
 
 function reindex(): void {
@@ -39,12 +40,11 @@ function reindex(): void {
   nextSlice ??= setTimeout(indexSlice);
 }
 
-/** Keeps the index in step with the stations and the landmarks until the result is called. */
-export function keepIndexed(): () => void {
-  const stops = [
-    stationNetwork.subscribe(() => stationNetwork.get().stations !== indexedStations && reindex()),
-    operatorLandmarks.subscribe(reindex),
-  ];
+/** From the first call on, keeps the index in step with the stations and the landmarks. */
+export function startIndexing(): void {
+  if (isStarted) return;
+  isStarted = true;
+  stationNetwork.subscribe(() => stationNetwork.get().stations !== indexedStations && reindex());
+  operatorLandmarks.subscribe(reindex);
   reindex();
-  return () => stops.forEach((stop) => stop());
 }

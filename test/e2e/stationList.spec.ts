@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { db, setStock } from './support/backend';
-import { chip, names, openStations, pin, row, search, sheet } from './support/finder';
+import { chip, figure, names, openStations, pin, row, search, sheet } from './support/finder';
 import { AT_SIAM, button, deviceStorage, restartWithoutBackend, sees, test } from './support/fixtures';
 
 test.use(AT_SIAM);
@@ -13,7 +13,7 @@ test('rows are nearest first, a malformed document is skipped, and the chips and
   page,
 }) => {
   await db.doc('stations/broken').set({ name: 7 });
-  await expect(row(page, 'Ekkamai')).toContainText('Watthana, BangkokOpen · 500 m · ~2 min6');
+  await expect(row(page, 'Ekkamai')).toContainText('500 m · ~2 minWatthana, Bangkok6');
   await chip(page, 'Open now').click();
   await sees(page, '7 stations');
   await expect(row(page, 'ห้วยขวาง')).toBeVisible();
@@ -50,7 +50,7 @@ test('search highlights, marks close matches and names another keyboard’s read
   await sees(page, 'Showing results for “ลาดพร้าว”');
   await expect(names(page)).toHaveCount(2);
   await search(page).fill('<img src=x> 🛵 qqq'.repeat(600));
-  await sees(page, 'No station matches');
+  await sees(page, 'No station or place matches');
 });
 
 test('choosing a result shows it on the map, and an empty field offers it again until cleared', async ({ page }) => {
@@ -70,7 +70,7 @@ test('choosing a result shows it on the map, and an empty field offers it again 
 test('after a restart with no connection, the saved stations can be searched, filtered and opened', async ({
   page,
 }) => {
-  await expect.poll(() => deviceStorage(page)).toContain('saved/stock#0');
+  await expect.poll(() => deviceStorage(page)).toContain('pack/stations/part/');
   await restartWithoutBackend(page, '/stations');
   await sees(page, 'Offline. Showing saved data.');
   await page.reload();
@@ -79,6 +79,6 @@ test('after a restart with no connection, the saved stations can be searched, fi
   await search(page).fill('ลาดพร้าว');
   await expect(names(page)).toHaveText(['Lat Phrao 71']);
   await row(page, 'Lat Phrao 71').click();
-  await sees(sheet(page), '1 charged battery');
+  await figure(page, '1 charged battery');
   await sees(sheet(page), 'may be out of date');
 });

@@ -2,50 +2,62 @@ import fc from 'fast-check';
 import { existsSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { generateStations } from '../../bench/stations';
-import { isInside } from '../../domain/geo';
-import { firstCamera, nextCamera, visibleBounds } from '../../src/components/map/camera';
+import { aimedCamera, nextCamera } from '../../src/components/map/aim';
+import { isInView } from '../../src/components/map/camera';
 import { groupStations, splitCamera } from '../../src/components/map/clusters';
 import { clusterLook, imageName, pinLook } from '../../src/components/map/pins';
+import { toPixel, toPoint } from '../../src/components/map/projection';
 import { away, SIAM, station } from '../support/places';
 
-const frame = { width: 390, height: 780, top: 110, bottom: 60 };
-const CHIANG_MAI = { lat: 18.79, lng: 98.98 };
-const stations = [station('near', away(1)), station('north', CHIANG_MAI)];
-const scene = { aim: { at: 'opening' }, frame, stations, selected: null, position: null };
-const shows = (camera, point) => isInside(point, visibleBounds(camera, frame, 0));
+const frame = { width: 360, height: 583, top: 108, bottom: 176 };
+const stations = [
+  station('near', away(1)),
+  station('next', away(0, -1.5)),
+  station('across town', away(-12)),
+  station('north', { lat: 18.79, lng: 98.98 }),
+];
+const [near, , acrossTown, north] = stations;
+const lost = { aim: { at: 'origin' }, frame, origin: null, answers: [], page: 0, selected: null, stations };
+const located = { ...lost, origin: SIAM, answers: stations };
+const shown = (camera) =>
+  [station('rider'), ...stations].filter((point) => isInView(point, camera, frame)).map(({ id }) => id);
 
 describe('the camera', () => {
-  it('opens on the rider and the nearest stations', () => {
-    const camera = firstCamera({ ...scene, position: SIAM });
-    expect([SIAM, ...stations].map((point) => shows(camera, point))).toEqual([true, true, false]);
+  it('opens on the rider and the usable stations that are close by', () => {
+    expect(shown(aimedCamera(located))).toEqual(['rider', 'near', 'next']);
   });
 
-  it.each([null, { lat: 51.5, lng: 0 }])('opens on the network when the position is %j', (position) => {
-    const camera = firstCamera({ ...scene, position });
-    expect(stations.every((point) => shows(camera, point))).toBe(true);
+  it('opens on the whole network without a position, and on the nearest station for a rider abroad', () => {
+    expect(shown(aimedCamera(lost))).toHaveLength(5);
+    expect(shown(aimedCamera({ ...located, origin: { lat: 51.5, lng: 0 }, answers: [north] }))).toEqual(['north']);
   });
 
   it('follows the first fix, unless the rider has moved the map', () => {
-    const located = { ...scene, position: SIAM };
-    expect(nextCamera(scene, located, firstCamera(scene), false)).toEqual(firstCamera(located));
-    expect(nextCamera(scene, located, firstCamera(scene), true)).toBeNull();
+    expect(nextCamera(lost, located, aimedCamera(lost), false)).toEqual(aimedCamera(located));
+    expect(nextCamera(lost, located, aimedCamera(lost), true)).toBeNull();
   });
 
-  it('stays put for later fixes and for live data', () => {
-    const before = { ...scene, position: SIAM, selected: stations[0] };
-    const after = { ...before, position: away(9), stations: [], selected: { ...stations[0] } };
-    expect(nextCamera(before, after, firstCamera(before), false)).toBeNull();
-    expect(nextCamera(before, { ...after, selected: null }, firstCamera(before), false)).toBeNull();
+  it('stays put while the answer is in view, and goes after one that is not', () => {
+    const camera = aimedCamera(located);
+    expect(nextCamera(located, { ...located, origin: away(0.2) }, camera, false)).toBeNull();
+    const emptied = { ...located, answers: [acrossTown] };
+    expect(shown(nextCamera(located, emptied, camera, false))).toContain('across town');
+    expect(nextCamera(located, emptied, camera, true)).toBeNull();
+  });
+
+  it('shows the card that the rider turns to', () => {
+    expect(shown(nextCamera(located, { ...located, page: 2 }, aimedCamera(located), true))).toContain('across town');
+  });
+
+  it('stays on an open sheet through later fixes and live data', () => {
+    const before = { ...located, selected: near };
+    const after = { ...before, origin: away(9), answers: [], selected: { ...near } };
+    expect(nextCamera(before, after, aimedCamera(before), true)).toBeNull();
   });
 
   it('frames the best result’s town, not the whole country', () => {
-    const camera = nextCamera(
-      scene,
-      { ...scene, aim: { at: 'results', bestFirst: [CHIANG_MAI, SIAM] } },
-      firstCamera(scene),
-      true,
-    );
-    expect([shows(camera, CHIANG_MAI), shows(camera, SIAM)]).toEqual([true, false]);
+    const searched = { ...located, aim: { at: 'results' }, answers: [north, near] };
+    expect(shown(nextCamera(located, searched, aimedCamera(located), true))).toEqual(['north']);
   });
 });
 
@@ -53,18 +65,21 @@ describe('clusters', () => {
   const network = generateStations(2500);
   const group = groupStations(network);
 
-  it('never pass 150 markers with the selected pin and the rider, even on a huge screen', () => {
-    expect(group({ center: SIAM, zoom: 14 }, { ...frame, width: 4000, height: 4000 })).toHaveLength(148);
+  it.each([14, 14.75])('hold only pins that would overlap, at zoom %d', (zoom) => {
+    const { x, y } = toPixel(SIAM, zoom);
+    const markersAt = (gap) =>
+      groupStations([station('a'), station('b', toPoint({ x: x + gap, y }, zoom))])({ center: SIAM, zoom }, frame);
+    expect([markersAt(36).length, markersAt(44).length]).toEqual([1, 2]);
   });
 
   it('split on a tap', () => {
     fc.assert(
       fc.property(fc.integer({ min: 5, max: 13 }), fc.nat(), (zoom, pick) => {
         const camera = { center: SIAM, zoom };
-        const clusters = group(camera, frame).filter(({ size }) => size > 2);
-        fc.pre(clusters.length > 0);
-        const members = clusters[pick % clusters.length].members();
+        const clusters = group(camera, frame).filter(({ members }) => members.length > 1);
+        const { members } = clusters[pick % clusters.length];
         const closer = splitCamera(members, camera, frame);
+        fc.pre(closer !== null);
         expect(closer.zoom).toBeGreaterThan(zoom);
         expect(groupStations(members)(closer, frame).length).toBeGreaterThan(1);
       }),
@@ -77,17 +92,18 @@ describe('clusters', () => {
 });
 
 it('has a bundled image for every count, state and cluster size', () => {
+  const obstacle = fc.constantFrom(null, 'outOfService', 'closed', 'silent', 'unknownStock', 'empty', 'closesFirst');
+  const pin = fc.record({
+    charged: fc.integer({ min: 1, max: 40 }),
+    obstacle,
+    isCountOld: fc.boolean(),
+    isSelected: fc.boolean(),
+  });
   fc.assert(
-    fc.property(
-      fc.option(fc.nat(40)),
-      fc.boolean(),
-      fc.boolean(),
-      fc.integer({ min: 2, max: 30_000 }),
-      (count, closed, selected, size) => {
-        for (const look of [pinLook(count, closed, selected), clusterLook(size)]) {
-          expect(existsSync(`assets/markers/${imageName(look)}@3x.png`)).toBe(true);
-        }
-      },
-    ),
+    fc.property(pin, fc.integer({ min: 2, max: 30_000 }), fc.boolean(), (facts, size, hasUsable) => {
+      for (const look of [pinLook(facts), clusterLook(size, hasUsable)]) {
+        expect(existsSync(`assets/markers/${imageName(look)}@3x.png`)).toBe(true);
+      }
+    }),
   );
 });

@@ -20,7 +20,9 @@ export function describeCount(charged: number | null, t: TFunction): string {
 }
 
 function describeClosed(opening: Opening, t: TFunction): string {
-  return t('isTemporary' in opening && opening.isTemporary ? 'stations.temporarilyClosed' : 'stations.obstacle.closed');
+  return t(
+    opening.state === 'closed' && opening.isTemporary ? 'stations.temporarilyClosed' : 'stations.obstacle.closed',
+  );
 }
 
 export function describeOpening(opening: Opening, now: number, t: TFunction, format: Format): string {

@@ -54,6 +54,8 @@ export const names = (scope) =>
     .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]');
 export const row = (page, name) =>
   page.getByRole('button').and(page.getByTestId('station-row')).filter({ hasText: name });
+export const cardName = (page) => page.getByTestId('station-cards').getByTestId('card-name').first();
+export const figure = (page, name) => expect(sheet(page).getByRole('img', { name }).first()).toBeVisible();
 export const pin = (page, name) => page.getByTestId('map').getByRole('button', { name });
 export const chip = (page, name) => page.getByRole('checkbox', { name });
 export const search = (page) => page.getByRole('searchbox');

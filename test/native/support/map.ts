@@ -17,3 +17,5 @@ export function panTo({ lat, lng }, zoom) {
   phone.map.camera = { center: { latitude: lat, longitude: lng }, zoom };
   return mapSays('regionChangeComplete');
 }
+
+export const cardNames = () => screen.queryAllByTestId('card-name').map(({ children }) => children.join(''));

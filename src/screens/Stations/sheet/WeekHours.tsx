@@ -33,7 +33,7 @@ function foldDays(days: string[]): Run[] {
 export function WeekHours({ hours, now }: { hours: string; now: number }): ReactNode {
   const { t, format } = useText();
   const today = bangkokWeekday(now);
-  const week: readonly (TimeRange[] | null)[] = weeklyHours(hours) ?? [];
+  const week = weeklyHours(hours) ?? [];
   const describeRange = ({ from, to }: TimeRange): string =>
     to - from === MIDNIGHT ? t('stations.allDay') : `${clock(from)}–${clock(to)}`;
   const describeDay = (ranges: TimeRange[] | null): string =>
