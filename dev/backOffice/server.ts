@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { buildStationIndex } from '../../domain/search';
+import { createFinder } from '../../domain/places/finder';
 import type { Station } from '../../domain/stations/station';
 import { LOOPBACK } from '../stack/addresses';
 import { obey } from './commands';
@@ -13,7 +13,18 @@ const STATIONS_SHOWN = 3;
 const FONT = require.resolve('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf');
 
 export async function serveBackOffice(db: Firestore, stations: readonly Station[], port: number): Promise<Server> {
-  const index = buildStationIndex(stations);
+  const finder = createFinder();
+  finder.setStations(stations);
+
+  function findStations(query: string): Station[] {
+    if (!query) return stations.slice(-1);
+    // The finder builds its index in steps.
+    while (finder.step());
+    return finder
+      .search(query, null)
+      .stations.first(STATIONS_SHOWN)
+      .map(({ station }) => station);
+  }
 
   async function answer(request: IncomingMessage, response: ServerResponse): Promise<unknown> {
     const { pathname, search, searchParams } = new URL(request.url ?? '/', 'http://localhost');
@@ -23,8 +34,7 @@ export async function serveBackOffice(db: Firestore, stations: readonly Station[
       return response.writeHead(303, { location: `/${search}` }).end();
     }
     const query = searchParams.get('station') ?? '';
-    const found = query ? index.search(query, null).hits.map(({ station }) => station) : stations.slice(-1);
-    const page = await renderPage(db, query, found.slice(0, STATIONS_SHOWN));
+    const page = await renderPage(db, query, findStations(query));
     return response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(page);
   }
 
