@@ -27,7 +27,6 @@ export const linking: LinkingOptions<StackRoutes> = {
       EditDetails: 'details',
       ChangePhone: 'details/phone',
       PayoutAccount: 'refund-account',
-      FinalPayout: 'delete-account',
     },
   },
 };

@@ -62,6 +62,7 @@ export function Co2ReportScreen(): ReactNode {
       <HistoryList
         kind="co2Records"
         header={summary}
+        hasRecords={total.km > 0}
         renderCard={(record) => (
           <Card compact>
             <TitleRow

@@ -6,7 +6,10 @@ import { i18n } from '../i18n';
 import { call } from './callService';
 import { observable, type Observable } from './observable';
 import { endSession, riderId } from './sessionService';
+import { withTimeout } from './timeout';
 import { showToast } from './toastService';
+
+const REFRESH_TIMEOUT_MS = 8000;
 
 export interface SignIn {
   phone: string | null;
@@ -14,15 +17,29 @@ export interface SignIn {
 }
 
 const signIn = observable<SignIn | null>(null);
-onAuthStateChanged(auth, (user) => signIn.set(user && { phone: user.phoneNumber, email: user.email }));
-
-/** How the rider signs in. Null until Firebase has started. */
 export const signInMethod: Observable<SignIn | null> = signIn;
+
+function readSignIn(): void {
+  const user = auth.currentUser;
+  signIn.set(user && { phone: user.phoneNumber, email: user.email });
+}
+onAuthStateChanged(auth, readSignIn);
+
+/** Without an answer, what is known stays. */
+export async function refreshSignInMethod(): Promise<void> {
+  await withTimeout(async () => auth.currentUser?.reload(), REFRESH_TIMEOUT_MS).then(readSignIn, () => undefined);
+}
 
 /** Moves the sign-in and the profile to the number that the code went to. */
 export async function changePhone(attempt: Input<'changePhone'>): Promise<void> {
-  const { phone } = await call('changePhone', attempt);
-  signIn.set({ phone, email: null });
+  try {
+    const { phone } = await call('changePhone', attempt);
+    signIn.set({ phone, email: null });
+  } catch (error) {
+    // Only the answer may have been lost, and the code cannot be used again.
+    await refreshSignInMethod();
+    if (signIn.get()?.phone !== attempt.phone) throw error;
+  }
 }
 
 export async function setPayoutAccount(payoutAccount: PayoutAccount): Promise<void> {

@@ -38,6 +38,7 @@ async function loadRefundsBehind(uid: string, kind: ListKind): Promise<void> {
   if (kind !== 'rentals' && kind !== 'payments') return;
   const oldest = untilFirstGap(historyStore(uid, kind).get().value ?? EMPTY_HISTORY).at(-1);
   const refunds = historyStore(uid, 'refunds');
+  if (!refunds.get().value) await refunds.loadNewest();
   while (oldest && refunds.wholeSince >= oldest.createdAt) await refunds.loadOlder();
 }
 

@@ -1,8 +1,12 @@
 import type { Rental } from '../../domain/records/rider';
+import { historyStore } from './historyService';
 import { sendRequest, withPosition, type ActionInput } from './requestService';
+import { requireRider } from './sessionService';
 
 export function bookRental(booking: ActionInput<'createRental'>): Promise<Rental> {
-  return sendRequest('createRental', booking);
+  // Once a booking has shown up in the history, the same choice is a new one.
+  const latest = historyStore(requireRider(), 'rentals').get().value?.items[0];
+  return sendRequest('createRental', booking, latest?.id);
 }
 
 export function cancelRental({ id }: Rental): Promise<Rental> {

@@ -24,7 +24,16 @@ test('details are edited with the ID masked, bad input is named, and typing is n
   await sees(page, 'Write the year in full');
   await button(page, 'Back').click();
   await button(page, 'Not now').click();
+  await page.context().setOffline(true);
+  await sees(page, 'Offline.');
   await app.saveDetails({ licenceExpiry: '1/2/2590' });
+  const back = await button(page, 'Back').boundingBox();
+  await expect
+    .poll(async () => (await card(page, 'No connection').boundingBox()).y)
+    .toBeGreaterThan(back.y + back.height);
+  await page.context().setOffline(false);
+  await expect(page.getByText('Offline.')).toHaveCount(0);
+  await app.press('profile.save');
   await sees(page, '<b>New</b> Name');
   await page.getByRole('switch', { name: 'Reminders' }).click();
   await option(page, 'ไทย').click();

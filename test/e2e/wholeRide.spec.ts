@@ -58,7 +58,8 @@ test('a newcomer does a whole ride alone, scanning the back office’s codes wit
   for (const command of ['Ride 40 km', 'Ride 40 km']) await inOffice(command);
   await card(page, '12%').click();
   await sees(page, 'Estimated range10 km');
-  await card(page, 'Your battery is below 20%.').click();
+  await sees(page, 'Your battery is below 20%.');
+  await button(page, 'Find a station').click();
   await expect(chip(page, 'Has charged batteries')).toBeChecked();
   await button(page, 'List').click();
   await expect(row(page, 'Chatuchak Edge')).toContainText('Close to your battery’s range');

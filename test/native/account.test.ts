@@ -4,7 +4,7 @@ import { write } from './doubles/firestore';
 import { events, phone, server } from './doubles/world';
 import { happen, launch, quit, setConnected, tap, type, wait } from './support/app';
 import { addBooking } from './support/records';
-import { book, readAndTap, sees, seesNo, sent, serve } from './support/rider';
+import { book, confirmDeletion, lost, readAndTap, sees, seesNo, sent, serve } from './support/rider';
 
 const WELCOME = 'Swap and keep going';
 const CODE_SENT = { record: { challengeId: 'challenge' } };
@@ -13,11 +13,6 @@ const user = () => server.documents.get('users/rider');
 function expectSignedOut() {
   sees(WELCOME);
   expect([...phone.storage].join()).not.toContain('Test Rider');
-}
-
-async function confirmDeletion() {
-  await tap(/^Delete account/);
-  await readAndTap('Yes, delete it');
 }
 
 describe('the session ends', () => {
@@ -111,9 +106,16 @@ describe('Edit details', () => {
   });
 });
 
-test('a rider who signs in by phone moves the sign-in with a code to the new number', async () => {
+test.each([
+  ['comes', () => ({ record: { phone: '+66899990000' } })],
+  ['is lost', lost],
+])('a code to a new number moves the sign-in, when the answer %s', async (_, answer) => {
   server.signIn = { phoneNumber: '+66812345678', email: null };
-  serve({ sendSignInCode: CODE_SENT, changePhone: ({ phone }) => ({ record: { phone } }) });
+  function changePhone(input) {
+    server.signIn.phoneNumber = input.phone;
+    return answer();
+  }
+  serve({ sendSignInCode: CODE_SENT, changePhone });
   await launch('profile');
   sees('You sign in with a code sent to 081 234 5678');
   await tap(/^Edit details/);
@@ -152,6 +154,9 @@ describe('deleting the account', () => {
     const payoutAccount = { kind: 'bank', number: '1234567890', bank: 'Sample Bank', holder: 'A Rider' };
     expect(sent('deleteAccount')).toEqual([{}, { payoutAccount }]);
     expectSignedOut();
+    write('users/next', user());
+    await happen(() => signInAs('next'));
+    sees('Ready to ride?');
   });
 });
 

@@ -48,9 +48,9 @@ test('Return keeps its charges live through the scan, to the second', async () =
   addRide({ dueAt: NOW + 10_000 });
   await launch('return/ride');
   await tap('Scan the bike');
-  sees('0.00 THB');
+  sees(/Late fee: 0.00 THB/);
   await wait(11);
-  for (const text of ['Late fee, 1 day', '250.00 THB', '750.00 THB']) sees(text);
+  sees(/Late fee, 1 day: 250.00 THB Deposit refund: 750.00 THB/);
 });
 
 describe('before the return scan', () => {

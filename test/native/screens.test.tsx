@@ -7,7 +7,12 @@ import { launch, tap, wait } from './support/app';
 import { takeComplaints } from './support/complaints';
 import { mount } from './support/mount';
 import { addBooking, addRide, addSavings, addSwap, NEAR_SIAM } from './support/records';
-import { standAt } from './support/rider';
+import { confirmDeletion, standAt } from './support/rider';
+
+async function beginDeletion() {
+  server.callable.mockResolvedValue({ reason: 'payout_account_needed' });
+  await confirmDeletion();
+}
 
 const SCREENS = {
   Welcome: { given: () => (phone.signedInAs = null), shows: 'Swap and keep going' },
@@ -37,7 +42,7 @@ const SCREENS = {
   Co2Report: { given: addSavings, link: 'co2', shows: '10 Mar 2027' },
   ChangePhone: { link: 'details/phone', shows: 'New phone number' },
   PayoutAccount: { link: 'refund-account', shows: 'PromptPay number' },
-  FinalPayout: { link: 'delete-account', shows: 'Save and delete my account' },
+  FinalPayout: { link: 'profile', act: beginDeletion, shows: 'Save and delete my account' },
   EditDetails: { link: 'details', shows: 'Driving licence number' },
 };
 

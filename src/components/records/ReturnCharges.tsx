@@ -1,33 +1,39 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { formatThb, remainderThb } from '../../../domain/money';
 import type { Rental } from '../../../domain/records/rider';
 import { useText } from '../../i18n/useText';
 import { Receipt } from '../Receipt';
 
-type Props = Pick<Rental, 'depositThb' | 'lateFeePerDayThb' | 'extraFeeThb' | 'waivedThb'> & {
-  /** Leaves out the deposit. */
-  brief?: boolean;
-};
+type Charges = Pick<Rental, 'depositThb' | 'lateFeePerDayThb' | 'extraFeeThb' | 'waivedThb'>;
+type Line = [label: string, value: string];
 
-export function ReturnCharges({ depositThb, lateFeePerDayThb, extraFeeThb, waivedThb, brief }: Props): ReactNode {
-  const { t } = useText();
+/** The late fee, and what comes back or is owed after it. */
+export function chargeLines(
+  { depositThb, lateFeePerDayThb, extraFeeThb, waivedThb }: Charges,
+  t: TFunction,
+): [Line, Line] {
+  const days = Math.round(extraFeeThb / lateFeePerDayThb);
   const beyondDepositThb = remainderThb(remainderThb(extraFeeThb, depositThb), waivedThb);
-  const lateFee =
-    extraFeeThb > 0
-      ? t('rental.lateFee', { count: Math.round(extraFeeThb / lateFeePerDayThb) })
-      : t('payments.purposes.extra');
+  return [
+    [days > 0 ? t('rental.lateFee', { count: days }) : t('payments.purposes.extra'), formatThb(extraFeeThb)],
+    beyondDepositThb > 0
+      ? [t('rental.beyondDeposit'), formatThb(beyondDepositThb)]
+      : [t('payments.refundReasons.deposit'), formatThb(remainderThb(depositThb, extraFeeThb))],
+  ];
+}
+
+export function ReturnCharges(charges: Charges): ReactNode {
+  const { t } = useText();
+  const [lateFee, total] = chargeLines(charges, t);
   return (
     <Receipt
       lines={[
-        [t('booking.deposit'), !brief && formatThb(depositThb)],
-        [lateFee, formatThb(extraFeeThb)],
-        [t('rental.waived'), waivedThb > 0 && formatThb(waivedThb)],
+        [t('booking.deposit'), formatThb(charges.depositThb)],
+        lateFee,
+        [t('rental.waived'), charges.waivedThb > 0 && formatThb(charges.waivedThb)],
       ]}
-      total={
-        beyondDepositThb > 0
-          ? [t('rental.beyondDeposit'), formatThb(beyondDepositThb)]
-          : [t('payments.refundReasons.deposit'), formatThb(remainderThb(depositThb, extraFeeThb))]
-      }
+      total={total}
     />
   );
 }

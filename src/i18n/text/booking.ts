@@ -40,6 +40,7 @@ export const booking = defineText(
     startDropped: 'The start you chose is no longer on offer, so this is the earliest.',
     far: 'This pickup point is {{distance}} from you.',
     change: 'Change the booking',
+    takeEarliest: 'Use the earliest start',
   },
   {
     rent: 'เช่ามอเตอร์ไซค์',
@@ -80,5 +81,6 @@ export const booking = defineText(
     startDropped: 'เวลาที่เลือกไว้จองไม่ได้แล้ว จึงเปลี่ยนเป็นเวลาที่เร็วที่สุด',
     far: 'จุดรับรถนี้อยู่ห่างจากคุณ {{distance}}',
     change: 'แก้ไขการจอง',
+    takeEarliest: 'ใช้เวลาที่เร็วที่สุด',
   },
 );

@@ -31,6 +31,7 @@ export const common = defineText(
     serverSilent:
       'Something went wrong on our side. We are finding out whether it went through, and won’t send it again.',
     confirmCancel: 'Yes, cancel it',
+    retryLater: 'Try again later.',
   },
   {
     appName: 'ไปต่อ',
@@ -60,5 +61,6 @@ export const common = defineText(
     answerLost: 'สัญญาณหลุดก่อนทราบผล เรากำลังตรวจสอบว่าทำรายการสำเร็จหรือไม่ และจะไม่ส่งรายการซ้ำเอง',
     serverSilent: 'ระบบของเราขัดข้อง เรากำลังตรวจสอบว่าทำรายการสำเร็จหรือไม่ และจะไม่ส่งรายการซ้ำเอง',
     confirmCancel: 'ยืนยันการยกเลิก',
+    retryLater: 'กรุณาลองใหม่ภายหลัง',
   },
 );

@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { Confirm } from '../../components/Confirm';
 import { MenuRow } from '../../components/MenuRow';
 import { useObservable } from '../../hooks/useObservable';
+import { useSignInMethod } from '../../hooks/useSignInMethod';
 import { useText } from '../../i18n/useText';
-import { signInMethod } from '../../services/accountService';
 import { online } from '../../services/connectionService';
 import { endSession } from '../../services/sessionService';
 
@@ -12,7 +12,7 @@ export function SignOut({ look }: { look: 'link' | 'row' }): ReactNode {
   const { t } = useText();
   const [isAsking, setAsking] = useState(false);
   // On a stalled connection, Firebase has not even started.
-  const hasStarted = useObservable(signInMethod) !== null;
+  const hasStarted = useSignInMethod() !== null;
   const canSignBackIn = useObservable(online) && hasStarted;
   const onPress = (): void => (canSignBackIn ? endSession() : setAsking(true));
   return (

@@ -41,7 +41,7 @@ export function changeBooking(modelId: string, { t, go }: Pick<Tools, 't' | 'go'
 }
 
 export function bookingSteps(change: Step): NextSteps {
-  return { no_bike: change, not_offered: change, bad_start: change, point_closed: change, earliest_start_only: change };
+  return { no_bike: change, not_offered: change, bad_start: change, point_closed: change };
 }
 
 function rentalDue(rental: Rental, { t, format, go }: Tools): AmountDue {

@@ -11,9 +11,8 @@ import { FormField } from '../../components/FormField';
 import { SwitchRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
 import { useNow } from '../../hooks/useNow';
-import { useObservable } from '../../hooks/useObservable';
+import { useSignInMethod } from '../../hooks/useSignInMethod';
 import { useText } from '../../i18n/useText';
-import { signInMethod } from '../../services/accountService';
 import type { DetailsForm } from './useDetailsForm';
 
 export function DetailsFields({ form, save, onChangePhone }: DetailsForm & { onChangePhone?(): void }): ReactNode {
@@ -23,7 +22,7 @@ export function DetailsFields({ form, save, onChangePhone }: DetailsForm & { onC
   const [maskedId, setMaskedId] = useState(() => maskIdNumber(form.getValues('idNumber')));
   const expiry = useWatch({ control, name: 'licenceExpiry' });
   const [expiryBeforeLifetime, setExpiryBeforeLifetime] = useState('');
-  const signInPhone = useObservable(signInMethod)?.phone;
+  const signInPhone = useSignInMethod()?.phone;
   const afterPhone = maskedId ? 'licenceNo' : 'idNumber';
   const reading = readTypedDate(expiry ?? '');
   const date = 'date' in reading ? reading.date : null;

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { useObservable } from '../../hooks/useObservable';
 import { useProfile } from '../../hooks/useRecords';
 import { useUiState } from '../../hooks/useStore';
+import { useSignInMethod } from '../../hooks/useSignInMethod';
 import { useText } from '../../i18n/useText';
-import { signInMethod } from '../../services/accountService';
 import { saveProfile } from '../../services/profileService';
 import { DeleteAccount } from '../Account/DeleteAccount';
 import { SignOut } from '../Account/SignOut';
@@ -19,7 +18,7 @@ export function ProfileSetupScreen(): ReactNode {
   const { t } = useText();
   const preferences = useUiState((state) => state.settings.preferences);
   const user = useProfile().value?.user;
-  const phone = useObservable(signInMethod)?.phone ?? user?.phone;
+  const phone = useSignInMethod()?.phone ?? user?.phone;
   const details = useDetailsForm({ ...user, phone }, (filled) => saveProfile({ ...filled, ...preferences }));
   return (
     <Page

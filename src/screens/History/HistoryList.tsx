@@ -26,10 +26,12 @@ const UNANCHORED = { disabled: true };
 interface Props<Kind extends ListKind> {
   kind: Kind;
   header?: ReactElement;
+  /** The header shows that records exist, so an empty list has not loaded them yet. */
+  hasRecords?: boolean;
   renderCard(record: Records[Kind]): ReactNode;
 }
 
-export function HistoryList<Kind extends ListKind>({ kind, header, renderCard }: Props<Kind>): ReactNode {
+export function HistoryList<Kind extends ListKind>({ kind, header, hasRecords, renderCard }: Props<Kind>): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
   const { items, failed, extent, busy, loadMore } = useHistoryList(kind);
@@ -51,7 +53,7 @@ export function HistoryList<Kind extends ListKind>({ kind, header, renderCard }:
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        items ? (
+        items && !hasRecords ? (
           <EmptyState
             icon={ICONS[kind]}
             title={t(`history.empty.${kind as ListKind}`)}

@@ -49,7 +49,8 @@ function useSummary(record: Rental | Swap | Payment): Summary {
     title: record.modelName,
     badge: rentalBadge(record.state, t),
     detail: describePlan({ kind: record.planKind, days: rentalDays(record) }, t),
-    amountThb: record.priceThb,
+    // Of the cancelled ones, only a no-show has cost its price.
+    amountThb: record.cancelReason && record.cancelReason !== 'no_show' ? null : record.priceThb,
     open: () => go.to('RentalDetail', { rentalId: record.id }),
   };
 }

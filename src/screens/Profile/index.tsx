@@ -5,11 +5,10 @@ import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
 import { MenuRow, SwitchRow } from '../../components/MenuRow';
 import { Text } from '../../components/Text';
-import { useObservable } from '../../hooks/useObservable';
 import { useHistory, useProfile } from '../../hooks/useRecords';
 import { useUiDispatch, useUiState } from '../../hooks/useStore';
+import { useSignInMethod } from '../../hooks/useSignInMethod';
 import { useText } from '../../i18n/useText';
-import { signInMethod } from '../../services/accountService';
 import { appVersion } from '../../services/appInfoService';
 import { reminders } from '../../services/reminderService';
 import { showToast } from '../../services/toastService';
@@ -27,7 +26,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>): ReactNode {
   const { t } = useText();
   const dispatch = useUiDispatch();
   const profile = useProfile().value;
-  const signIn = useObservable(signInMethod);
+  const signIn = useSignInMethod();
   const latestRental = useHistory('rentals').value?.items[0];
   const notifications = useUiState((state) => state.settings.preferences.notifications);
 

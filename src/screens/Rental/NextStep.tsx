@@ -7,7 +7,14 @@ import { ButtonPair } from '../../components/ButtonPair';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useText } from '../../i18n/useText';
 
-export function NextStep({ rental, state }: { rental: Rental; state: RentalState }): ReactNode {
+interface Props {
+  rental: Rental;
+  state: RentalState;
+  /** The screen already leads to a station. */
+  showsStation?: boolean;
+}
+
+export function NextStep({ rental, state, showsStation }: Props): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
   const { id: rentalId, owedThb } = rental;
@@ -27,13 +34,17 @@ export function NextStep({ rental, state }: { rental: Rental; state: RentalState
     );
   if (state === 'returned' || state === 'cancelled')
     return <Button kind="secondary" label={t('booking.rent')} onPress={() => go.toTab('Rent')} />;
+  const toReturn = (
+    <Button
+      kind={state === 'overdue' ? 'primary' : 'secondary'}
+      label={t('rental.return')}
+      onPress={() => go.to('Return', { rentalId })}
+    />
+  );
+  if (showsStation) return toReturn;
   return (
     <ButtonPair>
-      <Button
-        kind={state === 'overdue' ? 'primary' : 'secondary'}
-        label={t('rental.return')}
-        onPress={() => go.to('Return', { rentalId })}
-      />
+      {toReturn}
       <Button
         kind={state === 'overdue' ? 'secondary' : 'primary'}
         label={t('swaps.findStation')}

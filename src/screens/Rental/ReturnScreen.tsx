@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
-import { ReturnCharges } from '../../components/records/ReturnCharges';
+import { chargeLines, ReturnCharges } from '../../components/records/ReturnCharges';
 import { useCataloguePart } from '../../hooks/useCatalogue';
 import { useLocationState } from '../../hooks/useLocationState';
 import { useNow } from '../../hooks/useNow';
@@ -24,11 +24,6 @@ import { DirectionsButton } from '../shared/DirectionsButton';
 import { Page, PendingPage } from '../shared/Page';
 import { PointChoices } from '../shared/PointChoices';
 import { BikeScanPage } from './BikeScanPage';
-
-/** To the second, since one second past the due time costs a day. */
-function LiveCharges({ rental, brief }: { rental: Rental; brief?: boolean }): ReactNode {
-  return <ReturnCharges {...rental} {...returnCharges(rental, useNow(1000))} brief={brief} />;
-}
 
 function UnconfirmedNotice({ point, location }: { point: PickupPoint; location: LocationState }): ReactNode {
   const { t, format } = useText();
@@ -60,6 +55,8 @@ function ReturnSteps({ rental }: { rental: Rental }): ReactNode {
   const [isScanning, setScanning] = useState(false);
   const point = points.find(({ id }) => id === chosenId) ?? nearbyPoint(points, location.position) ?? origin;
   const request = useReturnRental(rental, point.id);
+  // To the second, since one second past the due time costs a day.
+  const charges = { ...rental, ...returnCharges(rental, useNow(1000)) };
 
   function startScan(): void {
     setChosenId(point.id);
@@ -68,6 +65,7 @@ function ReturnSteps({ rental }: { rental: Rental }): ReactNode {
 
   const changePoint = { label: t('profile.change'), onPress: () => setScanning(false) };
   if (isScanning) {
+    const summary = [...chargeLines(charges, t).map((line) => line.join(': ')), placeName(point, format.language)];
     return (
       <BikeScanPage
         title={t('rental.return')}
@@ -76,8 +74,7 @@ function ReturnSteps({ rental }: { rental: Rental }): ReactNode {
         steps={{ wrong_return_point: changePoint }}
         after={<UnconfirmedNotice point={point} location={location} />}
       >
-        <Notice tone="info" icon="location-outline" message={placeName(point, format.language)} action={changePoint} />
-        <LiveCharges brief rental={rental} />
+        <Notice tone={charges.extraFeeThb > 0 ? 'warning' : 'info'} message={summary.join('\n')} action={changePoint} />
       </BikeScanPage>
     );
   }
@@ -90,7 +87,7 @@ function ReturnSteps({ rental }: { rental: Rental }): ReactNode {
   return (
     <Page title={t('rental.return')} footer={footer}>
       <Card compact title={t('rental.chargesNow')}>
-        <LiveCharges rental={rental} />
+        <ReturnCharges {...charges} />
       </Card>
       <Heading>{t('rental.returnPoint')}</Heading>
       <PointChoices

@@ -3,7 +3,7 @@ import { cutShort, type Entry, type History } from './pages';
 
 const MAX_SAVED_RECORDS = 500;
 // Room for that many rentals, which are by far the largest records.
-const LIMIT_BYTES = 900_000;
+const LIMIT_BYTES = 1_200_000;
 
 type Notes = Pick<History<never>, 'gaps'>;
 

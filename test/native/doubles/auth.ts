@@ -1,6 +1,12 @@
 import { events, phone, server } from './world';
 
-const user = () => phone.signedInAs && { uid: phone.signedInAs, ...server.signIn, getIdToken: async () => 'token' };
+const user = () =>
+  phone.signedInAs && {
+    uid: phone.signedInAs,
+    ...server.signIn,
+    getIdToken: async () => 'token',
+    reload: async () => undefined,
+  };
 
 /** The SDK asks its server about a saved sign-in before it does anything else. */
 const started = () => new Promise((resolve) => server.isStalled || resolve());

@@ -29,6 +29,11 @@ export async function book() {
   await readAndTap(/^Pay /);
 }
 
+export async function confirmDeletion() {
+  await tap(/^Delete account/);
+  await readAndTap('Yes, delete it');
+}
+
 export async function restartOffline(path) {
   await quit();
   phone.isConnected = false;

@@ -11,9 +11,10 @@ import { useLocationState } from '../../../hooks/useLocationState';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenRental } from '../../../hooks/useRecords';
 import { useBookRental } from '../../../hooks/useRentalActions';
-import { useUiState } from '../../../hooks/useStore';
+import { useUiDispatch, useUiState } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
 import { showToast } from '../../../services/toastService';
+import { draftChanged } from '../../../store/slices/draftSlice';
 import { NotOffered } from '../../Rent/NotOffered';
 import { Page } from '../../shared/Page';
 import { rentalBill } from '../bills';
@@ -24,6 +25,7 @@ import { PayPage } from './PayPage';
 export function DraftCheckout({ onBooked }: { onBooked(rentalId: string): void }): ReactNode {
   const { t, format } = useText();
   const go = useAppNavigation();
+  const dispatch = useUiDispatch();
   const now = useNow();
   const catalogue = useCatalogue();
   const { position } = useLocationState('never');
@@ -60,13 +62,14 @@ export function DraftCheckout({ onBooked }: { onBooked(rentalId: string): void }
     createdAt: now,
   };
   const choice = { planId: plan.id, pickupPointId: pickupPoint.id, startAt: draft.startAt };
+  const startEarliest = { label: t('booking.takeEarliest'), onPress: () => dispatch(draftChanged({ startAt: null })) };
   const isFar = position && !nearbyPoint([pickupPoint], position);
   return (
     <PayPage
       bill={rentalBill(booking, t, format)}
       warning={isFar ? t('booking.far', { distance: format.distance(distanceKm(position, pickupPoint)) }) : undefined}
       request={request}
-      steps={bookingSteps(change)}
+      steps={{ ...bookingSteps(change), earliest_start_only: startEarliest }}
       onPay={(paying) => request.send({ ...choice, ...paying })}
     />
   );

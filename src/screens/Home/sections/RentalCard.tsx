@@ -77,7 +77,7 @@ export function RentalCard(): ReactNode {
           onPress={() => go.to('RentalDetail', { rentalId })}
         />
       )}
-      <NextStep rental={rental} state={state} />
+      <NextStep showsStation rental={rental} state={state} />
     </Card>
   );
 }
