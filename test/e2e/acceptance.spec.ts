@@ -115,7 +115,7 @@ test('acceptance 7: Swap is disabled at an empty station, and a 95% battery reco
   const { id } = await (await signInNewRider(page)).startRiding();
   await rideBike(local.context.db, id, 40);
   await page.goto('/stations/bare');
-  await sees(page, 'Nothing to swap here.');
+  await expect(page.getByRole('img', { name: 'No charged batteries' })).toBeVisible();
   await expect(button(page, 'Swap')).toBeDisabled();
   await page.goto('/stations/hub');
   await button(page, 'Swap').click();

@@ -29,7 +29,7 @@ test('details are edited with the ID masked, bad input is named, and typing is n
   await app.saveDetails({ licenceExpiry: '1/2/2590' });
   const back = await button(page, 'Back').boundingBox();
   await expect
-    .poll(async () => (await card(page, 'No connection').boundingBox()).y)
+    .poll(async () => (await page.getByRole('alert').boundingBox()).y)
     .toBeGreaterThan(back.y + back.height);
   await page.context().setOffline(false);
   await expect(page.getByText('Offline.')).toHaveCount(0);

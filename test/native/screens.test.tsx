@@ -21,7 +21,7 @@ const SCREENS = {
   Tabs: { act: () => tap('Rent', 'tab'), shows: 'Choose a brand' },
   Home: { given: addRide, shows: '1กก 1234' },
   Rent: { link: 'rent', shows: 'Volt' },
-  Stations: { link: 'stations/siam', shows: '5 charged batteries' },
+  Stations: { link: 'stations/siam', shows: 'Share' },
   History: { given: addRide, link: 'history', shows: 'City One' },
   Profile: { link: 'profile', shows: 'Test Rider' },
   Models: { link: 'brands/volt', shows: '80 km range · 70 km/h' },

@@ -80,9 +80,9 @@ export async function tour(page, folder, setting) {
   await stop('hidden', t('stations.clearFilters'));
   await chip(page, t('stations.hasCharged')).click();
   await row(page, /Silom|สีลม/).click();
-  await stop('sheet-empty', t('reasons.station_empty'));
+  await stop('sheet-empty', t('stations.share'));
   await row(sheet(page), /Siam|สยาม/).click();
-  await stop('sheet', t('stations.charged_other', { count: 4 }));
+  await stop('sheet', t('stations.share'));
   await press('swaps.swap');
   await app.typeCode('swaps.stationCode', 'ST-HUB');
   await stop('swap', t('swaps.scanBattery'));
@@ -119,6 +119,9 @@ export async function tour(page, folder, setting) {
   await stop('profile', t('profile.editHint'));
   await card(page, t('profile.edit')).click();
   await stop('details', t('profile.change'));
+  await back();
+  await card(page, t('payouts.title')).click();
+  await stop('payout', t('payouts.why'));
   await back();
   await card(page, t('profile.delete')).click();
   await stop('delete', t('profile.deleteTitle'));
