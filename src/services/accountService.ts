@@ -23,6 +23,7 @@ function readSignIn(): void {
   const user = auth.currentUser;
   signIn.set(user && { phone: user.phoneNumber, email: user.email });
 }
+readSignIn();
 onAuthStateChanged(auth, readSignIn);
 
 /** Without an answer, what is known stays. */

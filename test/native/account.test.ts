@@ -131,6 +131,18 @@ test.each([
   sees('You sign in with a code sent to 089 999 0000');
 });
 
+test('a new rider who signed in by phone saves their details with that number', async () => {
+  server.signIn = { phoneNumber: '+66899990000', email: null };
+  server.documents.delete('users/rider');
+  await launch();
+  await type('Full name', 'New Rider');
+  await type('Thai ID or passport number', 'AB1234567');
+  await type('Driving licence number', '12345678');
+  await type('Licence expiry date', '31/12/2030');
+  await tap('Save');
+  expect(user()).toMatchObject({ authUid: 'rider', phone: '+66899990000', language: 'en' });
+});
+
 describe('deleting the account', () => {
   test('works from Profile setup', async () => {
     server.documents.delete('users/rider');

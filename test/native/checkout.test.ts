@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { write } from './doubles/firestore';
-import { phone, server } from './doubles/world';
-import { launch, tap, wait } from './support/app';
+import { events, phone, server } from './doubles/world';
+import { happen, launch, setAppState, tap, wait } from './support/app';
 import { addBooking, addRide, addSwap, HOUR, NOW } from './support/records';
 import { readAndTap, recordAt, sees, seesNo, sent, serve } from './support/rider';
 
@@ -57,6 +57,21 @@ describe('a PromptPay payment', () => {
     await readAndTap('Pay 1,250.00 THB');
     expect(sent('startPayment')).toMatchObject([{ method: 'card', purpose: 'rental', targetId: 'ride' }]);
   });
+});
+
+test('the card page’s link back leads to the result, also when the webhook is lost', async () => {
+  await openWaiting({ method: 'card', pageUrl: 'https://pay.example.com/1' });
+  await wait(5);
+  await tap('Open the payment page');
+  expect(phone.openURL).toHaveBeenCalledWith('https://pay.example.com/1');
+  function settle() {
+    addBooking();
+    return recordAt('payments/paid');
+  }
+  serve({ recheckPayment: settle });
+  await happen(() => events.link.emit({ url: 'paitor://checkout/rental/ride' }));
+  await setAppState('active');
+  sees('Payment successful');
 });
 
 test('a gateway that is down is not called a wait for the rider', async () => {

@@ -119,6 +119,12 @@ test('listeners that failed are opened again', async () => {
   sees('1 free swap left');
 });
 
+test('the month chart names each bar’s year', async () => {
+  addSavings();
+  await launch('co2');
+  for (const month of ['Dec 2026', 'Jan 2027']) sees(month);
+});
+
 test('a swap links to its station', async () => {
   addSwap();
   await launch('swaps/done');

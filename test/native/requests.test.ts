@@ -75,7 +75,11 @@ test.each([
 describe('a request’s id', () => {
   test('is on the device before the request is sent', async () => {
     let savedAtSending;
-    serve({ createRental: () => stalled((savedAtSending = [...phone.storage.values()].join())) });
+    function createRental() {
+      savedAtSending = [...phone.storage.values()].join();
+      return stalled();
+    }
+    serve({ createRental });
     await book();
     expect(savedAtSending).toContain(idsOf('createRental')[0]);
   });
