@@ -4,7 +4,14 @@ import type { PackName } from '../../domain/packs/head';
 // Android gives the app 6 MB in all. These hold about 25,000 stations and 20,000 landmarks.
 const LIMIT_BYTES: Record<PackName, number> = { stations: 2_700_000, landmarks: 1_100_000 };
 
-/** A pack on the device, as it came from the server. Each part has a row, so a full device still keeps some. */
+const ROOM_KEPT_FOR_PACKED = 500_000;
+
+/** Base64 has no brackets. */
+export const isPlain = (text: string): boolean => text.startsWith('[');
+// About half of a plain part is Thai, at three bytes a letter.
+const sizeOf = (text: string): number => text.length * (isPlain(text) ? 2 : 1);
+
+/** A pack on the device. Each part has a row, so a full device still keeps some. */
 class SavedPack {
   /** The size of each saved part, nearest the rider first. */
   private sizes = new Map<string, number>();
@@ -30,13 +37,22 @@ class SavedPack {
   }
 
   async loadPart(id: string): Promise<string | null> {
-    const packed = await AsyncStorage.getItem(this.partPrefix + id);
-    if (packed !== null) this.sizes.set(id, packed.length);
-    return packed;
+    const text = await AsyncStorage.getItem(this.partPrefix + id);
+    if (text !== null) this.sizes.set(id, sizeOf(text));
+    return text;
   }
 
   async saveHead(packed: string): Promise<void> {
     while (!(await trySaving(this.headKey, packed))) if (!(await this.dropFarthestPart())) return;
+  }
+
+  /** Takes five times the room of `savePart`, so nothing is given up for it. Resolves to whether it was saved. */
+  async savePlainPart(id: string, rows: readonly unknown[]): Promise<boolean> {
+    const json = JSON.stringify(rows);
+    if (this.bytes() + sizeOf(json) > LIMIT_BYTES[this.name] - ROOM_KEPT_FOR_PACKED) return false;
+    const isSaved = await trySaving(this.partPrefix + id, json);
+    if (isSaved) this.sizes.set(id, sizeOf(json));
+    return isSaved;
   }
 
   /** Gives up parts that come after this one in `nearestFirst` to make room. Resolves to whether it was saved. */

@@ -12,7 +12,7 @@ test('acceptance 10: with location denied, stations are listed by name without d
   page,
 }) => {
   await sees(page, 'No access to location.');
-  await sees(page, '8 stations · by name');
+  await sees(page, '8 stationsby name');
   await expect(names(page)).toContainText(['Bang Na', 'Chaeng Watthana', 'Ekkamai', 'Lat Phrao 71', 'Lat Phrao 101']);
   await expect(page.getByText(/\d\sk?m · /)).toHaveCount(0);
   await search(page).fill('บางกะปิ');

@@ -4,11 +4,18 @@ import { db, setStock } from './support/backend';
 import { cardName, chip, drag, figure, names, openStations, pin, row, search, sheet } from './support/finder';
 import { AT_SIAM, button, geolocation, sees, tab, test } from './support/fixtures';
 
+async function zoomOut(page, by) {
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, by);
+}
+
 test.use(AT_SIAM);
 test.beforeEach(({ page }) => openStations(page));
 
 test('the map opens on the rider and the nearest stations, each state with its own pin', async ({ page }) => {
   await expect(page.getByAltText('You are here')).toBeInViewport();
+  for (const name of ['Ekkamai', 'Lat Phrao 71', 'Siam A']) await expect(pin(page, name)).toBeInViewport();
+  await zoomOut(page, 60);
   const images = { Ekkamai: /stocked_6/, 'Lat Phrao 71': /low_1/, 'Lat Phrao 101': /empty_0/, 'Bang Na': /closed/ };
   for (const [name, image] of Object.entries(images)) {
     await expect(pin(page, name)).toBeInViewport();
@@ -22,7 +29,7 @@ test('live data and GPS leave the camera alone, and "my location" brings it back
   await drag(page, { x: 100, y: 520 }, { x: 40, y: -60 });
   const [before, rider] = [await pin(page, 'Ekkamai').boundingBox(), page.getByAltText('You are here')];
   await setStock('ekkamai', 2);
-  await context.setGeolocation(geolocation(away(10.5)));
+  await context.setGeolocation(geolocation(away(4)));
   await page.clock.fastForward(21_000);
   await expect(pin(page, 'Ekkamai')).toHaveAttribute('src', /low_2/);
   await expect(rider).not.toBeInViewport();
@@ -33,8 +40,7 @@ test('live data and GPS leave the camera alone, and "my location" brings it back
 
 test('a cluster splits on a tap, and stations at one spot open a chooser', async ({ page }) => {
   await pin(page, 'Ekkamai').waitFor();
-  await page.mouse.move(195, 420);
-  await page.mouse.wheel(0, 2000);
+  await zoomOut(page, 2000);
   await pin(page, /Group of \d stations, none usable/).dispatchEvent('click');
   await expect(pin(page, 'Lat Phrao 101')).toBeInViewport();
   await page.reload();
@@ -45,12 +51,16 @@ test('a cluster splits on a tap, and stations at one spot open a chooser', async
   await expect(pin(page, 'Siam B')).toHaveAttribute('src', /selected/);
 });
 
-test('submitting a search moves the map to its results, and the filter drives the map too', async ({ page }) => {
+test('leaving a search either way moves the map to its results, and the filter drives the map too', async ({
+  page,
+}) => {
   await search(page).fill('หลักสี่');
   await search(page).press('Enter');
   await expect(pin(page, 'Chaeng Watthana')).toBeInViewport();
+  await page.goto('/stations');
   await search(page).fill('lat phrao');
-  await search(page).press('Enter');
+  await expect(names(page)).toHaveCount(2);
+  await button(page, 'Back').click();
   await expect(pin(page, /Lat Phrao/)).toHaveCount(2);
   await expect(pin(page, 'Ekkamai')).toHaveCount(0);
   await chip(page, 'Has charged batteries').click();
@@ -72,9 +82,9 @@ test('the sheet shows the station, and changes as time passes with no new data',
 });
 
 test('the sheet leaves its pin in view, and fills the screen and closes by tap and by drag', async ({ page }) => {
-  await pin(page, 'Lat Phrao 101').click();
+  await pin(page, 'Lat Phrao 71').click();
   const top = async () => (await sheet(page).boundingBox()).y;
-  const pinClearance = async () => (await top()) - (await pin(page, 'Lat Phrao 101').boundingBox()).y;
+  const pinClearance = async () => (await top()) - (await pin(page, 'Lat Phrao 71').boundingBox()).y;
   await expect.poll(pinClearance).toBeGreaterThan(66);
   await page.getByRole('button', { name: 'show more' }).click();
   await expect.poll(top).toBe(0);

@@ -1,12 +1,14 @@
 import { distanceToBoundsKm, type Point } from '../../../domain/geo';
 import { unpack } from '../../../domain/packs/codec';
 import type { Head } from '../../../domain/packs/head';
-import type { SavedPack } from '../../storage/SavedPack';
+import { isPlain, type SavedPack } from '../../storage/SavedPack';
 import { observable } from '../observable';
 
 // The parts around the rider come by themselves. The rest come in batches, since each batch redraws the screen.
 const SURROUNDINGS_KM = 2;
 const BATCH_SIZE = 8;
+// A pack this small is saved unpacked, which spares a cheap phone about a second at every start.
+const MAX_PLAIN_PARTS = 10;
 
 export interface PackState<Row> {
   head: Head | null;
@@ -19,12 +21,13 @@ export function missingParts({ head, parts }: PackState<unknown>): string[] {
 }
 
 /** Null when it is missing or damaged, which both end in fetching it again. */
-async function open<Value>(packed: string | null): Promise<Value | null> {
-  if (packed === null) return null;
-  // Unpacking is the slow step, so taps get a turn between parts.
-  await new Promise((resolve) => setTimeout(resolve));
+async function open<Value>(text: string | null): Promise<Value | null> {
+  if (text === null) return null;
   try {
-    return unpack<Value>(packed);
+    if (isPlain(text)) return JSON.parse(text) as Value;
+    // Unpacking is the slow step, so taps get a turn between parts.
+    await new Promise((resolve) => setTimeout(resolve));
+    return unpack<Value>(text);
   } catch {
     return null;
   }
@@ -65,9 +68,8 @@ export class PackLoader<Row> {
 
   fetchMissing(): Promise<void> {
     return this.inTurn(async () => {
-      await this.loadNearestFirst(new Set(missingParts(this.state.get())), this.fetchPart, (id, packed) =>
-        this.saved.savePart(id, packed, this.nearestFirst()),
-      );
+      const missing = new Set(missingParts(this.state.get()));
+      await this.loadNearestFirst(missing, this.fetchPart, (...part) => this.save(...part));
       await this.dropUnlisted();
     });
   }
@@ -98,7 +100,7 @@ export class PackLoader<Row> {
   private async loadNearestFirst(
     untried: Set<string>,
     read: (id: string) => Promise<string | null>,
-    save?: (id: string, packed: string) => Promise<unknown>,
+    onLoaded?: (id: string, packed: string, rows: Row[]) => Promise<void>,
   ): Promise<void> {
     while (untried.size > 0) {
       const batch = this.nextBatch(untried);
@@ -110,10 +112,16 @@ export class PackLoader<Row> {
         const rows = await open<Row[]>(packed);
         if (packed === null || !rows) continue;
         parts.set(id, rows);
-        await save?.(id, packed);
+        await onLoaded?.(id, packed, rows);
       }
       if (parts.size > this.state.get().parts.size) this.state.set({ ...this.state.get(), parts });
     }
+  }
+
+  private async save(id: string, packed: string, rows: Row[]): Promise<void> {
+    const order = this.nearestFirst();
+    const isSaved = order.length <= MAX_PLAIN_PARTS && (await this.saved.savePlainPart(id, rows));
+    if (!isSaved) await this.saved.savePart(id, packed, order);
   }
 
   private async dropUnlisted(): Promise<void> {

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { away, station } from '../../support/places';
 import { resetBackend, signInNewRider } from './backend';
 import { tab } from './fixtures';

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { PlaceChoice } from '../../../../domain/places/finder';
 import type { Station } from '../../../../domain/stations/station';
 import { tidyTyped } from '../../../../domain/typed-text';
@@ -22,7 +23,7 @@ interface SearchActions {
 /** The ways out of a search. */
 export function useSearchActions({ query, panel }: FinderState, results: Results, send: Send): SearchActions {
   const dispatch = useUiDispatch();
-  const { found, list, matchCount } = results;
+  const { found, list, matchCount, isIndexing } = results;
 
   function remember(): void {
     const text = found?.reading ?? tidyTyped(query);
@@ -36,7 +37,9 @@ export function useSearchActions({ query, panel }: FinderState, results: Results
     remember();
     send({ type: 'placeChosen', choice });
   });
+  const submittedTooSoon = useRef<string | null>(null);
   const submit = useLatestCallback(() => {
+    submittedTooSoon.current = isIndexing && matchCount === 0 && !found?.choice ? query : null;
     if (found?.choice) return choosePlace(found.choice);
     const [only] = list.count === 1 ? list.all() : [];
     if (only) return chooseStation(only);
@@ -44,6 +47,11 @@ export function useSearchActions({ query, panel }: FinderState, results: Results
     // With no station to show, the places on offer, or the advice, are of more use than an empty map.
     if (matchCount > 0 || !found) send({ type: 'closed' });
   });
+  // A rider who pastes and presses Search can be quicker than the index.
+  useEffect(() => {
+    if (panel.kind === 'search' && submittedTooSoon.current === query) submit();
+    else submittedTooSoon.current = null;
+  }, [results, query, panel, submit]);
   const goBack = useLatestCallback(() => {
     const choice = panel.kind === 'search' ? found?.choice : null;
     const isOnlyAnswer = choice && (matchCount === 0 || choice.words !== '');
