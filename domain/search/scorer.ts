@@ -2,6 +2,7 @@ import type { SoughtTerm } from './query/term-matchers';
 import { createRecentCache } from './recent-cache';
 import { continueRuns, startRuns, type Run, type VisitRun } from './runs';
 import { NO_SCORES, scoreRuns, type Scores } from './scores';
+import { Role } from './text/alphabet';
 import type { Corpus } from './text/corpus';
 
 export interface Scorer {
@@ -11,44 +12,55 @@ export interface Scorer {
   beginSearch(): void;
 }
 
-/** The state after some of the terms. */
+/** The state after some finished terms. */
 interface Step {
   runs: Run[];
-  scores: Scores;
+  /** What those terms cost when more follow. It is worked out when first needed. */
+  scores?: Scores;
 }
 
 const FIRST_STEP: Step = { runs: [], scores: NO_SCORES };
 
-function nextStep(corpus: Corpus, before: Step, term: SoughtTerm, endsQuery: boolean): Step {
-  const runs: Run[] = [];
-  const findRuns = (visit: VisitRun): void => {
-    continueRuns(corpus, before.runs, term, visit);
-    startRuns(corpus, term, term.opens ? null : before.scores.costs, visit);
-  };
-  if (endsQuery) return { runs, scores: scoreRuns(corpus, true, findRuns) };
-
-  findRuns((run) => runs.push(run));
-  const isSkippable = term.opens && term.optional;
-  return { runs, scores: isSkippable ? NO_SCORES : scoreRuns(corpus, false, (visit) => runs.forEach(visit)) };
-}
-
 export function createScorer(corpus: Corpus): Scorer {
   const steps = createRecentCache<Step>();
-  return {
-    corpus,
-    beginSearch: steps.nextRound,
-    score(terms) {
-      if (corpus.letters === '') return NO_SCORES;
-      let step = FIRST_STEP;
-      // Work that was done before the corpus last grew is of no use.
-      let key = String(corpus.letters.length);
-      terms.every((term) => {
-        const endsQuery = term.place === terms.length - 1;
-        key += `|${term.key}${endsQuery ? '$' : ''}`;
-        step = steps.get(key, () => nextStep(corpus, step, term, endsQuery));
-        return step.runs.length > 0 || (term.opens && term.optional);
-      });
-      return step.scores;
-    },
-  };
+  const results = createRecentCache<Scores>();
+
+  function findRuns(before: Step, term: SoughtTerm, visit: VisitRun): void {
+    const goesOn = continueRuns(corpus, before.runs, term, visit);
+    // By itself a word's first letter is only a guess, which is not shown beside the runs that go on.
+    if (goesOn && !term.finished && term.letters.length === 1 && term.script !== Role.digit) return;
+    const costsBefore = (): Int32Array =>
+      (before.scores ??= scoreRuns(corpus, false, (visitEarlier) => before.runs.forEach(visitEarlier))).costs;
+    startRuns(corpus, term, term.opens ? null : costsBefore, visit);
+  }
+
+  function nextStep(before: Step, term: SoughtTerm): Step {
+    const runs: Run[] = [];
+    findRuns(before, term, (run) => runs.push(run));
+    return { runs };
+  }
+
+  function score(terms: readonly SoughtTerm[]): Scores {
+    const last = terms.at(-1);
+    if (!last || corpus.letters === '') return NO_SCORES;
+    let step = FIRST_STEP;
+    // Work that was done before the corpus last grew is of no use.
+    let key = String(corpus.letters.length);
+    for (const term of last.finished ? terms : terms.slice(0, -1)) {
+      key += `|${term.key}`;
+      step = steps.get(key, () => nextStep(step, term));
+      if (step.runs.length === 0 && !(term.opens && term.optional)) return NO_SCORES;
+    }
+    // The runs of an unfinished word are priced as they are found and not kept, since nothing will follow them.
+    return results.get(`${key}|${last.key}`, () =>
+      scoreRuns(corpus, true, (visit) => (last.finished ? step.runs.forEach(visit) : findRuns(step, last, visit))),
+    );
+  }
+
+  function beginSearch(): void {
+    steps.nextRound();
+    results.nextRound();
+  }
+
+  return { corpus, score, beginSearch };
 }

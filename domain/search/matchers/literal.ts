@@ -3,7 +3,7 @@ import { firstSoundOf } from '../sound/thai-sounds';
 import { Role } from '../text/alphabet';
 import { usesOf, type Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
-import { forEachOccurrence } from '../text/occurrences';
+import { findLetters } from '../text/narrowing';
 import type { Report } from '../text/vocabulary';
 import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
@@ -26,7 +26,7 @@ export function anywhere(word: Word): Matcher {
   return {
     firstSounds: firstSoundOf(letters),
     findAll(corpus, report) {
-      forEachOccurrence(corpus.letters, letters, (start) => reportAsTyped(word, corpus, start, report));
+      findLetters(corpus, letters, (start) => reportAsTyped(word, corpus, start, report));
     },
     findAt(corpus, start, report) {
       if (corpus.letters.startsWith(letters, start)) reportAsTyped(word, corpus, start, report);
@@ -72,7 +72,7 @@ export function numberStart(digits: string): Matcher {
   };
   return {
     firstSounds: digits[0],
-    findAll: (corpus, report) => forEachOccurrence(corpus.letters, digits, (start) => findAt(corpus, start, report)),
+    findAll: (corpus, report) => findLetters(corpus, digits, (start) => findAt(corpus, start, report)),
     findAt,
   };
 }
@@ -83,8 +83,9 @@ export function otherForm(form: string, flaws: number): Matcher {
   const { length } = form;
   return {
     firstSounds: firstSoundOf(form),
-    findAll({ letters, edges }, report) {
-      forEachOccurrence(letters, form, (start) => {
+    findAll(corpus, report) {
+      const { edges } = corpus;
+      findLetters(corpus, form, (start) => {
         if (length > 2 || (edges[start] && edges[start + length])) report(start, start + length, flaws);
       });
     },
@@ -110,7 +111,7 @@ export function chainSpelling(spelling: string, flaws: number): Matcher {
   };
   return {
     firstSounds: firstSoundOf(spelling),
-    findAll: (corpus, report) => forEachOccurrence(corpus.letters, spelling, (at) => reportAt(corpus, at, report)),
+    findAll: (corpus, report) => findLetters(corpus, spelling, (at) => reportAt(corpus, at, report)),
     findAt(corpus, start, report) {
       if (corpus.letters.startsWith(spelling, start)) reportAt(corpus, start, report);
     },

@@ -3,6 +3,7 @@ import type { Corpus } from '../text/corpus';
 import { sliceWord } from '../text/fold';
 import { mendedSpellings } from './mend';
 import { joinTerms, withKnownForms, type Term } from './terms';
+import { KNOWN_FORMS } from './word-forms';
 
 const SHORTEST_HALF = 4;
 const MAX_CUTS = 3;
@@ -39,6 +40,8 @@ function cutsInTwo(term: Term, corpora: readonly Corpus[]): Term[][] {
 
 function doubted(terms: Term[], corpora: readonly Corpus[]): Term[] {
   return terms.map((term) => {
+    // A slip seldom makes a listed word, and those are the words that thousands of stations have.
+    if (term.letters.length > 2 && KNOWN_FORMS.includes(term.letters)) return term;
     if (term.script === Role.latin) return { ...term, doubtful: true, mended: mendedSpellings(term, corpora) };
     return term.script === Role.thai ? { ...term, doubtful: true } : term;
   });

@@ -1,3 +1,4 @@
+import { latinSpelling } from '../matchers/latin-spelling';
 import {
   afterFiller,
   anywhere,
@@ -10,7 +11,7 @@ import {
 } from '../matchers/literal';
 import { Flaw, LONGEST_FRAGMENT, onlyFollowing, type Matcher } from '../matchers/matcher';
 import { endAfterSlip, slip } from '../matchers/slip';
-import { latinSound, latinSpelling, mendedSound, thaiSound } from '../matchers/sound';
+import { latinSound, mendedSound, thaiSound } from '../matchers/sound';
 import { Role } from '../text/alphabet';
 import { isTiny, type Term } from './terms';
 import { isChain, KNOWN_FORMS, otherForms, otherReignForms } from './word-forms';
@@ -112,7 +113,18 @@ export function seek(terms: readonly Term[]): SoughtTerm[] {
     const before = terms[place - 1];
     const { marks, finished, attached, optional, doubtful, respaced, mended } = term;
     const opens = terms.slice(0, place).every((earlier) => earlier.optional);
-    const key = [marks, before?.letters, place, opens, finished, attached, optional, doubtful, respaced, mended].join();
+    const key = [
+      marks,
+      before?.letters,
+      place,
+      opens,
+      finished,
+      attached,
+      place > 0 && optional,
+      doubtful,
+      respaced,
+      mended,
+    ].join();
     const sought = remembered.get(key) ?? { ...term, key, place, opens, matchers: matchersFor(term, before) };
     remembered.set(key, sought);
     return sought;

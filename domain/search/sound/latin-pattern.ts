@@ -92,10 +92,10 @@ function loneConsonant(thai: string, isLast: boolean): string {
 }
 
 /**
- * A regular expression for the Latin spellings of some Thai sounds. It gives way at the end of a vocabulary's word,
+ * A regular expression for the Latin spellings of each Thai sound. Each gives way at the end of a vocabulary's word,
  * so that ลาดพร้าว finds the "Lat" that may be the start of "Lat Phrao".
  */
-export function latinPattern(sounds: string): string {
+export function latinPatterns(sounds: string): string[] {
   const spoken = sounds.replace(DANGLING_VOWEL, '').replace(H_BEFORE_SONORANT, packThai(MAYBE_SILENT_H));
   const piecePattern = (match: RegExpExecArray): string => {
     const [piece, lead, trail = '', second, secondTrail = '', otherVowel, consonant = '', vowelAfter] = match;
@@ -104,10 +104,10 @@ export function latinPattern(sounds: string): string {
     if (!lead) return vowelAfter ? opening(consonant) : loneConsonant(consonant, isLast);
     if (!second) return vowel(lead + trail);
     // The vowel is spoken before the second consonant in เวลา, and after it in เปล่า and เกษม.
-    const rest = secondTrail ? opening(second) + latinPattern(secondTrail) : loneConsonant(second, isLast);
+    const rest = secondTrail ? opening(second) + latinPatterns(secondTrail).join('') : loneConsonant(second, isLast);
     return `${vowel(lead)}(?:${rest}|(?=${GAP}))|a?${opening(second)}${vowel(lead + secondTrail)}`;
   };
-  return Array.from(spoken.matchAll(PIECE), (match) => `(?:${piecePattern(match)}|(?=${GAP}))`).join('');
+  return Array.from(spoken.matchAll(PIECE), (match) => `(?:${piecePattern(match)}|(?=${GAP}))`);
 }
 
 /** The Latin letters with which a spelling of some Thai sounds can start. */

@@ -29,6 +29,8 @@ export interface Corpus extends Folded {
   thai: Vocabularies;
   /** With numbers and any other script. */
   latin: Vocabularies;
+  /** Where recent searches found things, for later ones to narrow down. It is emptied when the corpus grows. */
+  found: Map<string, number[]>;
 }
 
 const LONGEST_FIELD = 1000;
@@ -48,6 +50,7 @@ export function createCorpus(itemCount: number): Corpus {
     namesEnd: 0,
     thai: [createVocabulary(), createVocabulary()],
     latin: [createVocabulary(), createVocabulary()],
+    found: new Map(),
   };
 }
 
@@ -88,7 +91,7 @@ export function addFields(corpus: Corpus, part: 'names' | 'addresses', fields: r
     corpus.isTranslated.push(isTranslated);
   }
   appendText(corpus, folded);
-  for (const { startsOfStems } of corpus.thai) startsOfStems.clear();
+  corpus.found.clear();
   if (part === 'names') corpus.namesEnd = corpus.letters.length;
 }
 

@@ -13,21 +13,12 @@ export interface Vocabulary {
   /** By word, the offsets at which the corpus uses it. */
   uses: number[][];
   usesByMarks: Map<string, number[]>;
-  /** Where the first letters of recent Latin words were heard. A new word makes it out of date. */
-  startsOfStems: Map<string, number[]>;
 }
 
 export type Report = (start: number, end: number, flaws: number) => void;
 
 export function createVocabulary(): Vocabulary {
-  return {
-    letters: GAP,
-    sounds: GAP,
-    words: createSections(),
-    uses: [],
-    usesByMarks: new Map(),
-    startsOfStems: new Map(),
-  };
+  return { letters: GAP, sounds: GAP, words: createSections(), uses: [], usesByMarks: new Map() };
 }
 
 /** Enters the word between two offsets of a text, which the corpus has at `use`. */
