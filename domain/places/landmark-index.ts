@@ -26,6 +26,9 @@ export interface LandmarkMatch {
 /** Riders put the line before the name, after it or nowhere, so it is left out of the name that is searched. */
 const RAIL_LINE = /^(?:BTS|MRT|ARL|SRT) /i;
 
+/** More than the built-in landmarks. */
+const MAX_SEARCHED_IN_FULL = 2000;
+
 const KIND_OF_WORD = new Map(
   Object.entries({
     province: 'จังหวัด จ changwat province',
@@ -43,7 +46,7 @@ export function kindAsked(terms: readonly Term[]): string | undefined {
 }
 
 export function createLandmarkIndex(landmarks: readonly Landmark[]): LandmarkIndex {
-  const corpus = createCorpus(landmarks.length);
+  const corpus = createCorpus(landmarks.length, landmarks.length > MAX_SEARCHED_IN_FULL);
   const positions = createPositions();
   const subdistricts = new Map<string, Landmark[]>();
 

@@ -120,7 +120,7 @@ const LAST_LATIN = 'z'.charCodeAt(0);
 
 /** Prices a run together with the terms before it. `endsQuery` says that no term follows. */
 export function runPricer(corpus: Corpus, endsQuery: boolean): (run: Run) => number {
-  const { letters, edges, namesEnd, isTranslated } = corpus;
+  const { letters, edges, namesEnd } = corpus;
   const fieldStarts = corpus.fields.starts;
   return ({ field, start, end, flaws, firstTerm, costBefore }) => {
     let cost = COST_OF_FLAWS[flaws] || costOfFlaws(flaws);
@@ -137,8 +137,8 @@ export function runPricer(corpus: Corpus, endsQuery: boolean): (run: Run) => num
     if (startsByChance) cost += STARTS_INSIDE_WORD;
     if (isShort && flaws & OTHER_MARKS) cost += SHORT_WITH_OTHER_MARKS;
     if (isShortSound && (!startsWord || !endsWord || flaws & LOOSE_SOUND)) cost |= UNSURE;
-    // The road-sign spelling of Thai with no English is its English name, and as good as exact.
-    if (flaws & OFFICIAL_SOUND && (!endsWord || isTranslated[field])) cost |= CLOSE;
+    // The road-sign spelling of a whole word is as good as exact.
+    if (flaws & OFFICIAL_SOUND && !endsWord) cost |= CLOSE;
     if (firstTerm === 0 && endsQuery) return cost;
 
     if (firstCode <= LAST_LATIN && !(startsWord && (endsWord || endsQuery))) cost |= UNSURE;

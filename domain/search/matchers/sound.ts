@@ -1,11 +1,12 @@
-import { kindWordEnd } from '../query/word-forms';
+import { KIND_WORD_INITIALS, kindWordEnd } from '../query/word-forms';
 import { firstSoundsOf, soundPattern, unfinishedSoundPattern } from '../sound/pattern';
 import { thaiCode } from '../text/alphabet';
 import type { Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
 import { remembered, STEM_STEP, stemLength } from '../text/narrowing';
 import { forEachOccurrence, stickyTest } from '../text/occurrences';
-import { firstUse, spread, type Report, type Vocabulary } from '../text/vocabulary';
+import { sectionAt } from '../text/sections';
+import { firstUse, GAP, spread, type Report, type Vocabulary } from '../text/vocabulary';
 import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
 /** The consonant after this vowel always closes its syllable, so no word starts there. */
@@ -13,7 +14,8 @@ const MAI_HAN_AKAT = thaiCode('\u0e31');
 
 /** "Thon" is in every ถนน, but does not mean it. */
 function canBeName({ letters, sounds }: Vocabulary, start: number, end: number): boolean {
-  return sounds.charCodeAt(start - 1) !== MAI_HAN_AKAT && end > kindWordEnd(letters, start);
+  if (sounds.charCodeAt(start - 1) === MAI_HAN_AKAT) return false;
+  return !KIND_WORD_INITIALS.includes(letters.charAt(start)) || end > kindWordEnd(letters, start);
 }
 
 /** The offsets of a Thai vocabulary at which the stem of a Latin word is heard. */
@@ -38,31 +40,42 @@ export function latinSound(letters: string, finished: boolean, isThorough: boole
     finished ? soundPattern(letters, 'everyday') : unfinishedSoundPattern(letters),
   );
   const officialEnd = stickyTest(() => soundPattern(letters, 'official'));
-  const grade = (sounds: string, start: number, end: number, report: Report): void => {
-    const official = officialEnd(sounds, start);
-    if (official >= 0) report(start, official, Flaw.officialSound);
-    else report(start, end, Flaw.everydaySound);
-  };
 
+  /** Only where there is no English does the official spelling stand for it. */
+  function hear(sounds: string, start: number, isTranslated: boolean, report: Report): void {
+    const end = everydayEnd(sounds, start);
+    const official = end < 0 || isTranslated ? -1 : officialEnd(sounds, start);
+    if (official >= 0) report(start, official, Flaw.officialSound);
+    else if (end >= 0) report(start, end, Flaw.everydaySound);
+  }
+
+  function findIn(corpus: Corpus, isTranslated: boolean, report: Report): void {
+    const vocabulary = corpus.thai[isTranslated ? 1 : 0];
+    let limit = Infinity;
+    const atEachUse: Report = (start, end, flaws) => {
+      if (canBeName(vocabulary, start, end)) spread(vocabulary, start, end, flaws, report, limit);
+    };
+    for (const start of likelyStarts(corpus, vocabulary, letters)) {
+      if (letters.length <= LONGEST_FRAGMENT) {
+        // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
+        const use = firstUse(vocabulary, start);
+        limit = isThorough && corpus.edges[use] ? Infinity : corpus.namesEnd;
+        if (use >= limit) continue;
+      }
+      hear(vocabulary.sounds, start, isTranslated, atEachUse);
+    }
+  }
+
+  const asWord = GAP + letters + (finished ? GAP : '');
   return {
     firstSounds: firstSoundsOf(letters),
     findAll(corpus, report) {
-      const { thai, edges, namesEnd } = corpus;
-      thai.slice(0, isThorough ? 2 : 1).forEach((vocabulary) => {
-        let limit = Infinity;
-        const atEachUse: Report = (start, end, flaws) => spread(vocabulary, start, end, flaws, report, limit);
-        for (const start of likelyStarts(corpus, vocabulary, letters)) {
-          const use = firstUse(vocabulary, start);
-          // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
-          limit = letters.length > LONGEST_FRAGMENT || (isThorough && edges[use]) ? Infinity : namesEnd;
-          const end = use < limit ? everydayEnd(vocabulary.sounds, start) : -1;
-          if (end >= 0 && canBeName(vocabulary, start, end)) grade(vocabulary.sounds, start, end, atEachUse);
-        }
-      });
+      findIn(corpus, false, report);
+      const isInEnglish = corpus.wantsOnlyBest && corpus.latin[1].letters.includes(asWord);
+      if (isThorough && !isInEnglish) findIn(corpus, true, report);
     },
-    findAt({ sounds }, start, report) {
-      const end = everydayEnd(sounds, start);
-      if (end >= 0) grade(sounds, start, end, report);
+    findAt({ sounds, fields, isTranslated }, start, report) {
+      hear(sounds, start, isTranslated[sectionAt(fields, start)] ?? false, report);
     },
   };
 }

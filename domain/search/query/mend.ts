@@ -1,6 +1,6 @@
 import { wordsOneSlipAway } from '../matchers/slip';
+import { Role } from '../text/alphabet';
 import type { Corpus } from '../text/corpus';
-import { GAP } from '../text/vocabulary';
 import type { Term } from './terms';
 
 const SHORTEST_MENDED = 4;
@@ -23,13 +23,10 @@ function swapsAndDeletions(word: string): string[] {
  * What a Latin word that nothing has may have been meant as, so that Thai text can be searched for its sound:
  * a word of any station or landmark that is one slip away, or else a respelling that reads as Thai.
  */
-export function mendedSpellings({ letters, finished }: Term, corpora: readonly Corpus[]): string[] {
-  if (letters.length < SHORTEST_MENDED || letters.length > LONGEST_MENDED) return [];
+export function mendedSpellings({ script, letters }: Term, corpora: readonly Corpus[]): string[] {
+  if (script !== Role.latin || letters.length < SHORTEST_MENDED || letters.length > LONGEST_MENDED) return [];
   if (corpora.every(({ thai: [untranslated] }) => untranslated.uses.length === 0)) return [];
   const vocabularies = corpora.flatMap(({ latin }) => latin);
-  const asKnown = GAP + letters + (finished ? GAP : '');
-  if (vocabularies.some((vocabulary) => vocabulary.letters.includes(asKnown))) return [];
-
   let spellings = vocabularies.flatMap((vocabulary) => wordsOneSlipAway(vocabulary, letters));
   if (spellings.length === 0 && !READS_AS_THAI.test(letters)) {
     spellings = swapsAndDeletions(letters).filter((spelling) => READS_AS_THAI.test(spelling));

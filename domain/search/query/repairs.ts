@@ -1,8 +1,9 @@
 import { Role } from '../text/alphabet';
 import type { Corpus } from '../text/corpus';
 import { sliceWord } from '../text/fold';
+import { GAP } from '../text/vocabulary';
 import { mendedSpellings } from './mend';
-import { joinTerms, withKnownForms, type Term } from './terms';
+import { isTiny, joinTerms, withKnownForms, type Term } from './terms';
 import { KNOWN_FORMS } from './word-forms';
 
 const SHORTEST_HALF = 4;
@@ -38,12 +39,22 @@ function cutsInTwo(term: Term, corpora: readonly Corpus[]): Term[][] {
   return cuts;
 }
 
+function hasWord({ thai, latin }: Corpus, { script, letters, finished }: Term): boolean {
+  if (script === Role.thai) return thai.some((vocabulary) => vocabulary.letters.includes(letters));
+  return latin.some((vocabulary) => vocabulary.letters.includes(GAP + letters + (finished ? GAP : '')));
+}
+
+/** Lets terms have a slip: the words that no text has, or all of them if there is no such word. */
 function doubted(terms: Term[], corpora: readonly Corpus[]): Term[] {
+  // A slip seldom makes a listed word, and those are the words that thousands of stations have.
+  const isListed = ({ letters }: Term): boolean => letters.length > 2 && KNOWN_FORMS.includes(letters);
+  const words = terms.filter((term) => (term.script === Role.latin || term.script === Role.thai) && !isListed(term));
+  const unknown = words.filter((term) => !isTiny(term) && !corpora.some((corpus) => hasWord(corpus, term)));
   return terms.map((term) => {
-    // A slip seldom makes a listed word, and those are the words that thousands of stations have.
-    if (term.letters.length > 2 && KNOWN_FORMS.includes(term.letters)) return term;
-    if (term.script === Role.latin) return { ...term, doubtful: true, mended: mendedSpellings(term, corpora) };
-    return term.script === Role.thai ? { ...term, doubtful: true } : term;
+    if (unknown.includes(term)) return { ...term, doubtful: true, mended: mendedSpellings(term, corpora) };
+    // A letter or two may be what a slip left of a word.
+    const isSuspect = unknown.length === 0 || isTiny(term);
+    return isSuspect && words.includes(term) ? { ...term, doubtful: true } : term;
   });
 }
 

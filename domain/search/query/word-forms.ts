@@ -104,12 +104,11 @@ export function startsDispensable(letters: string): boolean {
   return DISPENSABLE.some((word) => word.startsWith(letters));
 }
 
+const THAI_KINDS = KINDS.flat().filter((word) => !/[a-z]/.test(word));
+export const KIND_WORD_INITIALS = THAI_KINDS.map((word) => word[0]).join('');
 /** Where the Thai kind word at an offset of a vocabulary ends, or -1. */
 export const kindWordEnd = stickyTest(() =>
-  KINDS.flat()
-    .filter((word) => !/[a-z]/.test(word))
-    .map((word) => (word.length > 1 ? word : `${word}(?=${GAP})`))
-    .join('|'),
+  THAI_KINDS.map((word) => (word.length > 1 ? word : `${word}(?=${GAP})`)).join('|'),
 );
 
 /** Words that may stand between a road and its number. */

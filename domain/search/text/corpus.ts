@@ -24,6 +24,8 @@ export interface Corpus extends Folded {
   itemOf: number[];
   isTranslated: boolean[];
   itemCount: number;
+  /** Only a few matches are shown, so a word that the English has need not be looked for in the Thai as well. */
+  wantsOnlyBest: boolean;
   /** The names come before this offset, and the addresses from it on. */
   namesEnd: number;
   thai: Vocabularies;
@@ -37,7 +39,7 @@ const LONGEST_FIELD = 1000;
 /** Takes about 2 ms in Hermes on a laptop. */
 const LETTERS_IN_SLICE = 6000;
 
-export function createCorpus(itemCount: number): Corpus {
+export function createCorpus(itemCount: number, wantsOnlyBest = false): Corpus {
   return {
     letters: '',
     marks: '',
@@ -47,6 +49,7 @@ export function createCorpus(itemCount: number): Corpus {
     itemOf: [],
     isTranslated: [],
     itemCount,
+    wantsOnlyBest,
     namesEnd: 0,
     thai: [createVocabulary(), createVocabulary()],
     latin: [createVocabulary(), createVocabulary()],

@@ -22,6 +22,7 @@ describe('highlighting covers', () => {
     ['each word, in the order of the text', 'ทองหล่อ กาแฟ', 'กาแฟริมทางทองหล่อ', ['กาแฟ', 'ทองหล่อ']],
     ['the long form of a short one', 'รพ.ศิริราช', 'หน้าโรงพยาบาลศิริราช', ['โรงพยาบาลศิริราช']],
     ['the Thai of a Latin spelling', 'chiang mai', 'ตลาดเชียงใหม่ 2', ['เชียงใหม่']],
+    ['the Latin of a Thai word', 'บางนา', '9 Bang Na Road', ['Bang Na']],
     ['the word meant by a slip', 'canlside', 'Canalside Car Park', ['Canalside']],
     ['the word meant on the other keyboard', ']kfrihk;', 'ปั๊มลาดพร้าว', ['ลาดพร้าว']],
   ])('%s', (_, query, text, parts) => {

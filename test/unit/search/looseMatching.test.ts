@@ -24,7 +24,7 @@ describe('a slip of the finger', () => {
     ['a wrong first letter', 'xanalside', SATHON],
     ['two Latin letters swapped', 'canalside cra park', SATHON],
   ])('with %s gives a close match', (_, query, name) => {
-    expect(NETWORK.search(query).hits).toMatchObject([{ station: { name }, close: true }]);
+    expect(NETWORK.search(query).hits).toMatchObject([{ station: { name }, isClose: true }]);
   });
 
   it.each([
@@ -32,6 +32,18 @@ describe('a slip of the finger', () => {
     ['S Pho School', 'Si Pho School'],
   ])('in a short word is mended by the words around it: %s', (query, name) => {
     expect(find(query, indexOf(name))).toEqual([name]);
+  });
+
+  it.each([
+    ['chaing mai', NIMMAN],
+    ['sukhmuvit 55', THONG_LO],
+    ['chatuchka', CHATUCHAK],
+  ])('in the Latin word %s still reaches Thai text', (query, name) => {
+    expect(find(query)).toEqual([name]);
+  });
+
+  it("is mended from another station's English, and reaches Thai text too", () => {
+    expect(find('sukhumvot', indexOf('Sukhumvit Garage', 'อู่สุขุมวิท'))).toEqual(['Sukhumvit Garage', 'อู่สุขุมวิท']);
   });
 
   it('is not assumed in a lone word of three letters', () => {
@@ -77,10 +89,29 @@ describe('spelling by ear', () => {
 
   it('shows another Thai spelling of the same sound after the one typed', () => {
     expect(indexOf('ถนนสาทร', 'ตึกสาธร').search('สาธร').hits).toMatchObject([
-      { station: { name: 'ตึกสาธร' }, close: false },
-      { station: { name: 'ถนนสาทร' }, close: true },
+      { station: { name: 'ตึกสาธร' }, isClose: false },
+      { station: { name: 'ถนนสาทร' }, isClose: true },
     ]);
   });
+});
+
+describe('a Thai query reaches Latin text', () => {
+  const names = {
+    ลาดพร้าว: 'Lat Phrao Garage',
+    ถนนสุขุมวิท: '12 Sukhumvit Road',
+    เพชรเกษม: 'Phetkasem 48',
+    เจริญกรุง: 'Charoenkrung Plaza',
+    หนองแขม: 'Nong Khaem Market',
+    ราษฎร์บูรณะ: 'Ratburana Pier',
+    โรงพยาบาลศิริราช: 'Siriraj Hospital',
+    ไอคอนสยาม: 'ICONSIAM',
+    'วานิลลา มูน': 'Vanilla Moon',
+  };
+  const english = indexOf(...Object.values(names));
+
+  it.each(Object.entries(names))('%s finds %s', (query, name) => expect(find(query, english)).toEqual([name]));
+
+  it.each(['ยีราฟคอยาว', 'ฮฮฮฮฮ', 'ลาดกระบัง'])('%s finds nothing', (query) => expect(find(query, english)).toEqual([]));
 });
 
 describe('the wrong keyboard layout', () => {

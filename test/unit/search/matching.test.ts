@@ -42,7 +42,7 @@ describe('a station is found from', () => {
     ['an invisible character', 'บาง\u200bกะปิ', 'บางกะปิ'],
     ['an accent', 'Café Dao', 'cafe'],
   ])('the proper spelling, when its name has %s', (_, name, query) => {
-    expect(indexOf(name).search(query).hits).toMatchObject([{ station: { name }, close: false }]);
+    expect(indexOf(name).search(query).hits).toMatchObject([{ station: { name }, isClose: false }]);
   });
 });
 
@@ -59,8 +59,8 @@ describe('short forms', () => {
     ['Rama 9', 'พระราม 9'],
     ['Rama IV', 'พระรามสี่'],
   ])('%s and %s find each other as exact matches', (short, long) => {
-    expect(indexOf(long).search(short).hits).toMatchObject([{ close: false }]);
-    expect(indexOf(short).search(long).hits).toMatchObject([{ close: false }]);
+    expect(indexOf(long).search(short).hits).toMatchObject([{ isClose: false }]);
+    expect(indexOf(short).search(long).hits).toMatchObject([{ isClose: false }]);
   });
 
   it('keeps a hospital apart from a school of the same name', () => {
@@ -86,7 +86,7 @@ describe('numbers', () => {
 
   it('offers longer numbers only while the number is being typed', () => {
     const index = indexOf('ลาดพร้าว 101');
-    expect(index.search('ลาดพร้าว 10').hits).toMatchObject([{ close: true }]);
+    expect(index.search('ลาดพร้าว 10').hits).toMatchObject([{ isClose: true }]);
     expect(find('ลาดพร้าว 10 ', index)).toEqual([]);
   });
 

@@ -1,9 +1,36 @@
-import { buildStationIndex } from '../../../domain/search';
+import { createFinder } from '../../../domain/places/finder';
+import { highlighter } from '../../../domain/search/highlight';
+import { interpret } from '../../../domain/search/interpret';
+import { rankByReach } from '../../../domain/search/ranking';
+import { createStationIndex } from '../../../domain/search/station-index';
 import { station } from '../../support/places';
 
 /** A station is given by its name alone, or by its fields. */
-export const indexOf = (...places) =>
-  buildStationIndex(places.map((place) => (typeof place === 'string' ? station(place) : station(place.name, place))));
+const toStation = (place) => (typeof place === 'string' ? station(place) : station(place.name, place));
+
+/** Searches the stations' own text, with no landmarks. */
+export function textIndex(stations) {
+  const index = createStationIndex(stations);
+  while (!index.building.next().done);
+  return {
+    search(query, rider = null) {
+      index.scorer.beginSearch();
+      const found = interpret([index.scorer], query);
+      const hits = rankByReach(index, found, rider).first(Infinity);
+      return { hits, reading: found.reading ?? null, highlight: highlighter(found) };
+    },
+  };
+}
+
+export const indexOf = (...places) => textIndex(places.map(toStation));
+
+export function finderOf(places, landmarks = []) {
+  const finder = createFinder();
+  finder.setStations(places.map(toStation));
+  finder.setLandmarks(landmarks);
+  while (finder.step());
+  return finder;
+}
 
 export const namesIn = (result) => result.hits.map((hit) => hit.station.name);
 

@@ -2,12 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { generateStations } from '../../../bench/stations';
 import { distanceKm } from '../../../domain/geo';
-import { buildStationIndex } from '../../../domain/search';
 import { away, SIAM } from '../../support/places';
-import { find, indexOf } from './network';
+import { find, indexOf, textIndex } from './network';
 
 const stations = generateStations(120);
-const index = buildStationIndex(stations);
+const index = textIndex(stations);
 const found = (query) => index.search(query).hits.map((hit) => hit.station);
 
 const anyStation = fc.constantFrom(...stations);
@@ -82,10 +81,10 @@ describe('any search', () => {
 
   it('gives the same hits whether it was typed or pasted', () => {
     const few = stations.slice(0, 30);
-    const typedInto = buildStationIndex(few);
+    const typedInto = textIndex(few);
     holds(pieceOf(fc.constantFrom(...few).map((station) => station.addressEn ?? station.address)), ({ piece }) => {
       for (let length = 1; length < piece.length; length++) typedInto.search(piece.slice(0, length), SIAM);
-      expect(typedInto.search(piece, SIAM).hits).toEqual(buildStationIndex(few).search(piece, SIAM).hits);
+      expect(typedInto.search(piece, SIAM).hits).toEqual(textIndex(few).search(piece, SIAM).hits);
     });
   });
 

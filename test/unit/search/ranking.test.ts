@@ -34,6 +34,53 @@ describe('ranking', () => {
   });
 });
 
+describe('reach', () => {
+  const sections = (query, ...places) =>
+    indexOf(...places)
+      .search(query, SIAM)
+      .hits.map(({ station, isFar }) => (isFar ? `far ${station.name}` : station.name));
+
+  it('puts a near address above a name beyond 50 km, and marks that as far', () => {
+    const places = [
+      { name: 'ตลาดบางนา', ...away(51) },
+      { name: 'อู่ช่างเอก', address: 'เขตบางนา', ...away(49) },
+    ];
+    expect(sections('บางนา', ...places)).toEqual(['อู่ช่างเอก', 'far ตลาดบางนา']);
+  });
+
+  it('drops a far station that only a slip would match', () => {
+    expect(sections('canlside', 'Canalside Cafe', { name: 'Canalside Garage', ...away(60) })).toEqual([
+      'Canalside Cafe',
+    ]);
+  });
+
+  it.each(['Dao Garage', 'Dao Garge'])('lets a station that %s names in full win from anywhere', (query) => {
+    expect(sections(query, 'Dao Garage 2', { name: 'Dao Garage', ...away(600) })).toEqual([
+      'Dao Garage',
+      'Dao Garage 2',
+    ]);
+  });
+
+  it('does not take the bare name of a chain for a name in full, whether or not the chain is listed', () => {
+    expect(sections('เซ็นทรัล', { name: 'เซ็นทรัล', ...away(219) }, 'CentralWorld')[0]).toBe('CentralWorld');
+    const branches = Array.from({ length: 8 }, (_, km) => ({ name: `Voltbox ${km}`, ...away(km) }));
+    expect(sections('voltbox', { name: 'Voltbox', ...away(219) }, ...branches)[0]).toBe('Voltbox 0');
+  });
+});
+
+describe.each([
+  ['7-Eleven Silom', 'เซเว่น อีเลฟเว่น สาทร', '7-11 บางนา', 'Seven Eleven Asok', '7eleven Nana'],
+  ['BigCExtra', 'บิ๊กซี เพลซ', 'Big C Ratchada', 'บิ้กซีสะพานควาย'],
+])('the spellings of %s', (...names) => {
+  const branches = names.map((name, km) => ({ name, ...away(km + 1) }));
+  const lookAlikes = [{ name: 'ลาดพร้าว 71/1', address: '7/11 ถนนลาดพร้าว' }, 'Big Market'];
+  const queries = names[0] === 'BigCExtra' ? ['big c', 'bigc', 'บิ๊กซี'] : ['เซเว่น', '7-11', '7 eleven', 'seven eleven'];
+
+  it.each(queries)('all come nearest first for %s', (query) => {
+    expect(fromSiam(query, ...lookAlikes, ...branches)).toEqual(names);
+  });
+});
+
 describe('among equal matches', () => {
   const markets = indexOf(
     { name: 'ตลาด ก', ...away(9) },
@@ -46,21 +93,21 @@ describe('among equal matches', () => {
     expect(namesIn(markets.search('ตลาด', away(1)))).toEqual(['ตลาด ข', 'ตลาด ค', 'ตลาด ก']);
   });
 
-  it('the order of the list holds when there is no location', () => {
-    expect(find('ตลาด', markets)).toEqual(['ตลาด ก', 'ตลาด ข', 'ตลาด ค']);
+  it('names decide when there is no location', () => {
+    expect(find('ตลาด', indexOf('ตลาด ค', 'ตลาด ก', 'ตลาด ข'))).toEqual(['ตลาด ก', 'ตลาด ข', 'ตลาด ค']);
   });
 });
 
 describe('close matches', () => {
   it('do not include the road-sign spelling of a station that has no English', () => {
-    expect(indexOf('ห้วยขวาง').search('Huai Khwang').hits).toMatchObject([{ close: false }]);
+    expect(indexOf('ห้วยขวาง').search('Huai Khwang').hits).toMatchObject([{ isClose: false }]);
   });
 
   it('include an everyday spelling', () => {
-    expect(indexOf('ห้วยขวาง').search('huaykwang').hits).toMatchObject([{ close: true }]);
+    expect(indexOf('ห้วยขวาง').search('huaykwang').hits).toMatchObject([{ isClose: true }]);
   });
 
   it('fill the list while a new word has a letter that no station has', () => {
-    expect(indexOf('ห้วยขวาง').search('ห้วยขวาง ฮ').hits).toMatchObject([{ close: true }]);
+    expect(indexOf('ห้วยขวาง').search('ห้วยขวาง ฮ').hits).toMatchObject([{ isClose: true }]);
   });
 });
