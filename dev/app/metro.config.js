@@ -8,6 +8,7 @@ const root = dirname(require.resolve('../../package.json'));
 const config = getDefaultConfig(dirname(require.resolve('./package.json')));
 config.watchFolders = [root];
 config.resolver.assetExts = production.resolver.assetExts;
+config.resolver.resolveRequest = production.resolver.resolveRequest;
 // Even when optimised, the local app needs only a development bundle's settings.
 config.transformer.getTransformOptions = (entries) =>
   production.transformer.getTransformOptions(entries, { dev: true });
