@@ -8,6 +8,7 @@ export class BadCell extends Error {}
 
 export type ReadCell = (cell: unknown, table: Table) => unknown;
 
+const MAX_CELL_LENGTH = 5000;
 const NOTHING = /^(|-+|null|n\/a|nan|#n\/a)$/i;
 const SPREADSHEET_ERROR = /^#(div\/0!|name\?|null!|num!|ref!|value!|#+)$/i;
 
@@ -15,6 +16,7 @@ const SPREADSHEET_ERROR = /^#(div\/0!|name\?|null!|num!|ref!|value!|#+)$/i;
 export function tidyCell(cell: unknown): unknown {
   if (cell instanceof Date) throw new BadCell('was made a date by the spreadsheet; format the column as text');
   if (typeof cell !== 'string') return cell ?? undefined;
+  if (cell.length > MAX_CELL_LENGTH) throw new BadCell('is far too long');
   const tidied = stripVTControlCharacters(cell)
     .normalize()
     .replace(/[^\P{Cc}\n]|[^\S\n]/gu, ' ')

@@ -2,6 +2,10 @@ import { loosenessOf, mayHoldNames } from './headers';
 import { requiredFields, type Kind } from './kinds';
 import { ImportError } from './table';
 
+// As many as Excel has.
+const MAX_COLUMNS = 16_384;
+const MAX_HEADER_LENGTH = 200;
+
 /** Each field's place among a row's cells. */
 export type Columns = Map<string, number>;
 
@@ -16,11 +20,13 @@ export function columnNames({ fields }: Kind): string[] {
 /** Pairs headers with fields: the operator's choices first, then the closest matches. */
 export function matchColumns(kind: Kind, cells: readonly unknown[], choices: Choices): Columns {
   const matches = cells
+    .slice(0, MAX_COLUMNS)
     .flatMap((cell, place) => {
       const header = String(cell ?? '').trim();
+      if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
       const looseness = loosenessOf(header, kind.nouns);
       return columnNames(kind).map((field) => {
-        if (field in choices) return { field, place, rank: header && header === choices[field] ? -1 : Infinity };
+        if (field in choices) return { field, place, rank: header === choices[field] ? -1 : Infinity };
         return { field, place, rank: looseness(field) };
       });
     })

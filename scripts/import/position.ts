@@ -10,7 +10,8 @@ const positionSchema = withPosition({});
 /** Reads "13.7, 100.5", "(13.7 100.5)", "13,7; 100,5" or a JSON pair. Latitude is first. */
 function splitPosition(cell: unknown): Fields {
   const pair = tidyTyped(String(cell)).replace(/^[([] ?| ?[)\]]$/g, '');
-  const parts: unknown[] = Array.isArray(cell) ? cell : pair.split(pair.includes('.') ? /[,;/ ]+/ : / ?[;/] ?|,? /);
+  const hasNoDecimalComma = pair.includes('.') || pair === '0,0';
+  const parts: unknown[] = Array.isArray(cell) ? cell : pair.split(hasNoDecimalComma ? /[,;/ ]+/ : / ?[;/] ?|,? /);
   return parts.length === 2 ? { lat: parts[0], lng: parts[1] } : { lat: undefined, lng: undefined };
 }
 

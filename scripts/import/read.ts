@@ -4,9 +4,7 @@ import { readTable } from './formats';
 import type { Kind } from './kinds';
 import { quote, type Problem } from './problems';
 import { RowReader, type Row } from './rows';
-import { ImportError } from './table';
-
-const MAX_ROWS = 100_000;
+import { ImportError, requireRowCount } from './table';
 
 export interface Reading {
   /** The good ones. */
@@ -36,9 +34,7 @@ function findRepeats({ unique = [] }: Kind, { number, id, fields }: Row, seen: M
 /** Everything that can be checked without a project. */
 export async function readRows(kind: Kind, path: string, choices: Choices = {}): Promise<Reading> {
   const table = await readTable(path, kind.name, (cells) => matchColumns(kind, cells, choices).size);
-  const maxRows = kind.maxDocuments ?? MAX_ROWS;
-  if (table.rows.length > maxRows)
-    throw new ImportError(`The file has ${table.rows.length} rows, and the limit is ${maxRows}.`);
+  requireRowCount(table.rows.length, kind.maxDocuments);
   const [first] = table.rows;
   if (!first) throw new ImportError('The file has no rows.');
   if (table.headers.length === 0 && first.fault)

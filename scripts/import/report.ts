@@ -12,7 +12,7 @@ export function describeProblems(problems: Problem[], { headers }: Reading): str
     .map(({ row, field = '', cause }) => {
       const header = (field === 'lat' && headers.get('position')) || headers.get(field);
       if (header) return `Row ${row}, column ${quote(header)}: ${cause}`;
-      return field ? `Row ${row}: the ${field} made for it, ${cause}` : `Row ${row}: ${cause}`;
+      return field === 'id' ? `Row ${row}: its generated id ${cause}` : `Row ${row}: ${cause}`;
     });
 }
 

@@ -21,6 +21,11 @@ export interface Table {
 export type CountColumns = (cells: readonly unknown[]) => number;
 
 export const MAX_TITLE_ROWS = 50;
+const MAX_ROWS = 100_000;
+
+export function requireRowCount(count: number, limit = MAX_ROWS): void {
+  if (count > limit) throw new ImportError(`The file has more than ${limit} rows, which is the limit.`);
+}
 
 export function isBlank(cell: unknown): boolean {
   return cell === undefined || cell === null || (typeof cell === 'string' && cell.trim() === '');

@@ -14,6 +14,10 @@ function isObject(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+function isFlat(cell: unknown): boolean {
+  return [cell].flat().every((value) => typeof value !== 'object' || value === null);
+}
+
 /** `{ "name": { "en": … } }` has the column `name.en`. */
 function columnsOf(object: Fields): [string, unknown][] {
   const own: [string, unknown][] = [];
@@ -43,7 +47,7 @@ function itemsToTable(items: Item[]): Table {
     for (const [header, cell] of columnsOf(fields)) {
       const place = places.get(header) ?? places.size;
       places.set(header, place);
-      cells[place] = cell;
+      cells[place] = isFlat(cell) ? cell : {};
     }
     return { number, cells };
   });
