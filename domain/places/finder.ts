@@ -55,7 +55,6 @@ export interface Finder {
 const MAX_SUGGESTIONS = 5;
 /** An operator's list repeats the built-in spots, and has a stop on each side of the road. */
 const SAME_SPOT_KM = 1;
-const SHORTEST_PLACE_QUERY = 2;
 /** Room for a delivery note with an address in it. */
 const LONGEST_TEXT = 600;
 
@@ -93,8 +92,9 @@ export function createFinder(): Finder {
 
   function searchText(query: string, rider: Point | null): SearchResult {
     const stations = indexed ?? newest;
-    const landmarks: Search['landmarks'] =
-      query.trim().length < SHORTEST_PLACE_QUERY ? [noLandmarks, noLandmarks] : [builtIn ?? noLandmarks, loaded];
+    const { length } = query.trim();
+    // One letter starts too many names to be worth an offer, and so do two among an operator's thousands.
+    const landmarks: Search['landmarks'] = [(length > 1 && builtIn) || noLandmarks, length > 2 ? loaded : noLandmarks];
     const scorers = [stations, ...landmarks].map(({ scorer }) => scorer);
     for (const scorer of scorers) scorer.beginSearch();
     const found = interpret(scorers, query);

@@ -1,6 +1,6 @@
 import { costLimit, runPricer, withOneMoreRun } from './costs';
 import type { Interpretation } from './interpret';
-import type { SoughtTerm } from './query/term-matchers';
+import type { SoughtTerm } from './query/sought';
 import { continueRuns, startRuns, type Run } from './runs';
 import { NO_SCORES } from './scores';
 import { addFields, createCorpus, type Corpus } from './text/corpus';

@@ -1,7 +1,7 @@
 import { isConvincing, isClearlyInName, Tier } from './costs';
 import { otherLayoutReadings } from './query/keyboard';
 import { repairs } from './query/repairs';
-import { seek, type SoughtTerm } from './query/term-matchers';
+import { seek, type SoughtTerm } from './query/sought';
 import { isTiny, typedTerms, withKnownForms, type Term } from './query/terms';
 import { startsDispensable } from './query/word-forms';
 import type { Scorer } from './scorer';

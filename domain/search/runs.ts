@@ -1,5 +1,5 @@
 import { Flaw, type Matcher } from './matchers/matcher';
-import type { SoughtTerm } from './query/term-matchers';
+import type { SoughtTerm } from './query/sought';
 import type { Corpus } from './text/corpus';
 import { sectionAt } from './text/sections';
 import type { Report } from './text/vocabulary';

@@ -1,4 +1,6 @@
-import type { SoughtTerm } from './query/term-matchers';
+import { LONGEST_FRAGMENT } from './matchers/matcher';
+import type { SoughtTerm } from './query/sought';
+import { isChain } from './query/word-forms';
 import { createRecentCache } from './recent-cache';
 import { continueRuns, startRuns, type Run, type VisitRun } from './runs';
 import { NO_SCORES, scoreRuns, type Scores } from './scores';
@@ -27,8 +29,10 @@ export function createScorer(corpus: Corpus): Scorer {
 
   function findRuns(before: Step, term: SoughtTerm, visit: VisitRun): void {
     const goesOn = continueRuns(corpus, before.runs, term, visit);
-    // By itself a word's first letter is only a guess, which is not shown beside the runs that go on.
-    if (goesOn && !term.finished && term.letters.length === 1 && term.script !== Role.digit) return;
+    // By itself a first letter or a short number is only a guess, which is not shown beside the runs that go on.
+    const isStray =
+      term.letters.length <= (term.script === Role.digit ? LONGEST_FRAGMENT : 1) && !isChain(term.letters);
+    if (goesOn && isStray && !term.finished) return;
     const costsBefore = (): Int32Array =>
       (before.scores ??= scoreRuns(corpus, false, (visitEarlier) => before.runs.forEach(visitEarlier))).costs;
     startRuns(corpus, term, term.opens ? null : costsBefore, visit);

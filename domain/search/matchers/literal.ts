@@ -4,7 +4,8 @@ import { Role } from '../text/alphabet';
 import { usesOf, type Corpus } from '../text/corpus';
 import type { Word } from '../text/fold';
 import { findLetters } from '../text/narrowing';
-import type { Report } from '../text/vocabulary';
+import { forEachOccurrence } from '../text/occurrences';
+import { GAP, spread, type Report } from '../text/vocabulary';
 import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
 const { none: NO_FLAW, otherMarks: OTHER_MARKS } = Flaw;
@@ -34,6 +35,15 @@ export function anywhere(word: Word): Matcher {
   };
 }
 
+function findWordStarts({ latin, namesEnd }: Corpus, letters: string, report: Report): void {
+  for (const vocabulary of latin) {
+    forEachOccurrence(vocabulary.letters, GAP + letters, (gap) => {
+      const start = gap + GAP.length;
+      spread(vocabulary, start, start + letters.length, NO_FLAW, report, namesEnd);
+    });
+  }
+}
+
 /** A few letters are somewhere in nearly every address, so they start a match only in a name. */
 export function inName(word: Word, where: 'anywhere' | 'starting a word'): Matcher {
   return {
@@ -41,6 +51,7 @@ export function inName(word: Word, where: 'anywhere' | 'starting a word'): Match
     findAll(corpus, report) {
       const { letters, edges, namesEnd } = corpus;
       const typed = word.letters;
+      if (word.script === Role.latin) return findWordStarts(corpus, typed, report);
       for (let at = letters.indexOf(typed); at >= 0 && at < namesEnd; at = letters.indexOf(typed, at + 1)) {
         if (edges[at] || where === 'anywhere') reportAsTyped(word, corpus, at, report);
       }

@@ -19,17 +19,19 @@ function canBeName({ letters, sounds }: Vocabulary, start: number, end: number):
 }
 
 /** The offsets of a Thai vocabulary at which the stem of a Latin word is heard. */
-function likelyStarts(corpus: Corpus, vocabulary: Vocabulary, word: string): number[] {
-  const { sounds } = vocabulary;
+function likelyStarts(corpus: Corpus, isTranslated: boolean, word: string): number[] {
+  const { sounds } = corpus.thai[isTranslated ? 1 : 0];
   const stem = word.slice(0, stemLength(word.length));
-  return remembered(corpus, `heard ${corpus.thai.indexOf(vocabulary)} ${stem}`, () => {
+  return remembered(corpus, `heard ${isTranslated} ${stem}`, () => {
     const starts: number[] = [];
     const stemEnd = stickyTest(() => unfinishedSoundPattern(stem));
     const tryAt = (start: number): void => {
       if (stemEnd(sounds, start) >= 0) starts.push(start);
     };
-    if (stem.length > STEM_STEP) likelyStarts(corpus, vocabulary, stem).forEach(tryAt);
-    else for (const sound of firstSoundsOf(stem)) forEachOccurrence(sounds, sound, tryAt);
+    if (stem.length > STEM_STEP) likelyStarts(corpus, isTranslated, stem).forEach(tryAt);
+    else if (isTranslated && corpus.trustsEnglish) {
+      for (const sound of firstSoundsOf(stem)) forEachOccurrence(sounds, GAP + sound, (gap) => tryAt(gap + GAP.length));
+    } else for (const sound of firstSoundsOf(stem)) forEachOccurrence(sounds, sound, tryAt);
     return starts;
   });
 }
@@ -55,7 +57,7 @@ export function latinSound(letters: string, finished: boolean, isThorough: boole
     const atEachUse: Report = (start, end, flaws) => {
       if (canBeName(vocabulary, start, end)) spread(vocabulary, start, end, flaws, report, limit);
     };
-    for (const start of likelyStarts(corpus, vocabulary, letters)) {
+    for (const start of likelyStarts(corpus, isTranslated, letters)) {
       if (letters.length <= LONGEST_FRAGMENT) {
         // A lone syllable from the middle of a word is worth showing in a name, but not in an address.
         const use = firstUse(vocabulary, start);
@@ -71,7 +73,7 @@ export function latinSound(letters: string, finished: boolean, isThorough: boole
     firstSounds: firstSoundsOf(letters),
     findAll(corpus, report) {
       findIn(corpus, false, report);
-      const isInEnglish = corpus.wantsOnlyBest && corpus.latin[1].letters.includes(asWord);
+      const isInEnglish = corpus.trustsEnglish && corpus.latin[1].letters.includes(asWord);
       if (isThorough && !isInEnglish) findIn(corpus, true, report);
     },
     findAt({ sounds, fields, isTranslated }, start, report) {

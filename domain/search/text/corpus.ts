@@ -24,8 +24,8 @@ export interface Corpus extends Folded {
   itemOf: number[];
   isTranslated: boolean[];
   itemCount: number;
-  /** Only a few matches are shown, so a word that the English has need not be looked for in the Thai as well. */
-  wantsOnlyBest: boolean;
+  /** Saves time: translated Thai is searched by sound only for words that the English lacks, and only at word starts. */
+  trustsEnglish: boolean;
   /** The names come before this offset, and the addresses from it on. */
   namesEnd: number;
   thai: Vocabularies;
@@ -39,7 +39,7 @@ const LONGEST_FIELD = 1000;
 /** Takes about 2 ms in Hermes on a laptop. */
 const LETTERS_IN_SLICE = 6000;
 
-export function createCorpus(itemCount: number, wantsOnlyBest = false): Corpus {
+export function createCorpus(itemCount: number, trustsEnglish = false): Corpus {
   return {
     letters: '',
     marks: '',
@@ -49,7 +49,7 @@ export function createCorpus(itemCount: number, wantsOnlyBest = false): Corpus {
     itemOf: [],
     isTranslated: [],
     itemCount,
-    wantsOnlyBest,
+    trustsEnglish,
     namesEnd: 0,
     thai: [createVocabulary(), createVocabulary()],
     latin: [createVocabulary(), createVocabulary()],
