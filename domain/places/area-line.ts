@@ -1,8 +1,9 @@
-import { distanceKm, type Point } from '../geo';
+import { distanceKm, nearest, type Point } from '../geo';
 import type { Language } from '../language';
 import { placeName } from '../stations/station';
 import { districtNamedIn } from './address';
 import { builtIn, type District } from './built-in';
+import type { Landmark } from './landmark';
 
 export interface AreaLine {
   /** "Bang Rak, Bangkok", or with `isNear` a landmark or a town and its province. */
@@ -29,21 +30,7 @@ export function addressedDistrict(place: Located): District | null {
   return district;
 }
 
-/** Compares degrees, which are near enough square in Thailand. */
-export function nearest<Place extends Point>(places: readonly Place[], { lat, lng }: Point): Place | undefined {
-  let found: Place | undefined;
-  let least = Infinity;
-  for (const place of places) {
-    const squared = (place.lat - lat) * (place.lat - lat) + (place.lng - lng) * (place.lng - lng);
-    if (squared < least) {
-      least = squared;
-      found = place;
-    }
-  }
-  return found;
-}
-
-function withProvince({ name, nameEn, area, areaEn }: District['landmark'], language: Language): string {
+function withProvince({ name, nameEn, area, areaEn }: Landmark, language: Language): string {
   return language === 'en' ? `${nameEn}, ${areaEn}` : `${name} ${area?.replace('กรุงเทพมหานคร', 'กรุงเทพฯ')}`;
 }
 
@@ -52,9 +39,8 @@ export function areaLine(place: Located, language: Language): AreaLine | null {
   const district = addressedDistrict(place);
   if (district) return { text: withProvince(district.landmark, language), isNear: false };
 
-  const spot = nearest(builtIn().spots, place);
+  const [spot] = nearest(builtIn().spots, place, 1);
   if (spot && distanceKm(place, spot) <= NEAR_SPOT_KM) return { text: placeName(spot, language), isNear: true };
-  const seats = builtIn().districts.map(({ landmark }) => landmark);
-  const seat = nearest(seats, place);
+  const [seat] = nearest(builtIn().seats, place, 1);
   return seat && distanceKm(place, seat) <= NEAR_TOWN_KM ? { text: withProvince(seat, language), isNear: true } : null;
 }

@@ -1,6 +1,6 @@
-import { distanceKm, type Point } from '../geo';
+import { distanceKm, nearest, type Point } from '../geo';
 import { subdistrictNamedIn } from './address';
-import { addressedDistrict, nearest, type Located } from './area-line';
+import { addressedDistrict, type Located } from './area-line';
 import { builtIn, type District } from './built-in';
 import type { Landmark } from './landmark';
 import type { LandmarkIndex } from './landmark-index';
@@ -58,11 +58,13 @@ export function areaOf(place: Landmark, loaded: LandmarkIndex): Area | null {
     const addressed = addressedDistrict(station);
     if (addressed && (kind !== 'subdistrict' || !isOwn(addressed))) return isOwn(addressed);
     markers ??= around.flatMap((district) => markersOf(district, loaded));
-    const district = addressed ?? nearest(markers, station)?.district;
+    const district = addressed ?? nearest(markers, station, 1)[0]?.district;
     if (!district || !isOwn(district)) return false;
     if (kind !== 'subdistrict') return true;
     const siblings = subdistrictsOf(district, loaded);
-    return (subdistrictNamedIn(station.address ?? '', district, siblings) ?? nearest(siblings, station))?.name === name;
+    return (
+      (subdistrictNamedIn(station.address ?? '', district, siblings) ?? nearest(siblings, station, 1)[0])?.name === name
+    );
   }
   return { radiusKm, has };
 }

@@ -25,6 +25,8 @@ export interface District {
 interface BuiltIn {
   provinces: Landmark[];
   districts: District[];
+  /** The landmark of each district. */
+  seats: Landmark[];
   /** The other towns and the best-known spots. */
   spots: Landmark[];
 }
@@ -35,7 +37,7 @@ export function lyingIn(...areas: Landmark[]): Pick<Landmark, 'area' | 'areaEn'>
 }
 
 function unpack(): BuiltIn {
-  const all: BuiltIn = { provinces: [], districts: [], spots: [] };
+  const all: BuiltIn = { provinces: [], districts: [], seats: [], spots: [] };
   for (const record of records as ProvinceRecord[]) {
     const [area, areaEn, lat, lng] = record.province;
     const province = { kind: 'province', name: area, nameEn: areaEn, lat, lng };
@@ -46,6 +48,7 @@ function unpack(): BuiltIn {
     }));
     all.provinces.push(province);
     all.districts.push(...districts);
+    all.seats.push(...districts.map(({ landmark }) => landmark));
     for (const [name, nameEn, lat, lng] of record.towns) {
       all.spots.push({ kind: 'town', name, nameEn, lat, lng, area, areaEn });
     }
@@ -72,6 +75,6 @@ export function builtIn(): BuiltIn {
 }
 
 export function builtInLandmarks(): Landmark[] {
-  const { provinces, districts, spots } = builtIn();
-  return [...provinces, ...spots, ...districts.map(({ landmark }) => landmark)];
+  const { provinces, seats, spots } = builtIn();
+  return [...provinces, ...spots, ...seats];
 }

@@ -8,7 +8,7 @@ export type Pasted =
   /** A short link, whose place only its server knows. */
   | { kind: 'unreadable link' };
 
-const LONGEST_PASTE = 4000;
+const LONGEST_PASTE = 2000;
 const LINK =
   /(?:https?:\/\/|geo:|(?:maps\.app\.)?goo\.gl\/|(?:maps\.)?(?:google|apple)\.[a-z.]{2,6}\/|maps\.apple\/)\S+/i;
 
@@ -20,7 +20,7 @@ const DECIMALS = /(?<![\d.])(-?\d{1,3}\.\d+)°?[ ,;]+(?:(?:lng|lon|long|longitud
 
 /** The parts of a map link that may hold its place, best first: "@" is only where the map was looking. */
 const LINK_PARTS = [
-  /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
   /\/dir\/.*!1d(?=-?[\d.]+!2d(-?[\d.]+))(-?[\d.]+)/,
   /[?&](?:destination|daddr|coordinate)=([^&]+)/,
   /[?&](?:q|query)=([^&]+)/,

@@ -5,8 +5,8 @@ import type { Word } from '../text/fold';
 import { remembered, STEM_STEP, stemLength } from '../text/narrowing';
 import { forEachOccurrence, stickyTest } from '../text/occurrences';
 import { sectionAt } from '../text/sections';
-import { GAP, spread } from '../text/vocabulary';
-import { Flaw, type Matcher } from './matcher';
+import { GAP, spread, type Report } from '../text/vocabulary';
+import { Flaw, LONGEST_FRAGMENT, type Matcher } from './matcher';
 
 /** The words of the Latin text with no Thai at which the stem of a Thai word is spelled. */
 function likelyStarts(corpus: Corpus, patterns: string[], firstLetters: string): number[] {
@@ -58,7 +58,10 @@ export function latinSpelling({ sounds }: Word): Matcher {
     findAll(corpus, report) {
       if (corpus.latin[0].uses.length === 0) return;
       patterns ??= latinPatterns(sounds);
-      for (const start of likelyStarts(corpus, patterns, firstSounds)) findAt(corpus, start, report);
+      const unlessScrap: Report = (start, end, flaws) => {
+        if (flaws !== Flaw.looseSound || end - start > LONGEST_FRAGMENT) report(start, end, flaws);
+      };
+      for (const start of likelyStarts(corpus, patterns, firstSounds)) findAt(corpus, start, unlessScrap);
     },
     findAt(corpus, start, report) {
       if (!corpus.isTranslated[sectionAt(corpus.fields, start)]) findAt(corpus, start, report);

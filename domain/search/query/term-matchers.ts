@@ -62,17 +62,20 @@ function formMatchers(term: Term, wordBefore: string): Matcher[] {
   ];
 }
 
-function thaiSoundMatchers(term: Term): Matcher[] {
-  const { length } = term.letters;
-  const byEar = length >= (term.doubtful ? LONGEST_FRAGMENT : LONGEST_FRAGMENT + 1) ? [thaiSound(term)] : [];
-  if (length > LONGEST_BY_SOUND || isDispensable(term.letters)) return byEar;
-  return [...byEar, length >= LONGEST_FRAGMENT ? latinSpelling(term) : onlyFollowing(latinSpelling(term))];
+function thaiSoundMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
+  const { letters, finished, doubtful } = term;
+  const isLong = letters.length > LONGEST_FRAGMENT;
+  const isSyllable = letters.length === LONGEST_FRAGMENT;
+  const byEar = isLong || (isSyllable && doubtful) ? [thaiSound(term)] : [];
+  if (letters.length > LONGEST_BY_SOUND || isDispensable(letters)) return byEar;
+  const mayStartMatch = isLong || (isSyllable && (finished || (isOnlyTerm && doubtful)));
+  return [...byEar, mayStartMatch ? latinSpelling(term) : onlyFollowing(latinSpelling(term))];
 }
 
 function soundMatchers(term: Term, isOnlyTerm: boolean): Matcher[] {
   const { script, letters, finished, doubtful } = term;
   if (isChain(letters)) return [];
-  if (script === Role.thai) return thaiSoundMatchers(term);
+  if (script === Role.thai) return thaiSoundMatchers(term, isOnlyTerm);
   if (script !== Role.latin || letters.length > LONGEST_BY_SOUND) return [];
   const matcher = latinSound(
     letters,

@@ -36,8 +36,8 @@ export interface Corpus extends Folded {
 }
 
 const LONGEST_FIELD = 1000;
-/** Takes about 2 ms in Hermes on a laptop. */
-const LETTERS_IN_SLICE = 6000;
+/** Small enough to take a few milliseconds in Hermes. */
+const LETTERS_IN_SLICE = 4000;
 
 export function createCorpus(itemCount: number, trustsEnglish = false): Corpus {
   return {

@@ -39,64 +39,66 @@ function toText(codes: Uint16Array, length: number): string {
   return Reflect.apply(String.fromCharCode, null, codes.subarray(0, length));
 }
 
-/**
- * Folds some thousands of characters at most. `origins` receives, for each letter kept, its offset in its field.
- * This loop is most of the time that an index takes to build, so it calls nothing for an ordinary letter.
- */
-export function foldFields(fields: readonly string[], origins?: number[]): FoldedFields {
+/** The codes of the fields folded so far. */
+interface Codes extends Pick<FoldedFields, 'edges' | 'starts'> {
+  letters: Uint16Array;
+  marks: Uint16Array;
+  length: number;
+  words: number;
+}
+
+/** This loop is half of the time that an index takes to build, so it calls nothing of its own for a known letter. */
+function foldField(field: string, codes: Codes, origins?: number[]): void {
   const { gap, invisible, ring, mark, thai } = Role;
+  const { letters, marks, edges, starts } = codes;
+  let { length } = codes;
+  let script: number = gap;
+  let previous = 0;
+  let ringAt = -1;
+  for (let at = 0, end = field.length; at < end; at++) {
+    const classified = CLASSIFIED[field.charCodeAt(at)] || classify(field.charCodeAt(at));
+    const role = classified >> ROLE_SHIFT;
+    let code = classified & 0xffff;
+    if (role !== script || role === gap) {
+      if (role === mark && script === thai) marks[length - 1] = previous | (code << MARK_SHIFT);
+      if (role === ring) ringAt = length;
+      if (role === mark || role === ring || role === invisible) continue;
+      script = role;
+      if (role === gap) continue;
+      edges[length] = role;
+      starts[codes.words++] = length;
+    } else if (code === previous && role === thai) {
+      // เ twice draws like แ, and a vowel sign twice draws like one.
+      if (code === SARA_E) letters[length - 1] = marks[length - 1] = previous = SARA_AE;
+      if (code === MAI_HAN_AKAT || (code > SARA_AM && code <= SARA_E)) continue;
+    } else if (ringAt === length && code === SARA_AA) code = SARA_AM;
+    marks[length] = previous = code;
+    // Signs and lists confuse ฎ with ฏ, so the difference counts only as much as a tone mark.
+    letters[length++] = code === DO_CHADA ? TO_PATAK : code;
+    if (origins) origins.push(at);
+  }
+  letters[length] = marks[length] = BREAK_CODE;
+  edges[length] = gap;
+  starts[codes.words++] = length;
+  codes.length = length + BREAK.length;
+}
+
+/** Folds some thousands of characters at most. `origins` receives, for each letter kept, its offset in its field. */
+export function foldFields(fields: readonly string[], origins?: number[]): FoldedFields {
   const room = fields.reduce((sum, field) => sum + field.length + BREAK.length, 0);
   const letters = new Uint16Array(room);
   const marks = new Uint16Array(room);
   const edges = new Uint8Array(room);
   const starts = new Int32Array(room);
-  let length = 0;
-  let words = 0;
-
-  for (const field of fields) {
-    let script: number = gap;
-    let previous = 0;
-    let ringAt = -1;
-    for (let at = 0, end = field.length; at < end; at++) {
-      const classified = CLASSIFIED[field.charCodeAt(at)] || classify(field.charCodeAt(at));
-      const role = classified >> ROLE_SHIFT;
-      let code = classified & 0xffff;
-      if (role !== script) {
-        if (role === mark && script === thai) marks[length - 1] = previous | (code << MARK_SHIFT);
-        if (role === ring) ringAt = length;
-        if (role === mark || role === ring || role === invisible) continue;
-        script = role;
-        previous = 0;
-        if (role !== gap) {
-          edges[length] = role;
-          starts[words++] = length;
-        }
-      }
-      if (role === gap) continue;
-      if (role === thai) {
-        // Three things draw like something else: เ twice like แ, a vowel sign twice like one, a ring and า like ำ.
-        if (code === previous && code === SARA_E) {
-          letters[length - 1] = marks[length - 1] = previous = SARA_AE;
-          continue;
-        }
-        if (code === previous && (code === MAI_HAN_AKAT || (code > SARA_AM && code < SARA_E))) continue;
-        if (ringAt === length && code === SARA_AA) code = SARA_AM;
-      }
-      marks[length] = previous = code;
-      // Signs and lists confuse ฎ with ฏ, so the difference counts only as much as a tone mark.
-      letters[length++] = code === DO_CHADA ? TO_PATAK : code;
-      origins?.push(at);
-    }
-    letters[length] = marks[length] = BREAK_CODE;
-    edges[length] = gap;
-    starts[words++] = length++;
-  }
+  const codes = { letters, marks, edges, starts, length: 0, words: 0 };
+  for (const field of fields) foldField(field, codes, origins);
+  const { length, words } = codes;
 
   const folded = toText(letters, length);
-  const hasThai = edges.includes(thai);
+  const hasThai = edges.includes(Role.thai);
   for (let word = 0; hasThai && word < words; word++) {
     const start = starts[word] ?? 0;
-    if (edges[start] === thai) respellBySound(letters, marks, start, starts[word + 1] ?? 0);
+    if (edges[start] === Role.thai) respellBySound(letters, marks, start, starts[word + 1] ?? 0);
   }
   return {
     letters: folded,

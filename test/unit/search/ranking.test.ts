@@ -48,6 +48,22 @@ describe('reach', () => {
     expect(sections('บางนา', ...places)).toEqual(['อู่ช่างเอก', 'far ตลาดบางนา']);
   });
 
+  it('orders the query that docs/search.md traces as it says', () => {
+    const places = [
+      { name: 'ตลาดลาดพร้าว 710', ...away(1) },
+      { name: 'ครัวลาดพร้าว 71', ...away(80) },
+      { name: 'อู่ช่างเอก', address: 'ซ.ลาดพร้าว 71', ...away(1) },
+      { name: 'Soi Ladprao 71 Garage', ...away(9) },
+      { name: 'ปั๊มใบไม้ลาดพร้าว 71', ...away(2) },
+    ];
+    expect(sections('soi ladprao 71', ...places)).toEqual([
+      'ปั๊มใบไม้ลาดพร้าว 71',
+      'Soi Ladprao 71 Garage',
+      'อู่ช่างเอก',
+      'far ครัวลาดพร้าว 71',
+    ]);
+  });
+
   it('drops a far station that only a slip would match', () => {
     expect(sections('canlside', 'Canalside Cafe', { name: 'Canalside Garage', ...away(60) })).toEqual([
       'Canalside Cafe',
