@@ -20,7 +20,7 @@ export function sameCode(typed: string, ...printed: (string | null | undefined)[
 }
 
 /** The 1234 of "1กข 1234 กรุงเทพมหานคร", which a visitor can type without a Thai keyboard. */
-export function plateNumber(plate: string | null): string | null {
+function plateNumber(plate: string | null): string | null {
   return (
     tidyTyped(plate ?? '')
       .match(/\d+/g)

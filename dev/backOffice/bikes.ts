@@ -32,12 +32,12 @@ export async function ageBooking(db: Firestore, rentalId: string, hours: number)
   await db.doc(`rentals/${rentalId}`).update({ createdAt: new Date(Date.now() - hours * HOUR_MS) });
 }
 
-export async function recharge(db: Firestore, stationId: string): Promise<void> {
+export async function recharge(db: Firestore, stationId: string, reading: number | string = 100): Promise<void> {
   const { docs } = await db.collection('batteries').where('stationId', '==', stationId).get();
   await writeAll(
     db,
     'batteries',
-    docs.map(({ id }) => ({ id, ...chargeReport(100) })),
+    docs.map(({ id }) => ({ id, ...chargeReport(100), chargePct: reading })),
   );
 }
 

@@ -27,7 +27,7 @@ const COMMANDS = {
   ageBooking: (db, id, hours) => ageBooking(db, id, amount.parse(hours)),
   setBikeStatus: (db, id, status) => db.doc(`vehicles/${id}`).update({ status, reviewFlag: FieldValue.delete() }),
   deleteBike: (db, id) => db.doc(`vehicles/${id}`).delete(),
-  recharge,
+  recharge: (db, id, reading) => recharge(db, id, reading || undefined),
   setHours: (db, id, hours) => db.doc(`stations/${id}`).update({ hours }),
   setInService: (db, id, value) => db.doc(`stations/${id}`).update({ active: value === 'yes' }),
   resetLimits: (db) => db.recursiveDelete(db.collection('limits')),

@@ -18,6 +18,8 @@ const BIKE_ACTIONS: Action[] = [
 ];
 const STATION_ACTIONS: Action[] = [
   ['Recharge these batteries', 'recharge'],
+  ['Report them as “100.4%”', 'recharge', '100.4%'],
+  ['Report them as “n/a”', 'recharge', 'n/a'],
   ['Close', 'setHours', 'ปิดชั่วคราว'],
   ['Open all hours', 'setHours', '24/7'],
   ['Take out of service', 'setInService', 'no'],

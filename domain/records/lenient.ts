@@ -7,7 +7,7 @@ import { tidyTyped } from '../typed-text';
 
 const UNIT = /^(?:฿|thb) ?| ?(?:%|฿|thb|baht|บาท|\.-|km|กม\.?)$/gi;
 const THOUSANDS = /^[+-]?[1-9]\d{0,2}(?:[, ]\d{3})+(?:\.\d+)?$/;
-const DECIMAL = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 
 function readDecimal(value: unknown): unknown {
   if (typeof value !== 'string') return value;

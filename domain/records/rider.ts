@@ -187,7 +187,6 @@ export type Payment = z.output<typeof paymentSchema>;
 export type Refund = z.output<typeof refundSchema>;
 export type Swap = z.output<typeof swapSchema>;
 export type Savings = z.output<typeof savingsSchema>;
-export type Co2Record = z.output<typeof co2RecordSchema>;
 export type Account = z.output<typeof accountSchema>;
 
 export type RentalState = Rental['state'];

@@ -8,7 +8,7 @@ const CONFIRMED_WITHIN_KM = 0.5;
 /** How long an unconfirmed return holds its bike and its deposit. */
 export const RETURN_HOLD_MS = DAY_MS;
 
-export type UnconfirmedCause = 'point_closed' | 'no_position' | 'too_far';
+type UnconfirmedCause = 'point_closed' | 'no_position' | 'too_far';
 
 /** Why a return made now from this position would be unconfirmed. Null when it would be confirmed. */
 export function unconfirmedCause(

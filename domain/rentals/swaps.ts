@@ -26,20 +26,13 @@ export function nextSwapFeeThb(rental: Rental): number {
 }
 
 /** Unreadable hours and unknown stock block nothing: the battery's own scan decides. */
-export function stationObstacle(
-  hours: string,
-  charged: number | null,
-  now: number,
-): 'station_closed' | 'station_empty' | null {
-  if (isOpenAt(hours, now) === false) return 'station_closed';
-  return charged === 0 ? 'station_empty' : null;
-}
-
 export function swapObstacle(
   { active, hours, chargedAvailable }: { active?: boolean | null; hours: string; chargedAvailable: number | null },
   now: number,
 ): 'station_out_of_service' | 'station_closed' | 'station_empty' | null {
-  return active === false ? 'station_out_of_service' : stationObstacle(hours, chargedAvailable, now);
+  if (active === false) return 'station_out_of_service';
+  if (isOpenAt(hours, now) === false) return 'station_closed';
+  return chargedAvailable === 0 ? 'station_empty' : null;
 }
 
 export type RangeWarning = 'beyond' | 'barely';

@@ -2,7 +2,7 @@ import { expect, it, vi } from 'vitest';
 import { latestMessages } from '../../dev/backend/outbox';
 import { ScriptedRider } from '../../dev/seed/ScriptedRider';
 import { DAY_MS } from '../../domain/time';
-import { inFreshWorld, MONDAY_NOON, PROMPTPAY, world } from '../support/world';
+import { inFreshWorld, MONDAY_NOON, outcomes, PROMPTPAY, world } from '../support/world';
 
 let rider;
 inFreshWorld((first) => (rider = first));
@@ -46,6 +46,14 @@ it('finishes in the sweep a deletion that was cut short before the sign-in was r
   await world.sweepAfter(0);
   await expect(world.auth.getUser('first')).rejects.toMatchObject({ code: 'auth/user-not-found' });
   expect(await world.read('accounts/first')).toMatchObject({ deleted: true, closing: false });
+});
+
+it.each([
+  ['hang', 'payout_account_needed'],
+  ['decline', 'ok'],
+])('answers a deletion just after giving up a payment set to %s with %s', async (outcome, answer) => {
+  await rider.send('cancelRental', { rentalId: (await world.bookWith(outcome, rider)).id });
+  expect(await outcomes([rider.send('deleteAccount')])).toEqual([answer]);
 });
 
 it('deletes a rider who never finished their profile', async () => {

@@ -4,6 +4,7 @@ import { writeAll } from '../../dev/seed/writeAll';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { Refusal } from '../../domain/reasons';
 import { transact } from '../../functions/src/store/UnitOfWork';
+import { scanJob } from '../../functions/src/sweep/scanJob';
 import { inFreshWorld, loseWebhooks, timeOutAfter, world } from '../support/world';
 
 let rider;
@@ -175,4 +176,25 @@ it('sweeps on past more than a page of records that fail', async () => {
   expect((await world.read(`rentals/${id}`)).state).toBe('cancelled');
   expect(console.error).toHaveBeenCalledTimes(55);
   expect(console.error).toHaveBeenLastCalledWith(expect.stringMatching(/rentals\/broken.*\n +at /));
+});
+
+it('goes round more records than one sweep takes, and rests before it starts again', async () => {
+  const ids = Array.from({ length: 70 }, (_, index) => `rider${10 + index}`);
+  await writeAll(
+    world.db,
+    'accounts',
+    ids.map((id) => ({ id, deleted: false })),
+  );
+  const seen = [];
+  const scan = scanJob(
+    { name: 'test', maxRecordsASweep: 50, restMs: HOUR_MS },
+    { collection: 'accounts', where: (all) => all.where('deleted', '==', false), handle: (_, { id }) => seen.push(id) },
+  );
+  const counts = [];
+  for (const waitMs of [0, 0, HOUR_MS - 1, 1]) {
+    world.now += waitMs;
+    await scan({ ...world.context, hasTimeLeft: () => true });
+    counts.push(seen.length);
+  }
+  expect([counts, seen.slice(0, 70)]).toEqual([[50, 70, 70, 120], ids]);
 });

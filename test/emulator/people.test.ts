@@ -63,3 +63,13 @@ it('allows only the earliest start for 30 days after a person cancels two bookin
   world.now += 30 * DAY_MS - 2 * HOUR_MS;
   expect((await bookAhead(second)).state).toBe('paid');
 });
+
+it('also counts a long hold that ends in a no-show, or in reporting the last bike missing', async () => {
+  await world.keepOneBike();
+  const bookAhead = () => rider.book(undefined, { startAt: world.now + 7 * DAY_MS });
+  world.now = (await bookAhead()).dueAt;
+  const { id, startAt } = await bookAhead();
+  world.now = startAt;
+  await rider.send('reportBikeMissing', { rentalId: id });
+  await expect(bookAhead()).rejects.toThrow('earliest_start_only');
+});

@@ -12,7 +12,7 @@ export function requireIndexes() {
       const shape = structuredClone(shapes.get(this) ?? { collection: this.id, equal: [], ordered: [] });
       if (method === 'where' && ['==', 'in'].includes(how)) shape.equal.push(field);
       else if (['where', 'orderBy'].includes(method))
-        shape.ordered.push([field, how === 'desc' ? 'DESCENDING' : 'ASCENDING']);
+        shape.ordered = [...new Map(shape.ordered).set(field, how === 'desc' ? 'DESCENDING' : 'ASCENDING')];
       const query = real.apply(this, args);
       shapes.set(query, shape);
       return query;

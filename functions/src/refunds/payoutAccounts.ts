@@ -49,6 +49,10 @@ function unsettledPayments(unit: UnitOfWork, uid: string): Promise<Payment[]> {
   return unit.find('payments', (all) => all.where('userId', '==', uid).where('checkAt', '>', new Date(0)));
 }
 
+function wasDeclined({ failureReason }: Payment): boolean {
+  return failureReason === 'declined' || failureReason === 'insufficient_funds';
+}
+
 /** For a deleted rider: erases their payout account, or looks again later while money may still be due. */
 export async function eraseOrKeep(unit: UnitOfWork, saved: Collections['payoutAccounts']): Promise<void> {
   // Payments first: one that settles between the two queries has its refund by the second.
@@ -66,7 +70,7 @@ export async function keepPayoutAccountUntilPaid(
   const saved = await unit.get('payoutAccounts', uid);
   // The sweep takes it from here, with `eraseOrKeep`.
   if (saved) return unit.update('payoutAccounts', saved, { checkAt: unit.now });
-  const isPaying = (await unsettledPayments(unit, uid)).some(({ status }) => status === 'pending');
+  const mayHavePaid = !(await unsettledPayments(unit, uid)).every(wasDeclined);
   const newRefund = await refundOf(unit, cancelled?.paymentId ?? null);
-  if (isPaying || newRefund || (await hasUnfinishedRefund(unit, uid))) throw new Refusal('payout_account_needed');
+  if (mayHavePaid || newRefund || (await hasUnfinishedRefund(unit, uid))) throw new Refusal('payout_account_needed');
 }

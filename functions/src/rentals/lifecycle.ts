@@ -41,8 +41,7 @@ export async function cancelBooking(unit: UnitOfWork, rental: Rental, cause: Can
     releaseBike(unit, rental),
     removeFromPerson(unit, rental),
   ]);
-  if (isPaid && (cancelReason === 'by_rider' || cancelReason === 'account_deleted'))
-    await countIfLongHold(unit, rental);
+  if (isPaid && cancelReason !== 'no_bike') await countIfLongHold(unit, rental);
   unit.update('rentals', rental, { state: 'cancelled', cancelReason, cancelledAt: unit.now });
   if (account.openRentalId === rental.id) unit.update('accounts', account, { openRentalId: null });
 }

@@ -13,7 +13,7 @@ function limitsOf(userId: string, personId: string | null): LimitKey[] {
   return (personId ? [userId, personId] : [userId]).map((subject) => ['cancelledLongHolds', subject]);
 }
 
-/** Call it when a rider gives up a paid booking. */
+/** Call it when a paid booking is cancelled by the rider's own doing. */
 export async function countIfLongHold(unit: UnitOfWork, { userId, personId, createdAt }: Rental): Promise<void> {
   if (unit.now - createdAt > LONG_HOLD_MS) await countUse(unit, ...limitsOf(userId, personId));
 }

@@ -11,6 +11,7 @@ import type { UnitOfWork } from '../store/UnitOfWork';
 import { appendEvent, metresFrom } from './events';
 import { usableBike } from './fleet';
 import { cancelBooking, flagForReview, ownRental, replaceLostBike } from './lifecycle';
+import { countIfLongHold } from './longHolds';
 
 async function rentalToPickUp(unit: UnitOfWork, account: Account, rentalId: string): Promise<Rental> {
   const rental = await ownRental(unit, account, rentalId);
@@ -76,5 +77,7 @@ export async function reportBikeMissing(
   // Past the limit the rider gets their money, so that one booking cannot withdraw a point's whole fleet.
   const mayHaveAnother = await trySpend(unit, ['replacementBikes', account.id]);
   await (mayHaveAnother ? replaceLostBike(unit, rental) : cancelBooking(unit, rental, 'no_bike'));
+  // Or else a report would be a way round the ration on long holds.
+  if (bike && rental.state === 'cancelled') await countIfLongHold(unit, rental);
   return rental;
 }

@@ -92,11 +92,19 @@ const RETURN_JOBS: Job[] = [
   },
 ];
 
+const sendDueRefund: Handler<'refunds'> = (sweep, refund) => sendRefund(sweep.forRider(refund.userId), refund);
+
 const MONEY_JOBS = [
   dueJob({
     collection: 'payments',
     where: (all, now) => all.where('checkAt', '<=', now),
     handle: (sweep, payment) => recheck(sweep.forRider(payment.userId), payment),
+    callsGateway: true,
+  }),
+  dueJob({
+    collection: 'refunds',
+    where: (all, now) => all.where('checkAt', '<=', now),
+    handle: async (sweep, refund) => refund.checks > 0 && sendDueRefund(sweep, refund),
     callsGateway: true,
   }),
   dueJob({
@@ -123,9 +131,7 @@ const UPGRADE_JOBS = [
     {
       collection: 'refunds',
       where: (all) => all.where('status', '==', 'pending'),
-      async handle(sweep, refund) {
-        if (refund.checkAt === null) await sendRefund(sweep.forRider(refund.userId), refund);
-      },
+      handle: async (sweep, refund) => refund.checkAt === null && sendDueRefund(sweep, refund),
       callsGateway: true,
     },
   ),
@@ -145,10 +151,11 @@ const UPGRADE_JOBS = [
 
 /** The other jobs make work for these, so a sweep ends by running them once more. */
 export const FOLLOW_UP_JOBS = [
+  // A new refund does not queue behind those that the gateway has been sitting on.
   dueJob({
     collection: 'refunds',
-    where: (all, now) => all.where('checkAt', '<=', now),
-    handle: (sweep, refund) => sendRefund(sweep.forRider(refund.userId), refund),
+    where: (all, now) => all.where('checks', '==', 0).where('checkAt', '<=', now).orderBy('checkAt', 'desc'),
+    handle: sendDueRefund,
     callsGateway: true,
   }),
   dueJob({

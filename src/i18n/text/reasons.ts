@@ -48,7 +48,8 @@ export const reasons = defineText<Record<Reason, string>>(
     swap_expired: 'The battery is no longer held for you. Scan it again.',
     still_riding: 'Return your bike before you delete your account.',
     point_closed: 'This point is closed at that time. Check its opening hours.',
-    earliest_start_only: 'You have cancelled two advance bookings in 30 days, so you can book only the earliest start.',
+    earliest_start_only:
+      'Two of your advance bookings were cancelled in 30 days, so you can book only the earliest start.',
     id_in_use: 'We can’t start a rental with this ID or passport number. Contact support.',
     no_bike_refunded:
       'That bike is no longer available and none is left here. We have cancelled the booking and will refund it in full.',
@@ -109,7 +110,7 @@ export const reasons = defineText<Record<Reason, string>>(
     swap_expired: 'หมดเวลาจองแบตแล้ว กรุณาสแกนใหม่',
     still_riding: 'กรุณาคืนรถก่อนลบบัญชี',
     point_closed: 'จุดรับรถนี้ปิดในเวลาดังกล่าว กรุณาดูเวลาทำการ',
-    earliest_start_only: 'คุณยกเลิกการจองล่วงหน้า 2 ครั้งใน 30 วัน จึงจองได้เฉพาะเวลาเริ่มที่เร็วที่สุด',
+    earliest_start_only: 'การจองล่วงหน้าของคุณถูกยกเลิก 2 ครั้งใน 30 วัน จึงจองได้เฉพาะเวลาเริ่มที่เร็วที่สุด',
     id_in_use: 'ไม่สามารถเช่าด้วยเลขบัตรประชาชนหรือหนังสือเดินทางนี้ได้ กรุณาติดต่อฝ่ายช่วยเหลือ',
     no_bike_refunded: 'รถคันเดิมไม่พร้อมให้บริการและจุดนี้ไม่มีรถเหลือ เรายกเลิกการจองแล้วและจะคืนเงินเต็มจำนวน',
     too_many_swaps: 'สลับแบตบ่อยเกินไป',

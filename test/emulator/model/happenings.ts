@@ -1,5 +1,6 @@
 import { signedWebhook } from '../../../dev/backend/FakeGateway';
 import { recharge } from '../../../dev/backOffice/bikes';
+import { bikeCode } from '../../../dev/seed/fleet';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { world } from '../../support/world';
 import { newestFirst, pick } from './steps';
@@ -8,6 +9,12 @@ import { newestFirst, pick } from './steps';
 async function transfer({ id, userId, amountThb }) {
   await world.db.collection('devTransfers').add({ userId, amountThb });
   await world.edit(`payouts/${id}`, { status: 'paid' });
+}
+
+/** Brings back the deleted bike that this battery is on. */
+function listAgain({ id: batteryId, vehicleId }, { modelId, pickupPointId }) {
+  const bike = { modelId, pickupPointId, batteryId, plate: vehicleId, qrCode: bikeCode(vehicleId) };
+  return world.db.doc(`vehicles/${vehicleId}`).set({ ...bike, status: 'available', odometerKm: 0 });
 }
 
 /** What happens around the riders. */
@@ -25,18 +32,24 @@ export const HAPPENINGS = {
     const wrongAmount = signedWebhook(paymentId, { ...result, status: 'succeeded', amountSatang: 1 });
     await world.backend.webhook(...pick([[body, headers], [body, headers], [body, {}], wrongAmount], variant));
   },
-  async workshop({ choice, variant }, { vehicles }) {
-    const isWithdrawn = ({ status }) => ['maintenance', 'sold'].includes(status);
-    const withdrawn = vehicles.filter(isWithdrawn);
+  async workshop({ choice, variant }, { vehicles, batteries }) {
+    const withdrawn = vehicles.filter(({ status }) => ['maintenance', 'sold'].includes(status));
+    const orphan = batteries.find(({ vehicleId }) => vehicleId && !vehicles.some(({ id }) => id === vehicleId));
     for (const { id } of withdrawn) await world.edit(`vehicles/${id}`, { status: 'available', reviewFlag: null });
+    if (orphan) await listAgain(orphan, vehicles[0]);
     const bike = pick(vehicles, choice);
-    if (withdrawn.length === 0 && bike.status !== 'available')
-      await world.edit(`vehicles/${bike.id}`, { status: pick(['maintenance', 'sold', 'available'], variant) });
+    if (orphan || withdrawn.length > 0 || bike.status === 'available') return;
+    const status = pick(['maintenance', 'sold', 'available', 'deleted'], variant);
+    if (status !== 'deleted') await world.edit(`vehicles/${bike.id}`, { status });
+    else if (bike.status === 'reserved') await world.db.doc(`vehicles/${bike.id}`).delete();
+    else await world.edit(`vehicles/${bike.id}`, { odometerKm: bike.odometerKm + 5_000_000 });
   },
   async station({ variant }, { vehicles }) {
     await world.edit('stations/hub', { active: variant % 4 > 0 });
     await recharge(world.db, 'hub');
-    await world.edit(`batteries/${pick(vehicles, variant).batteryId}`, { chargePct: 15 });
+    await world.edit(`batteries/${pick(vehicles, variant).batteryId}`, {
+      chargePct: pick([15, '15%', 100.4], variant),
+    });
   },
   async staff({ variant }, { payouts, rentals }) {
     for (const payout of payouts.filter(({ status }) => status === 'due'))

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { isOpenAt } from '../../../domain/hours';
 import { world } from '../../support/world';
 
 const COLLECTIONS = [
@@ -46,8 +47,9 @@ const ids = (records) => records.map(({ id }) => id);
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const satang = (thb) => Math.round(thb * 100);
 
-export async function snapshot() {
-  return Object.fromEntries(await Promise.all(COLLECTIONS.map(async (name) => [name, await world.all(name)])));
+export async function snapshot(only = COLLECTIONS) {
+  const names = COLLECTIONS.filter((name) => only.includes(name));
+  return Object.fromEntries(await Promise.all(names.map(async (name) => [name, await world.all(name)])));
 }
 
 export function expectConsistent({ accounts, rentals, payments, swaps, vehicles, batteries, stations, people }) {
@@ -87,7 +89,9 @@ export function expectConsistent({ accounts, rentals, payments, swaps, vehicles,
     .filter(({ status }) => status === 'pending')
     .map(({ purpose, swapId, rentalId }) => purpose + (swapId ?? rentalId));
   expect(inFlight, 'one attempt at a time').toEqual([...new Set(inFlight)]);
-  for (const { id, swapsUsed } of rentals) {
+  for (const { id, swapsUsed, startAt, pickupPoint, odoStartKm, odoEndKm, reviewFlags } of rentals) {
+    expect(isOpenAt(pickupPoint.hours, startAt), 'it starts while its point is open').toBe(true);
+    expect(reviewFlags.includes('odometer')).toBe(odoEndKm - odoStartKm > 1e6);
     expect(swaps.filter(({ rentalId, state }) => rentalId === id && state === 'completed')).toHaveLength(swapsUsed);
   }
 }
@@ -115,7 +119,19 @@ export function expectNoOverpayment({ refunds, payouts, rentals, accounts, devLe
   }
 }
 
+const completedSwaps = ({ swaps }) => swaps.filter(({ state }) => state === 'completed');
+const hubOf = ({ stations }) => stations.find(({ id }) => id === 'hub');
+
+function expectLegalSwaps(before, after) {
+  const made = completedSwaps(after).filter(({ id }) => !ids(completedSwaps(before)).includes(id));
+  const handedIn = made.map(({ oldBatteryId }) => after.batteries.find(({ id }) => id === oldBatteryId));
+  const spent = handedIn.filter(({ chargePct }) => parseFloat(chargePct) < 80);
+  expect(hubOf(after).chargedAvailable).toBe(Math.max(0, hubOf(before).chargedAvailable - spent.length));
+  if (hubOf(before).active === false) expect(made, 'no swap at a station out of service').toEqual([]);
+}
+
 export function expectLegalMoves(before, after) {
+  expectLegalSwaps(before, after);
   for (const [collection, moves] of Object.entries(LEGAL_MOVES)) {
     for (const record of before[collection]) {
       const later = after[collection].find(({ id }) => id === record.id);

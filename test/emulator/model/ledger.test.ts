@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { expect, it, vi } from 'vitest';
 import { gatewaySettingsSchema } from '../../../dev/backend/FakeGateway';
 import { idNumberOf } from '../../../dev/seed/ScriptedRider';
@@ -42,6 +43,12 @@ function rigGateway(currentStep) {
   return sentWebhooks;
 }
 
+/** Every write goes through a batch. The result names the collections written since it was last called. */
+function watchWrites() {
+  const spies = ['create', 'set', 'update', 'delete'].map((method) => vi.spyOn(WriteBatch.prototype, method));
+  return () => spies.flatMap(({ mock }) => mock.calls.splice(0).map(([document]) => document.parent.id));
+}
+
 /** Any request that meets this payment's deadline asks the gateway first, and keeps the answer even if refused. */
 function awaitsLastAsking({ payments }, uid) {
   return payments.some(
@@ -60,14 +67,16 @@ async function settleUp() {
 }
 
 async function play(steps, seen) {
-  await world.reset(2);
+  await world.reset(3);
   await Promise.all([
     world.edit('plans/lom-city-daily', ODD_PLAN),
+    world.edit('pickupPoints/lom-bangkok', { hours: '04:00-23:00' }),
     world.edit('stations/hub', { chargedAvailable: 12 }),
     ...Object.entries(RIDERS).map(([uid, person]) => world.rider(uid, { idNumber: idNumberOf(person) })),
   ]);
   let step;
   const sentWebhooks = rigGateway(() => step);
+  const takeWritten = watchWrites();
   const answered = [];
   let before = await snapshot();
 
@@ -90,7 +99,7 @@ async function play(steps, seen) {
     } else {
       await HAPPENINGS[step.kind]?.(step, before, sentWebhooks);
     }
-    const after = await snapshot();
+    const after = { ...before, ...(await snapshot(takeWritten())) };
     if (mustStandStill) expect(after, 'refusals and replays move nothing').toEqual(before);
     expectConsistent(after);
     expectNoOverpayment(after);
@@ -99,6 +108,7 @@ async function play(steps, seen) {
     before = after;
   }
 
+  expect(before, 'no write went unseen').toEqual(await snapshot());
   step = { fault: 'none', outcome: 'succeed' };
   await settleUp();
   const end = await snapshot();
