@@ -1,6 +1,6 @@
 import { transformSync } from '@babel/core';
 import { buildSync } from 'esbuild';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -43,20 +43,30 @@ function compile(file: string): string {
   return `${AT}\n${transformSync(outputFiles[0]?.text ?? '', options)?.code}`;
 }
 
-/** Gives the `main` that a file exports as a function that runs in a new Hermes VM. Input and output pass as JSON. */
-export function inHermes<Input, Output>(file: string): (input: Input) => Output {
+function run(program: string, input: unknown, flags: string[]): { stdout: string; stderr: string } {
   if (!binary) throw new Error(`npm has no Hermes VM for ${process.platform} on ${process.arch}.`);
   const hermes = join(dirname(require.resolve('hermes-engine-cli/package.json')), binary);
+  const folder = mkdtempSync(join(tmpdir(), 'paitor-hermes-'));
+  const script = join(folder, 'program.js');
+  const asLiteral = JSON.stringify(JSON.stringify(input));
+  writeFileSync(script, `${program}\nprint(JSON.stringify(program.main(JSON.parse(${asLiteral}))));`);
+  const ran = spawnSync(hermes, ['-O', '-w', ...flags, script], { encoding: 'utf8', maxBuffer: Infinity });
+  rmSync(folder, { recursive: true });
+  if (ran.status !== 0) throw ran.error ?? new Error(`Hermes failed: ${ran.stderr}`);
+  return ran;
+}
+
+/** Gives the `main` that a file exports as a function that runs in a new Hermes VM. Input and output pass as JSON. */
+export function inHermes<Input, Output>(file: string): (input: Input) => Output {
+  const program = compile(file);
+  return (input) => JSON.parse(run(program, input, []).stdout);
+}
+
+/** The same, but gives the memory that is still held at the end. Long strings and typed arrays are outside the heap. */
+export function bytesHeldInHermes<Input>(file: string): (input: Input) => number {
   const program = compile(file);
   return (input) => {
-    const folder = mkdtempSync(join(tmpdir(), 'paitor-hermes-'));
-    const script = join(folder, 'program.js');
-    const asLiteral = JSON.stringify(JSON.stringify(input));
-    try {
-      writeFileSync(script, `${program}\nprint(JSON.stringify(program.main(JSON.parse(${asLiteral}))));`);
-      return JSON.parse(execFileSync(hermes, ['-O', '-w', script], { encoding: 'utf8', maxBuffer: Infinity }));
-    } finally {
-      rmSync(folder, { recursive: true });
-    }
+    const { stderr } = run(program, input, ['-gc-print-stats', '-gc-before-stats']);
+    return Number(/"Allocated bytes": (\d+)/.exec(stderr)?.[1]) + Number(/"Malloc size": (\d+)/.exec(stderr)?.[1]);
   };
 }

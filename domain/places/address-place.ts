@@ -3,14 +3,14 @@ import { isConvincing } from '../search/costs';
 import { readPlainly } from '../search/interpret';
 import { kmFrom } from '../search/positions';
 import { typedTerms, withKnownForms } from '../search/query/terms';
-import { districtNamedIn, streetsNamedIn, subdistrictNamedIn } from './address';
+import { districtNamedIn, isNumberedSoi, streetsNamedIn, subdistrictNamedIn } from './address';
 import { areaOf, subdistrictsOf } from './area';
 import type { Landmark } from './landmark';
 import type { Search } from './search';
 
 const ON_STREET_KM = 5;
 
-/** The stations and landmarks of an area whose text has the name of a street. */
+/** The stations and landmarks whose text names a street. A road is long, so only its part in the area counts. */
 function pointsOnStreet({ stations, landmarks: [, loaded] }: Search, place: Landmark, street: string): Point[] {
   const { scores } = readPlainly([stations.scorer, loaded.scorer], withKnownForms(typedTerms(`${street} `)));
   const area = areaOf(place, loaded);
@@ -20,7 +20,7 @@ function pointsOnStreet({ stations, landmarks: [, loaded] }: Search, place: Land
     return found
       .filter((item) => isConvincing(costs[item] ?? 0) && kmTo(item) <= ON_STREET_KM)
       .flatMap((item) => points[item] ?? [])
-      .filter((point) => area?.has(point));
+      .filter((point) => isNumberedSoi(street) || area?.has(point));
   });
 }
 

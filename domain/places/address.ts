@@ -1,5 +1,6 @@
 import { distanceKm, type Point } from '../geo';
 import { foldFields, foldLetters } from '../search/text/fold';
+import { tidyTyped } from '../typed-text';
 import { builtIn, type District } from './built-in';
 import type { Landmark } from './landmark';
 
@@ -20,9 +21,8 @@ const MAX_DISTRICT_KM = 90;
 
 /** Thai leaves no space around these. */
 const JOINED_WORDS = /ถนน|ซอย|ตำบล|แขวง|อำเภอ|เขต|จังหวัด|กรุงเทพ(?:มหานคร)?|กทม/g;
-const STREET_NAME = String.raw`\s*([ก-๏]{3,}(?:\s*[\d๐-๙]{1,3}(?![\d๐-๙]))?)`;
-const SOI = new RegExp(String.raw`(?:ซอย|ซ\.)${STREET_NAME}`);
-const ROAD = new RegExp(String.raw`(?:ถนน|ถ\.)${STREET_NAME}`);
+const SOI = /(?:ซอย|ซ\.) ?([ก-๏]{3,}(?: ?\d{1,3}\b)?)/;
+const ROAD = /(?:ถนน|ถ\.) ?([ก-๏]{3,}(?: ?\d{1,3}\b)?)/;
 const wordsOf = (list: string): string[] => foldLetters(list.split(' '));
 const BEFORE_DISTRICT = wordsOf('อำเภอ อ เขต amphoe amphur khet');
 const BEFORE_SUBDISTRICT = wordsOf('ตำบล ต แขวง tambon khwaeng');
@@ -121,8 +121,14 @@ export function subdistrictNamedIn(
   return mention?.areas[0];
 }
 
-/** The soi and the road of a Thai address, with their numbers, the more exact first. */
+/** The number of พระราม 2 is the king's, and not a soi's. */
+export function isNumberedSoi(street: string): boolean {
+  return /\d/.test(street) && !street.startsWith('พระราม');
+}
+
+/** The soi and the road of a Thai address, the most exact first: สุขุมวิท 50, then สุขุมวิท. */
 export function streetsNamedIn(address: string): string[] {
-  const spaced = address.replace(JOINED_WORDS, ' $& ');
-  return [SOI, ROAD].flatMap((street) => street.exec(spaced)?.[1] ?? []);
+  const spaced = tidyTyped(address.replace(JOINED_WORDS, ' $& '));
+  const streets = [SOI, ROAD].flatMap((street) => street.exec(spaced)?.[1] ?? []);
+  return [...streets, ...streets.filter(isNumberedSoi).map((soi) => soi.replace(/[ \d]/g, ''))];
 }

@@ -8,9 +8,10 @@ import { kindAsked, type LandmarkMatch } from './landmark-index';
 import { hasStationAt, namesChain, readNameAndPlace } from './name-and-place';
 import type { PlaceReading, Search } from './search';
 
-function countMatchesNear({ stations, scores }: Search, rider: Point): number {
-  const kmTo = kmFrom(stations.positions, rider);
-  return scores.found.filter((at) => isConvincing(scores.costs[at] ?? 0) && kmTo(at) <= REACH_KM).length;
+/** With no position, every station counts as near. */
+function countMatchesNear({ stations, scores, rider }: Search): number {
+  const kmTo = rider && kmFrom(stations.positions, rider);
+  return scores.found.filter((at) => isConvincing(scores.costs[at] ?? 0) && (!kmTo || kmTo(at) <= REACH_KM)).length;
 }
 
 /** Whether the query is likelier to mean this landmark than the stations whose text it matches. */
@@ -27,15 +28,16 @@ function meansLandmark(search: Search, { landmark, cost }: LandmarkMatch): boole
   // From here on, some stations do have the words.
   if (asked === 'road' || !isSure(cost)) return false;
   const isNamedAsWell = isWhole && (cost < Tier.close || scores.best >= Tier.close);
+  const isInReach = rider !== null && distanceKm(rider, landmark) <= REACH_KM;
   if (isNamedAsWell && isRegion(landmark)) {
+    if (isInReach) return true;
     // วิภาวดี is a main road of Bangkok, and a remote district with no station.
-    const hasRivals = !rider || countMatchesNear(search, rider) >= FEWEST_IN_CHAIN;
-    const isInReach = rider !== null && distanceKm(rider, landmark) <= REACH_KM;
-    return isInReach || !hasRivals || hasStationAt(search, { place: landmark, stationTerms: [] });
+    const hasRivals = countMatchesNear(search) >= FEWEST_IN_CHAIN;
+    return !hasRivals || hasStationAt(search, { place: landmark, stationTerms: [] });
   }
   if (kind !== 'rail' && kind !== 'quarter' && kind !== 'town' && isCommonName(terms, scores)) return false;
   if (isNamedAsWell && !isMinor(landmark)) return true;
-  return rider !== null && distanceKm(rider, landmark) <= REACH_KM && countMatchesNear(search, rider) === 0;
+  return isInReach && countMatchesNear(search) === 0;
 }
 
 /** A station of just that name is what was meant, unless it is far from both the rider and the place. */

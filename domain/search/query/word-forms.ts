@@ -29,7 +29,7 @@ const SAME_MEANING = groups([
   'กรุงเทพมหานคร กรุงเทพ กทม bangkok bkk',
   'นครราชสีมา โคราช korat khorat',
   'พระนครศรีอยุธยา อยุธยา ayutthaya',
-  'พระราม rama',
+  'พระราม พระรามที่ rama',
   'เดอะ the',
   'ศรีนครินทร์ srinagarindra',
   'วิทยุ wireless',
