@@ -2,7 +2,7 @@ import { groupPhrases } from './phrases';
 import type { Word } from './words';
 
 /** One entry of a list such as "Mon-Fri 8:00-17:00, Sat ask staff". */
-export interface DayEntry {
+interface DayEntry {
   days: number[];
   heading: Word[];
   hours: Word[];

@@ -5,7 +5,7 @@ import { districtNamedIn } from './address';
 import { builtIn, type District } from './built-in';
 import type { Landmark } from './landmark';
 
-export interface AreaLine {
+interface AreaLine {
   /** "Bang Rak, Bangkok", or with `isNear` a landmark or a town and its province. */
   text: string;
   /** No address names the district, so the line should read "Near …". */

@@ -32,7 +32,7 @@ interface BuiltIn {
 }
 
 /** The area of something that lies in these, smallest first. */
-export function lyingIn(...areas: Landmark[]): Pick<Landmark, 'area' | 'areaEn'> {
+function lyingIn(...areas: Landmark[]): Pick<Landmark, 'area' | 'areaEn'> {
   return { area: areas.map(({ name }) => name).join(', '), areaEn: areas.map(({ nameEn }) => nameEn).join(', ') };
 }
 

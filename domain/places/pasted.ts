@@ -1,7 +1,7 @@
 import type { Point } from '../geo';
 import { tidyTyped } from '../typed-text';
 
-export type Pasted =
+type Pasted =
   | { kind: 'point'; point: Point }
   /** A link that names a place and has no position. */
   | { kind: 'name'; name: string }
