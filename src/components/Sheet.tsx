@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useText } from '../i18n/useText';
 import { colors, radii, shadows, sizes, space } from '../styles/theme';
 import { IconButton } from './IconButton';
@@ -10,6 +10,8 @@ import { useReducedMotion } from './useReducedMotion';
 const DRAG_STARTS_AT = 6;
 const DRAG_COUNTS_AT = 48;
 const SLIDE_MS = 200;
+const EASE_OUT = Easing.out(Easing.cubic);
+const IS_NATIVE = process.env.EXPO_OS !== 'web';
 
 export interface SheetFrame {
   height: number;
@@ -41,7 +43,13 @@ export function Sheet({
 }: Props): ReactNode {
   const { t } = useText();
   const duration = useReducedMotion() ? 0 : SLIDE_MS;
-  const [shown] = useState(() => new Animated.Value(0));
+  // The entrance is a transform, which a phone runs without the JavaScript thread while the map is being redrawn.
+  const [entrance] = useState(() => new Animated.Value(height));
+  useEffect(() => {
+    Animated.timing(entrance, { toValue: 0, duration, easing: EASE_OUT, useNativeDriver: IS_NATIVE }).start();
+  }, [entrance, duration]);
+
+  const [shown] = useState(() => new Animated.Value(height));
   const slideTo = useLatestCallback((toValue: number) =>
     Animated.timing(shown, { toValue, duration, useNativeDriver: false }).start(),
   );
@@ -67,48 +75,47 @@ export function Sheet({
   );
 
   return (
-    <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { height: shown }]}>
-      <View style={styles.head} {...drag.panHandlers}>
-        <Pressable
-          // A drag that changes the state must not also end as a click on this button.
-          key={String(expanded)}
-          role="button"
-          aria-label={`${title}, ${t(expanded ? 'stations.collapse' : 'stations.expand')}`}
-          aria-expanded={expanded}
-          onPress={() => onExpand(!expanded)}
-          style={styles.grip}
-        >
-          <View style={styles.handle} />
-          <Text
-            bold
-            size="title"
-            numberOfLines={expanded ? 4 : 2}
-            maxFontSizeMultiplier={1.3}
-            selectable={false}
-            style={{ marginRight: (action ? 2 : 1) * sizes.target - space.page }}
+    <Animated.View style={[styles.anchor, { transform: [{ translateY: entrance }] }]}>
+      <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { height: shown }]}>
+        <View style={styles.head} {...drag.panHandlers}>
+          <Pressable
+            // A drag that changes the state must not also end as a click on this button.
+            key={String(expanded)}
+            role="button"
+            aria-label={`${title}, ${t(expanded ? 'stations.collapse' : 'stations.expand')}`}
+            aria-expanded={expanded}
+            onPress={() => onExpand(!expanded)}
+            style={styles.grip}
           >
-            {title}
-          </Text>
-        </Pressable>
-        <View style={styles.buttons}>
-          {action}
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <View style={styles.handle} />
+            <Text
+              bold
+              size="title"
+              numberOfLines={expanded ? 4 : 2}
+              maxFontSizeMultiplier={1.3}
+              selectable={false}
+              style={{ marginRight: (action ? 2 : 1) * sizes.target - space.page }}
+            >
+              {title}
+            </Text>
+          </Pressable>
+          <View style={styles.buttons}>
+            {action}
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
         </View>
-      </View>
-      <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+        <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   sheet: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -27,13 +27,13 @@ test('the map opens on the rider and the nearest stations, each state with its o
 test('live data and GPS leave the camera alone, and "my location" brings it back', async ({ page, context }) => {
   await pin(page, 'Ekkamai').waitFor();
   await drag(page, { x: 100, y: 520 }, { x: 40, y: -60 });
-  const [before, rider] = [await pin(page, 'Ekkamai').boundingBox(), page.getByAltText('You are here')];
+  const [before, rider] = [await pin(page, 'Lat Phrao 71').boundingBox(), page.getByAltText('You are here')];
   await setStock('ekkamai', 2);
   await context.setGeolocation(geolocation(away(4)));
   await page.clock.fastForward(21_000);
   await expect(pin(page, 'Ekkamai')).toHaveAttribute('src', /low_2/);
   await expect(rider).not.toBeInViewport();
-  expect(await pin(page, 'Ekkamai').boundingBox()).toEqual(before);
+  expect(await pin(page, 'Lat Phrao 71').boundingBox()).toEqual(before);
   await button(page, 'My location').click();
   await expect(rider).toBeInViewport();
 });

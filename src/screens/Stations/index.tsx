@@ -109,7 +109,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, overflow: 'hidden' },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   opaque: { backgroundColor: colors.page, pointerEvents: 'auto' },
   pending: { flex: 1, padding: space.page },

@@ -1,14 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stockOf, type Station } from '../../../../domain/stations/station';
 import { StationRow } from '../../../components/stations/StationRow';
-import { useStationNetwork } from '../../../hooks/useStations';
+import { useStationNetwork, useStationRefresh } from '../../../hooks/useStations';
 import type { Surroundings } from '../../../types/surroundings';
 import { useMyStationIds } from '../hooks/useMyStationIds';
 import type { Results } from '../hooks/useResults';
 import { useSteady } from '../hooks/useSteady';
 import { listItems, type ListItem } from '../listItems';
+import { ListHeader, type ListHeaderProps } from './ListHeader';
 import { SectionHeading } from './SectionHeading';
 
 // FlashList lays out every item that it is given, on every keystroke.
@@ -18,26 +19,15 @@ const UNANCHORED = { disabled: true };
 
 const typeOfItem = (item: ListItem): string => typeof item;
 
-interface Props {
-  results: Results;
+export interface ResultListProps extends ListHeaderProps {
   /** Changes when the rider asks for other results. */
   request: string;
-  surroundings: Surroundings;
-  header: ReactElement;
-  isRefreshing: boolean;
-  onRefresh(): void;
   onChoose(station: Station): void;
 }
 
-export function ResultList({
-  results,
-  request,
-  surroundings,
-  header,
-  isRefreshing,
-  onRefresh,
-  onChoose,
-}: Props): ReactNode {
+export const ResultList = memo(function ResultList({ request, onChoose, ...header }: ResultListProps): ReactNode {
+  const { results, surroundings } = header;
+  const { isRefreshing, refresh } = useStationRefresh();
   const flashList = useRef<FlashListRef<ListItem>>(null);
   const { stock } = useStationNetwork();
   const { value: steady, finger } = useSteady(results, request);
@@ -84,7 +74,7 @@ export function ResultList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
         refreshing={isRefreshing}
-        onRefresh={onRefresh}
+        onRefresh={refresh}
         onScrollBeginDrag={finger.down}
         onScrollEndDrag={finger.up}
         onScroll={({ nativeEvent }) => {
@@ -93,10 +83,10 @@ export function ResultList({
         }}
         onEndReachedThreshold={1}
         onEndReached={() => limit < list.count && setExtent({ request, limit: 3 * limit })}
-        ListHeaderComponent={header}
+        ListHeaderComponent={<ListHeader {...header} />}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

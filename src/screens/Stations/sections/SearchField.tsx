@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -17,7 +17,7 @@ interface Props {
   onBack(): void;
 }
 
-export function SearchField({ query, mode, send, onSubmit, onBack }: Props): ReactNode {
+export const SearchField = memo(function SearchField({ query, mode, send, onSubmit, onBack }: Props): ReactNode {
   const { t } = useText();
   const isTyping = mode === 'search';
   return (
@@ -56,7 +56,7 @@ export function SearchField({ query, mode, send, onSubmit, onBack }: Props): Rea
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: {
