@@ -20,7 +20,7 @@ const MAX_WORDS_IN_NAME = 5;
 const MAX_DISTRICT_KM = 90;
 
 /** Thai leaves no space around these. */
-const JOINED_WORDS = /ถนน|ซอย|ตำบล|แขวง|อำเภอ|เขต|จังหวัด|กรุงเทพ(?:มหานคร)?|กทม/g;
+const JOINED_WORDS = /ถนน|ซอย|ตำบล|แขวง|อำเภอ|เขต|จังหวัด|จ\.|กรุงเทพ(?:มหานคร)?|กทม/g;
 const SOI = /(?:ซอย|ซ\.) ?([ก-๏]{3,}(?: ?\d{1,3}\b)?)/;
 const ROAD = /(?:ถนน|ถ\.) ?([ก-๏]{3,}(?: ?\d{1,3}\b)?)/;
 const wordsOf = (list: string): string[] => foldLetters(list.split(' '));

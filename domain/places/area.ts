@@ -2,7 +2,7 @@ import { distanceKm, nearest, type Point } from '../geo';
 import { subdistrictNamedIn } from './address';
 import { addressedDistrict, type Located } from './area-line';
 import { builtIn, type District } from './built-in';
-import type { Landmark } from './landmark';
+import { isArea, type Landmark } from './landmark';
 import type { LandmarkIndex } from './landmark-index';
 
 /** A province, district or subdistrict. The app has no borders, so it goes by addresses and by the nearest centre. */
@@ -37,7 +37,7 @@ function markersOf(district: District, loaded: LandmarkIndex): Marker[] {
 /** Null for a place that is only a point. */
 export function areaOf(place: Landmark, loaded: LandmarkIndex): Area | null {
   const { kind, name } = place;
-  if (kind !== 'province' && kind !== 'district' && kind !== 'subdistrict') return null;
+  if (!isArea(place)) return null;
   const { districts } = builtIn();
   const roughKm = ({ lat, lng }: Point): number => KM_PER_DEGREE * Math.hypot(lat - place.lat, lng - place.lng);
   const districtName = kind === 'subdistrict' ? place.area?.split(',')[0] : name;

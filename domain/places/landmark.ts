@@ -46,6 +46,11 @@ export function isRegion({ kind }: Landmark): boolean {
   return kind === 'province' || kind === 'district';
 }
 
+/** Has an inside, where other landmarks are only points. */
+export function isArea(landmark: Landmark): boolean {
+  return isRegion(landmark) || landmark.kind === 'subdistrict';
+}
+
 /** There are thousands of these, and many are named with an everyday word or after a road. */
 export function isMinor({ kind }: Landmark): boolean {
   return kind === 'subdistrict' || kind === 'stop';
