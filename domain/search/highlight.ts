@@ -1,7 +1,7 @@
 import { costLimit, runPricer, withOneMoreRun } from './costs';
 import type { Interpretation } from './interpret';
 import type { SoughtTerm } from './query/sought';
-import { continueRuns, startRuns, type Run } from './runs';
+import { findRuns, type Run } from './runs';
 import { NO_SCORES } from './scores';
 import { addFields, createCorpus, type Corpus } from './text/corpus';
 import { foldFields } from './text/fold';
@@ -24,8 +24,7 @@ function bestRuns(corpus: Corpus, terms: SoughtTerm[], best: number): Run[] {
   const candidates = terms.flatMap((term, lastTerm) => {
     const before = runs;
     runs = [];
-    continueRuns(corpus, before, term, (run) => runs.push(run));
-    startRuns(corpus, term, null, (run) => runs.push(run));
+    findRuns(corpus, before, term, null, (run) => runs.push(run));
     const price = runPricer(corpus, lastTerm === terms.length - 1);
     return runs.map((run) => ({ run, first: run.firstTerm, last: lastTerm, cost: price(run) }));
   });

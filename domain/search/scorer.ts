@@ -1,10 +1,7 @@
-import { LONGEST_FRAGMENT } from './matchers/matcher';
 import type { SoughtTerm } from './query/sought';
-import { isChain } from './query/word-forms';
 import { createRecentCache } from './recent-cache';
-import { continueRuns, startRuns, type Run, type VisitRun } from './runs';
+import { findRuns, type Run, type VisitRun } from './runs';
 import { NO_SCORES, scoreRuns, type Scores } from './scores';
-import { Role } from './text/alphabet';
 import type { Corpus } from './text/corpus';
 
 export interface Scorer {
@@ -27,20 +24,15 @@ export function createScorer(corpus: Corpus): Scorer {
   const steps = createRecentCache<Step>();
   const results = createRecentCache<Scores>();
 
-  function findRuns(before: Step, term: SoughtTerm, visit: VisitRun): void {
-    const goesOn = continueRuns(corpus, before.runs, term, visit);
-    // By itself a first letter or a short number is only a guess, which is not shown beside the runs that go on.
-    const isStray =
-      term.letters.length <= (term.script === Role.digit ? LONGEST_FRAGMENT : 1) && !isChain(term.letters);
-    if (goesOn && isStray && !term.finished) return;
+  function runsAfter(before: Step, term: SoughtTerm, visit: VisitRun): void {
     const costsBefore = (): Int32Array =>
       (before.scores ??= scoreRuns(corpus, false, (visitEarlier) => before.runs.forEach(visitEarlier))).costs;
-    startRuns(corpus, term, term.opens ? null : costsBefore, visit);
+    findRuns(corpus, before.runs, term, term.opens ? null : costsBefore, visit);
   }
 
   function nextStep(before: Step, term: SoughtTerm): Step {
     const runs: Run[] = [];
-    findRuns(before, term, (run) => runs.push(run));
+    runsAfter(before, term, (run) => runs.push(run));
     return { runs };
   }
 
@@ -57,7 +49,7 @@ export function createScorer(corpus: Corpus): Scorer {
     }
     // The runs of an unfinished word are priced as they are found and not kept, since nothing will follow them.
     return results.get(`${key}|${last.key}`, () =>
-      scoreRuns(corpus, true, (visit) => (last.finished ? step.runs.forEach(visit) : findRuns(step, last, visit))),
+      scoreRuns(corpus, true, (visit) => (last.finished ? step.runs.forEach(visit) : runsAfter(step, last, visit))),
     );
   }
 

@@ -15,7 +15,8 @@ export const NO_SCORES: Scores = { costs: new Int32Array(0), found: [], best: NO
 
 function lowerCost(scores: Scores, item: number, cost: number): void {
   const known = scores.costs[item];
-  if (!known) scores.found.push(item);
+  // Faster than push in Hermes.
+  if (!known) scores.found[scores.found.length] = item;
   else if (known <= cost) return;
   scores.costs[item] = cost;
   if (cost < scores.best) scores.best = cost;
