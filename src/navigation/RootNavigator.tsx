@@ -33,6 +33,8 @@ import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+// A list on a screen that is hidden measures its rows as empty, and so loses its place.
+const OVER_A_LIST = { detachPreviousScreen: false };
 
 export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
   const { t } = useText();
@@ -71,12 +73,12 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
             <Stack.Screen name="Models" component={ModelsScreen} />
             <Stack.Screen name="ModelDetail" component={ModelDetailScreen} />
             <Stack.Screen name="Checkout" component={CheckoutScreen} />
-            <Stack.Screen name="RentalDetail" component={RentalDetailScreen} />
+            <Stack.Screen name="RentalDetail" component={RentalDetailScreen} options={OVER_A_LIST} />
             <Stack.Screen name="Pickup" component={PickupScreen} />
             <Stack.Screen name="Return" component={ReturnScreen} />
             <Stack.Screen name="Swap" component={SwapScreen} />
-            <Stack.Screen name="SwapDetail" component={SwapDetailScreen} />
-            <Stack.Screen name="PaymentDetail" component={PaymentDetailScreen} />
+            <Stack.Screen name="SwapDetail" component={SwapDetailScreen} options={OVER_A_LIST} />
+            <Stack.Screen name="PaymentDetail" component={PaymentDetailScreen} options={OVER_A_LIST} />
             <Stack.Screen name="Battery" component={BatteryScreen} />
             <Stack.Screen name="Co2Report" component={Co2ReportScreen} />
             <Stack.Screen name="EditDetails" component={EditDetailsScreen} />

@@ -62,7 +62,7 @@ export function Co2ReportScreen(): ReactNode {
       <HistoryList
         kind="co2Records"
         header={summary}
-        hasRecords={total.km > 0}
+        hasRecords={Object.keys(account.savingsByMonth).length > 0}
         renderCard={(record) => (
           <Card compact>
             <TitleRow

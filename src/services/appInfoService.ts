@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 
 /** A production build has all three. `supportUrl` is a tel: link or a LINE chat. */
-export type Links = Partial<Record<'privacyUrl' | 'termsUrl' | 'supportUrl', string>>;
+type Links = Partial<Record<'privacyUrl' | 'termsUrl' | 'supportUrl', string>>;
 
 export const appVersion: string = Constants.expoConfig?.version ?? '';
 export const links: Links = Constants.expoConfig?.extra?.links ?? {};

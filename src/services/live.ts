@@ -14,7 +14,7 @@ const LINGER_MS = 1000;
 const LIMIT_BYTES = 400_000;
 
 export type LiveSource<Value> = Observable<Live<Value>>;
-export type Feed<Value> = (onValue: (value: Value) => void, onUnavailable: () => void) => () => void;
+type Feed<Value> = (onValue: (value: Value) => void, onUnavailable: () => void) => () => void;
 
 export function documentFeed<Stored>(path: string): Feed<Stored | null> {
   return (onValue, onUnavailable) =>

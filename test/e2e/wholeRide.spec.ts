@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { serveBackOffice } from '../../dev/backOffice/server';
 import { db, resetBackend, signInNewRider, stored, SWAP_STATIONS, sweepIn } from './support/backend';
-import { chip, row, sheet } from './support/finder';
+import { row, sheet } from './support/finder';
 import { AT_SIAM, button, card, sees, test } from './support/fixtures';
 import { stepsIn } from './support/steps';
 

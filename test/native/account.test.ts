@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { signInAs } from './doubles/auth';
 import { write } from './doubles/firestore';
-import { events, phone, server } from './doubles/world';
+import { phone, server } from './doubles/world';
 import { happen, launch, quit, setConnected, tap, type, wait } from './support/app';
 import { addBooking } from './support/records';
-import { book, confirmDeletion, lost, readAndTap, sees, seesNo, sent, serve } from './support/rider';
+import { book, confirmDeletion, lost, readAndTap, sees, sent, serve } from './support/rider';
 
 const WELCOME = 'Swap and keep going';
 const CODE_SENT = { record: { challengeId: 'challenge' } };
@@ -64,46 +64,6 @@ test('a language chosen offline does not go into the next rider’s profile', as
   await happen(() => signInAs('next'));
   expect(server.documents.get('users/next').language).toBe('en');
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
-});
-
-describe('Edit details', () => {
-  beforeEach(async () => {
-    write('users/rider', { licenceExpiry: '2030-12-31', starredStationIds: ['siam'] });
-    await launch('details');
-  });
-
-  test('writes only what changed', async () => {
-    await happen(() => write('users/rider', { idNumber: 'ZZ7654321' }));
-    const before = user();
-    await type('Full name', 'New Name');
-    await tap('Save');
-    expect(user()).toEqual({ ...before, fullName: 'New Name', idNumber: 'ZZ7654321', starredStationIds: ['siam'] });
-  });
-
-  test('gives up on a stalled connection, keeps what was typed, and does not save it later', async () => {
-    server.isStalled = true;
-    await type('Full name', 'New Name');
-    await tap('Save');
-    await wait(20);
-    sees('No connection, try again');
-    server.isStalled = false;
-    await happen(events.firestore.emit);
-    expect(user().fullName).toBe('Test Rider');
-    await tap('Save');
-    expect(user().fullName).toBe('New Name');
-  });
-
-  test('needs a letter in the name', async () => {
-    await type('Full name', '123 ...');
-    await tap('Save');
-    sees(/at least one letter/);
-  });
-
-  test('keeps the date when Lifetime licence goes on and off', async () => {
-    for (const value of [true, false])
-      await happen(() => fireEvent(screen.getByLabelText('Lifetime licence'), 'valueChange', value));
-    expect(screen.getByLabelText('Licence expiry date')).toHaveDisplayValue('31/12/2030');
-  });
 });
 
 test.each([

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { View } from 'react-native';
-import { write } from './doubles/firestore';
 import { phone, server } from './doubles/world';
 import { launch, tap, wait } from './support/app';
 import { takeComplaints } from './support/complaints';

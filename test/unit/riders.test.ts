@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { sameCode } from '../../domain/codes';
 import { idNumberSchema, licenceNoSchema } from '../../domain/riders/identity';
 import { phoneSchema, signInCodeSchema } from '../../domain/riders/phone';
+import { detailsSchema, isComplete } from '../../domain/riders/profile';
 import { readTypedDate } from '../../domain/riders/typed-date';
 
 const read = (schema, typed) => schema.safeParse(typed).data ?? schema.safeParse(typed).error.issues[0].message;
@@ -107,4 +108,21 @@ it('matches a plate whatever its spaces, dashes or digits, and never an absent o
     false,
   ]);
   expect(sameCode('-', '', undefined)).toBe(false);
+});
+
+describe('a name', () => {
+  const details = { phone: '+66812345678', idNumber: 'AB1234567', licenceNo: '12345678', licenceExpiry: null };
+
+  it.each([
+    ['ก้อย', true],
+    ['李', true],
+    ['๑๒๓ ...', false],
+    ['🛵', false],
+  ])('needs a letter: %s', (fullName, isValid) => {
+    expect(detailsSchema.safeParse({ ...details, fullName }).success).toBe(isValid);
+  });
+
+  it('that was saved with no letter does not lock its rider out', () => {
+    expect(isComplete({ ...details, fullName: '123' })).toBe(true);
+  });
 });

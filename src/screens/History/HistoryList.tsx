@@ -26,7 +26,7 @@ const UNANCHORED = { disabled: true };
 interface Props<Kind extends ListKind> {
   kind: Kind;
   header?: ReactElement;
-  /** The header shows that records exist, so an empty list has not loaded them yet. */
+  /** Whether there are any, where that is known without loading them. */
   hasRecords?: boolean;
   renderCard(record: Records[Kind]): ReactNode;
 }
@@ -36,6 +36,7 @@ export function HistoryList<Kind extends ListKind>({ kind, header, hasRecords, r
   const go = useAppNavigation();
   const { items, failed, extent, busy, loadMore } = useHistoryList(kind);
   const action = useOpenRental().value ? undefined : { label: t('booking.rent'), onPress: () => go.toTab('Rent') };
+  const isEmpty = hasRecords === undefined ? items?.length === 0 : !hasRecords;
   const more = (
     <>
       {extent === 'cutShort' && <Notice tone="neutral" message={t('history.cutShort')} />}
@@ -53,7 +54,7 @@ export function HistoryList<Kind extends ListKind>({ kind, header, hasRecords, r
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        items && !hasRecords ? (
+        isEmpty ? (
           <EmptyState
             icon={ICONS[kind]}
             title={t(`history.empty.${kind as ListKind}`)}

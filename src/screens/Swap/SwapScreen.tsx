@@ -70,6 +70,7 @@ export function SwapScreen({ route, navigation }: StackProps<'Swap'>): ReactNode
 
   const station = cabinet ? cabinet.station : expected;
   const name = station && placeName(station, format.language);
+  const startOver = { label: t('swaps.rescanStation'), onPress: () => setCabinet(undefined) };
   const free = rental ? swapsLeft(rental) : 0;
   return (
     <ScanPage
@@ -78,7 +79,7 @@ export function SwapScreen({ route, navigation }: StackProps<'Swap'>): ReactNode
       instruction={t(cabinet ? 'swaps.scanBattery' : 'swaps.scanStation')}
       codeName={t(cabinet ? 'swaps.batteryCode' : 'swaps.stationCode')}
       request={cabinet ? swap : identify}
-      steps={cabinet && { wrong_station: { label: t('swaps.rescanStation'), onPress: () => setCabinet(undefined) } }}
+      steps={cabinet && { wrong_station: startOver, wrong_battery: startOver }}
       ignores={(code) => sameCode(code, cabinet?.code)}
       onCode={take}
     >

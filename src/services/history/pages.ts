@@ -23,7 +23,7 @@ export interface Page<Item> {
 export const EMPTY_HISTORY: History<never> = { items: [], gaps: [] };
 
 /** The server's order. */
-export function newestFirst(a: Entry, b: Entry): number {
+function newestFirst(a: Entry, b: Entry): number {
   return b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
 }
 
