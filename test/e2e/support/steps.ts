@@ -54,7 +54,7 @@ export const THAI_RIDER = {
 };
 export const VISITOR = {
   fullName: 'Test Visitor',
-  phone: '0044 20 7946 0958',
+  phone: '0044 7400 123456',
   idNumber: 'ab 1234567',
   licenceNo: 'test9-7788',
   licenceExpiry: '31/12/2056',
