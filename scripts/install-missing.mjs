@@ -9,8 +9,12 @@ const hasLock = existsSync('package-lock.json');
 const fingerprint = () => createHash('sha256').update(readFileSync('package-lock.json')).digest('hex');
 
 if (!hasLock || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint()) {
-  console.log('Installing packages…');
-  const { status } = spawnSync(`npm ${hasLock ? 'ci' : 'install'} --include=dev`, { stdio: 'inherit', shell: true });
+  // All on standard error, so that the output of the command that follows can be piped.
+  console.error('Installing packages…');
+  const { status } = spawnSync(`npm ${hasLock ? 'ci' : 'install'} --include=dev`, {
+    stdio: ['inherit', process.stderr, process.stderr],
+    shell: true,
+  });
   if (status !== 0) process.exit(status ?? 1);
   writeFileSync(STAMP, fingerprint());
 }
