@@ -22,7 +22,7 @@ export function ModelCard({ model, compact, onPress, children }: Props): ReactNo
       <View style={[styles.head, compact && styles.beside]}>
         <Picture square={compact} uri={model.photoUrl} height={compact ? 72 : 130} />
         <View style={styles.words}>
-          <Text bold size="title">
+          <Text bold size="title" numberOfLines={compact ? 2 : undefined}>
             {model.name}
           </Text>
           <Text size="small" color="secondary">

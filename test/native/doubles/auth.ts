@@ -18,12 +18,15 @@ export function signInAs(uid) {
 
 export const auth = {
   getReactNativePersistence: () => ({}),
-  initializeAuth: () => ({
-    get currentUser() {
-      return user();
-    },
-    authStateReady: async () => undefined,
-  }),
+  initializeAuth() {
+    const hasStarted = !server.isStalled;
+    return {
+      get currentUser() {
+        return hasStarted ? user() : null;
+      },
+      authStateReady: async () => undefined,
+    };
+  },
   onAuthStateChanged(_, listener) {
     void started().then(() => setTimeout(() => listener(user())));
     return events.auth.add(listener);
