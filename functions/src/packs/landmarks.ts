@@ -13,7 +13,7 @@ export async function packLandmarks({ db, clock }: Context): Promise<void> {
   const collection = db.collection('landmarks');
   const documentCount = (await collection.count().get()).data().count;
   const head = await db.collection(HEADS).doc('landmarks').get();
-  if (head.get('documentCount') === documentCount && readAt - head.get('readAt').toMillis() < HOUR_MS) return;
+  if (head.get('documentCount') === documentCount && readAt - head.get('readAt')?.toMillis() < HOUR_MS) return;
 
   if (documentCount > MAX_LANDMARKS) console.warn(`Only ${MAX_LANDMARKS} of ${documentCount} landmarks are packed.`);
   const { docs } = await collection.limit(MAX_LANDMARKS).get();
