@@ -10,7 +10,7 @@ interface Target {
   targetId: number;
 }
 
-export interface Traffic {
+interface Traffic {
   /** As Firestore bills them: each document, each look-up in a rule, and one for a request that finds nothing. */
   reads: number;
   bytes: number;

@@ -7,7 +7,7 @@ const LOW_STOCK = 2;
 const SILENT_AFTER_MS = HOUR_MS;
 const CABINET_CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
-export type StockLevel = 'stocked' | 'low' | 'empty' | 'unknown';
+type StockLevel = 'stocked' | 'low' | 'empty' | 'unknown';
 
 export function stockLevel(charged: number | null): StockLevel {
   if (charged === null) return 'unknown';

@@ -61,7 +61,7 @@ function drawCluster(size: number, hasUsable: boolean): string {
     `${disc(24, 20, 6, `fill="${colors.card}"`)}</g>`;
   const tray = `x="${24 - width / 2}" y="${24 - height / 2}" width="${width}" height="${height}" rx="8"`;
   return [
-    `<rect ${tray} fill="${colors.card}" stroke="${ink}" stroke-width="1.2"/>`,
+    `<rect ${tray} fill="${colors.card}" stroke="${ink}" stroke-opacity="0.4"/>`,
     ...rows.flatMap((count, row) =>
       Array.from({ length: count }, (_, at) => smallPin(centred(at, count), centred(row, rows.length))),
     ),
@@ -69,9 +69,9 @@ function drawCluster(size: number, hasUsable: boolean): string {
 }
 
 const FLAG = [
-  line('M24 45V6', colors.card, 6),
-  `<path d="M24 5h20l-5 8l5 8H24z" fill="${colors.action}" stroke="${colors.card}" stroke-width="2"/>`,
-  line('M24 45V6', colors.text, 3),
+  line('M24 77V4', colors.card, 6),
+  `<path d="M24 3h20l-5 8l5 8H24z" fill="${colors.action}" stroke="${colors.card}" stroke-width="2"/>`,
+  line('M24 77V4', colors.text, 3),
 ].join('');
 
 function drawRider(fill: string): string {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useText } from '../i18n/useText';
-import { colors, radii, space, tones, type Tone } from '../styles/theme';
+import { colors, COMPACT_TEXT, radii, shadows, space, tones, type Tone } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -14,8 +14,12 @@ export interface NoticeProps {
   /** Makes the whole notice a button. */
   action?: { label: string; onPress(): void };
   onDismiss?(): void;
+  /** Lies over the map: a raised card, whose text grows less with the phone's text size. */
+  isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+export type NoticeLook = Pick<NoticeProps, 'isFloating' | 'style'>;
 
 const ICONS: Record<Tone, IconName> = {
   info: 'information-circle-outline',
@@ -25,15 +29,16 @@ const ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-function Message({ tone, message, icon = ICONS[tone], action, style }: NoticeProps): ReactNode {
+function Message({ tone, message, icon = ICONS[tone], action, isFloating, style }: NoticeProps): ReactNode {
   const { ink, ground } = tones[tone];
-  const frame = [styles.notice, { backgroundColor: colors[ground] }, style];
+  const frame = [styles.notice, { backgroundColor: colors[ground] }, isFloating && styles.floating, style];
+  const scaling = isFloating && COMPACT_TEXT;
   const content = (
     <>
       <Icon name={icon} size={20} color={ink} />
-      <Text fill size="small" color={ink}>
+      <Text fill size="small" color={ink} {...scaling}>
         {message}
-        {action && <Text bold size="small" color="action">{` ${action.label}`}</Text>}
+        {action && <Text bold size="small" color="action" {...scaling}>{` ${action.label}`}</Text>}
       </Text>
     </>
   );
@@ -60,6 +65,7 @@ export function Notice({ onDismiss, ...notice }: NoticeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  floating: { backgroundColor: colors.card, ...shadows.floating },
   dismissible: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: radii.control },
   beside: { flex: 1, paddingRight: 0 },
   notice: {

@@ -7,7 +7,7 @@ const PREFIX = 'saved/';
 const CHUNK_BYTES = 250_000;
 const DEFAULT_LIMIT_BYTES = 150_000;
 
-export interface SavedCopy<Item, Notes> {
+interface SavedCopy<Item, Notes> {
   items: Item[];
   notes: Notes;
   /** False when the end of the list did not fit. */

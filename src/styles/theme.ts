@@ -52,3 +52,14 @@ export const typing = {
   fontSize: fontSizes.body,
   color: colors.text,
 } as const;
+
+/** A row that runs the width of a list, with a hairline below. */
+export const listRow = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.wideGap,
+  paddingHorizontal: space.page,
+  paddingVertical: 5,
+  borderBottomWidth: 1,
+  borderColor: colors.border,
+} as const;

@@ -121,7 +121,7 @@ test('a link opens the sheet, which warns of closing time and gives two-wheeler 
   await sees(sheet(page), 'Closes before you arrive');
   await expect(pin(page, 'Chaeng Watthana')).toBeInViewport();
   const request = context.waitForEvent('request', (sent) => sent.url().includes('google.com/maps'));
-  await button(page, 'Directions').click();
+  await button(page, 'Directions').click({ delay: 400 });
   expect((await request).url()).toContain(`destination=${away(11).lat},${away(11).lng}&travelmode=two-wheeler`);
   await db.doc('stations/chaeng').delete();
   await sees(page, 'That station is no longer listed.');

@@ -7,6 +7,7 @@ import { happen, isAndroid, launch, listedStations, press, setAppState, tap, typ
 import { takeComplaints } from './support/complaints';
 import { googleMap, mapSays, mountedMarkers, openMap, panTo, pinOf, visibleMarkers } from './support/map';
 import { addStation, NEAR_SIAM } from './support/records';
+import { readAndTap } from './support/rider';
 
 const mockIndexed = jest.fn();
 jest.mock('../../domain/search/station-index', () => {
@@ -200,13 +201,13 @@ describe('directions', () => {
   beforeEach(() => launch('stations/asok'));
 
   test('ask for a two-wheeler route', async () => {
-    await tap('Directions');
+    await readAndTap('Directions');
     expect(phone.openURL.mock.calls).toEqual([[isAndroid ? 'google.navigation:q=13.737,100.5603&mode=l' : HTTPS]]);
   });
 
   test('fall back to https, and say so when nothing opens that either', async () => {
     phone.openURL.mockRejectedValue(new Error('No app for this link'));
-    await tap('Directions');
+    await readAndTap('Directions');
     expect(phone.openURL).toHaveBeenLastCalledWith(HTTPS);
     expect(screen.getByText(/Couldn’t open a map app/)).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { phone, server } from './doubles/world';
 import { happen, launch, listedStations, setAppState, setConnected, tap, wait } from './support/app';
 import { cardNames, openMap, panTo, pinOf, visibleMarkers } from './support/map';
 import { addRide, addStation, addSwap, NEAR_EKKAMAI, NEAR_SIAM, NOW } from './support/records';
-import { restartOffline, sees, seesNo, standAt } from './support/rider';
+import { readAndTap, restartOffline, sees, seesNo, standAt } from './support/rider';
 
 const ACTION_COLOUR = '#0E7490';
 const button = (name) => screen.getByRole('button', { name });
@@ -27,7 +27,7 @@ test('from 12%, two taps start the directions to the nearest usable station', as
   await launch();
   await tap(/battery is below 20%/);
   expect(button('Asok, show more')).toBeOnTheScreen();
-  await tap('Directions');
+  await readAndTap('Directions');
   expect(phone.openURL).toHaveBeenCalledWith(expect.stringContaining('13.737,100.5603'));
 });
 
@@ -39,6 +39,14 @@ describe('the cards', () => {
     const nativeEvent = { contentOffset: { x: 370 } };
     await happen(() => fireEvent.scroll(screen.getByTestId('station-cards'), { nativeEvent }));
     expect([pinOf('Siam'), pinOf('Ekkamai')].map((pin) => imageOf(pin).includes('selected'))).toEqual([false, true]);
+  });
+
+  test('do not take a double tap on Map as a tap on Directions', async () => {
+    await openMap();
+    await tap('List');
+    await tap('Map');
+    await happen(() => fireEvent.press(screen.getAllByRole('button', { name: 'Directions' })[0]));
+    expect(phone.openURL).not.toHaveBeenCalled();
   });
 
   test('say when none is in range, and show the nearest anyway beside the battery', async () => {
@@ -133,7 +141,7 @@ describe('the sheet', () => {
   test('of an empty station leads to the best alternative', async () => {
     write('stations/siam', { chargedAvailable: 0 });
     await launch('stations/siam');
-    await tap(/Go to Asok 3\.2\skm from you · 5 charged$/);
+    await readAndTap(/Go to Asok 3\.2\skm from you · 5 charged$/);
     expect(phone.openURL).toHaveBeenCalledWith(expect.stringContaining('13.737,100.5603'));
     expect(button('Asok, show more')).toBeOnTheScreen();
   });

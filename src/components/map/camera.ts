@@ -6,7 +6,7 @@ export const MAX_ZOOM = 18;
 const STREET_ZOOM = 16;
 const FIT_MARGIN = 36;
 // A pin stands above its spot.
-const PIN_HEADROOM = 32;
+const PIN_HEADROOM = 40;
 
 /** `center` is the middle of the part of the map that nothing covers. */
 export interface Camera {

@@ -11,7 +11,7 @@ const OFFSCREEN_MARGIN = 24;
 const PATCH_MARGIN = 300;
 
 /** One station is drawn as a pin, and more as a cluster. */
-export interface Group extends Point {
+interface Group extends Point {
   key: string;
   members: Station[];
 }

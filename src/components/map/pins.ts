@@ -52,7 +52,9 @@ export function imageName(look: MarkerLook): string {
 /** The image's size in points, and how far down it the marked spot lies. */
 export function imageBox(look: MarkerLook): { width: number; height: number; anchorY: number } {
   if (look.shape === 'pin' && look.isSelected) return { width: 64, height: 64, anchorY: 1 };
-  if (look.shape === 'pin' || look.shape === 'place') return { width: 48, height: 48, anchorY: 1 };
+  if (look.shape === 'pin') return { width: 48, height: 48, anchorY: 1 };
+  // Tall enough to show above a selected pin on the same spot.
+  if (look.shape === 'place') return { width: 48, height: 80, anchorY: 1 };
   if (look.shape === 'cluster') return { width: 48, height: 48, anchorY: 0.5 };
   // The rider's dot lies on top, so it is kept small enough to tap a pin beside it.
   return { width: 32, height: 32, anchorY: 0.5 };

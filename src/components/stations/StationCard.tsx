@@ -35,7 +35,8 @@ export function StationCard({ station, stock, surroundings, caption, pageLabel, 
   const { charged, obstacle, isCountOld } = facts;
   const km = facts.placeKm ?? facts.km;
   const isFromOldFix = facts.placeKm === null && surroundings.outdatedFixAt !== null;
-  const below = isFromOldFix ? t('stations.fromLastFix') : describeRide(facts, surroundings, t, format);
+  const measuredFrom = surroundings.place ? t('stations.fromThere') : '';
+  const below = isFromOldFix ? t('stations.fromLastFix') : describeRide(facts, surroundings, t, format) || measuredFrom;
   return (
     <View testID="station-card" style={styles.card}>
       <Touch onPress={() => onPress(station)}>
@@ -58,12 +59,7 @@ export function StationCard({ station, stock, surroundings, caption, pageLabel, 
             {km === null ? '' : format.distance(km)}
           </Text>
           {below !== '' && (
-            <Text
-              size="caption"
-              color={isFromOldFix ? 'warning' : 'label'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-            >
+            <Text size="caption" color={isFromOldFix ? 'warning' : 'label'} maxFontSizeMultiplier={1.1}>
               {below}
             </Text>
           )}

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Highlight } from '../../../domain/search/highlight';
 import { placeName, type Station, type Stock } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
-import { colors, space } from '../../styles/theme';
+import { colors, listRow } from '../../styles/theme';
 import type { Surroundings } from '../../types/surroundings';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
@@ -22,6 +22,7 @@ interface Props {
   onPress(station: Station): void;
 }
 
+const NAME_LINES = 2;
 const noHighlight: Highlight = () => [];
 
 /** The area, unless the match lies in a text that the row would otherwise not show. */
@@ -60,7 +61,7 @@ export const StationRow = memo(function StationRow(props: Props): ReactNode {
           testID="station-name"
           bold={!obstacle}
           color={obstacle ? 'secondary' : 'text'}
-          numberOfLines={2}
+          numberOfLines={Math.round(NAME_LINES * PixelRatio.getFontScale())}
           text={name}
           ranges={nameRanges}
         />
@@ -80,16 +81,7 @@ export const StationRow = memo(function StationRow(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.wideGap,
-    paddingHorizontal: space.page,
-    paddingVertical: space.tight + 1,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+  row: { ...listRow, backgroundColor: colors.card },
   dimmed: { backgroundColor: colors.page },
   words: { flex: 1 },
 });

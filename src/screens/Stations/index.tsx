@@ -41,7 +41,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
   const [mapStatus, setMapStatus] = useState<MapStatus>('fine');
   const hasMap = surface !== null && mapStatus !== 'unavailable';
   const mode = modeOf(panel, view, hasMap);
-  const { layout, frame, statusBar, onLayout } = useFinderLayout(mode);
+  const { layout, frame, statusBar, onLayout } = useFinderLayout(mode, results.emptyPlace !== null);
   // A rider who keeps to the list never pays for loading the map.
   const [wasMapShown, setMapShown] = useState(showsMap(mode));
   if (!wasMapShown && showsMap(mode)) setMapShown(true);
@@ -71,7 +71,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
         {layout.showsSearch && <SearchField query={query} mode={mode} send={send} onSubmit={submit} onBack={goBack} />}
         {layout.showsChips && <FilterChips place={place} send={send} />}
         {progress !== null && surroundings.isLive && (
-          <ProgressBar label={t('stations.loading')} share={progress} style={styles.floating} />
+          <ProgressBar label={t('stations.loading')} share={progress} style={styles.progress} />
         )}
         {!stations && (
           <View style={styles.pending}>
@@ -79,12 +79,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
           </View>
         )}
         {stations && mode === 'map' && (
-          <MapNotice
-            results={results}
-            surroundings={surroundings}
-            isMapSlow={mapStatus === 'slow'}
-            style={styles.floating}
-          />
+          <MapNotice results={results} surroundings={surroundings} isMapSlow={mapStatus === 'slow'} />
         )}
         {stations && (view === 'list' || !showsMap(mode)) && (
           <ListPane
@@ -113,7 +108,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, pointerEvents: 'box-none' },
   opaque: { backgroundColor: colors.page, pointerEvents: 'auto' },
   pending: { flex: 1, padding: space.page },
-  floating: {
+  progress: {
     marginHorizontal: space.page,
     marginBottom: space.tight,
     backgroundColor: colors.card,

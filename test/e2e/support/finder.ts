@@ -4,7 +4,7 @@ import { resetBackend, signInNewRider } from './backend';
 import { tab } from './fixtures';
 
 /** A Monday evening in Bangkok, in the past so that sign-in tokens stay valid on the page's clock. */
-export const EVENING = new Date('2026-01-05T21:40:00+07:00');
+const EVENING = new Date('2026-01-05T21:40:00+07:00');
 
 const place = (id, name, nameEn, district, position, chargedAvailable, hours = '24/7') =>
   station(id, {
@@ -32,7 +32,7 @@ const TOWN = [
 ];
 
 /** Sets the page's clock, and has the server's agree with it from then on. */
-export async function setClocks(page, time) {
+async function setClocks(page, time) {
   await page.clock.install({ time });
   await page.route('**/getServerTime', async (route) => {
     const now = await page.evaluate(() => Date.now()).catch(() => null);

@@ -15,7 +15,7 @@ interface FinderLayout {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-export function useFinderLayout(mode: Mode): FinderLayout {
+export function useFinderLayout(mode: Mode, hasNotice: boolean): FinderLayout {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // An estimate serves until the screen is measured, so that the first paint has the cards.
@@ -29,7 +29,8 @@ export function useFinderLayout(mode: Mode): FinderLayout {
   }
 
   const layout = finderLayout(height, insets.top, window.fontScale, mode === 'sheetOverMap');
-  const { top, bottom } = layout;
+  const { bottom } = layout;
+  const top = layout.top + (hasNotice && mode === 'map' ? sizes.header : 0);
   const frame = useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
   return { layout, frame, statusBar: insets.top, onLayout };
 }

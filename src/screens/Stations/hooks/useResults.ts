@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { distanceKm, type Point } from '../../../../domain/geo';
 import type { SearchResult } from '../../../../domain/places/finder';
-import type { Landmark } from '../../../../domain/places/landmark';
+import { isArea, type Landmark } from '../../../../domain/places/landmark';
 import type { Highlight } from '../../../../domain/search/highlight';
 import type { StationList } from '../../../../domain/search/station-list';
 import { stationFilter, type Filters } from '../../../../domain/stations/filters';
@@ -28,12 +28,11 @@ export interface Results {
 }
 
 const AT_A_SPOT_KM = 5;
-const AREA_KINDS = ['province', 'district', 'subdistrict'];
 
 function hasNoStation(place: Landmark, near: StationList): boolean {
   const [first] = near.first(1);
   if (!first) return false;
-  return AREA_KINDS.includes(place.kind) ? first.isOutside : distanceKm(place, first.station) > AT_A_SPOT_KM;
+  return isArea(place) ? first.isOutside : distanceKm(place, first.station) > AT_A_SPOT_KM;
 }
 
 export function useResults(

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Battery } from '../../../../domain/records/back-office';
 import { isLow } from '../../../../domain/rentals/swaps';
 import { Icon } from '../../../components/Icon';
@@ -9,7 +9,7 @@ import { Touch } from '../../../components/Touch';
 import { useLocationRequest } from '../../../hooks/useLocationState';
 import { useBattery } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
-import { colors, radii, shadows, space } from '../../../styles/theme';
+import { colors, radii, shadows, sizes, space } from '../../../styles/theme';
 import type { Send } from '../finderState';
 import { ViewToggle } from './ViewToggle';
 
@@ -19,10 +19,13 @@ function BatteryPill({ battery }: { battery: Battery }): ReactNode {
   const { t } = useText();
   const range = battery.estRangeKm === null ? '' : ` · ~${t('common.km', { value: Math.round(battery.estRangeKm) })}`;
   const summary = `${battery.chargePct}%${range}`;
+  const isNarrow = useWindowDimensions().width < sizes.narrowPhone;
   const color = isLow(battery) ? 'error' : 'good';
   return (
     <Row accessible role="img" aria-label={t('stations.battery', { summary })} style={[styles.floating, styles.pill]}>
-      <Icon name={isLow(battery) ? 'battery-dead-outline' : 'battery-half-outline'} size={20} color={color} />
+      {!isNarrow && (
+        <Icon name={isLow(battery) ? 'battery-dead-outline' : 'battery-half-outline'} size={20} color={color} />
+      )}
       <Text bold color={color} {...PILL_TEXT}>
         {summary}
       </Text>

@@ -8,7 +8,7 @@ import { describeArea } from '../../../components/stations/describePlace';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useText } from '../../../i18n/useText';
-import { colors, space } from '../../../styles/theme';
+import { colors, listRow } from '../../../styles/theme';
 
 const ICONS: Partial<Record<LandmarkKind, IconName>> = {
   province: 'map-outline',
@@ -51,15 +51,6 @@ export const PlaceSuggestion = memo(function PlaceSuggestion({ place, words, onC
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.wideGap,
-    paddingHorizontal: space.page,
-    paddingVertical: space.tight,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.accentTint,
-  },
+  row: { ...listRow, backgroundColor: colors.accentTint },
   words: { flex: 1 },
 });

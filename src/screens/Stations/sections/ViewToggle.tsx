@@ -33,5 +33,5 @@ export const ViewToggle = memo(function ViewToggle({
 });
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: sizes.target, paddingHorizontal: space.page, borderWidth: 0, borderRadius: radii.round },
+  toggle: { minHeight: sizes.target, borderWidth: 0, borderRadius: radii.round },
 });

@@ -29,12 +29,8 @@ export function GoToButton({ station, surroundings, onChoose }: Props): ReactNod
     t('stations.shortCount', { charged: facts.charged ?? 0 }),
     describeWarning(facts, t)?.text,
   ];
-  function go(): void {
-    void openDirections(station);
-    onChoose(station);
-  }
   return (
-    <Touch onPress={go} style={styles.button}>
+    <Touch onPress={() => openDirections(station, () => onChoose(station))} style={styles.button}>
       <Icon name="navigate-outline" size={20} color="onAction" />
       <View style={styles.words}>
         <Text bold color="onAction" numberOfLines={1} {...COMPACT_TEXT}>

@@ -8,7 +8,7 @@ const OFFERED = 3;
 // Closer than this, the rider is on the way there. Further off, they are planning a trip to that area.
 const ON_THE_WAY_KM = 5;
 
-export interface Alternatives {
+interface Alternatives {
   stations: Station[];
   /** Its `place` is the unusable station, when distances are measured from that and not from the rider. */
   surroundings: Surroundings;
