@@ -1,4 +1,5 @@
 import { httpsCallable } from 'firebase/functions';
+import { Refusal } from '../../domain/reasons';
 import { functions } from '../firebase/app';
 import { loadCopy, saveCopy } from '../storage/savedCopy';
 import { onResume } from './connectionService';
@@ -11,6 +12,7 @@ const RETRY_MS = 30_000;
 const TOLERANCE_MS = 500;
 
 const offset = observable(0);
+let isMeasured = false;
 
 /** How far the server's clock is ahead of the phone's. */
 export const clockOffsetMs: Observable<number> = offset;
@@ -34,10 +36,18 @@ async function measureOffset(): Promise<void> {
   const tripMs = Date.now() - sentAt;
   if (tripMs < 0 || tripMs > TIMEOUT_MS) throw new Error('The app was paused, or its clock was set, meanwhile.');
 
-  const measured = Math.round(now - sentAt - tripMs / 2);
-  if (Math.abs(measured - offset.get()) <= tripMs / 2 + TOLERANCE_MS) return;
+  // Counted from the answer's arrival, so that a deadline which has passed here has passed on the server too.
+  const measured = now - (sentAt + tripMs);
+  isMeasured = true;
+  if (Math.abs(measured - offset.get()) <= TOLERANCE_MS) return;
   offset.set(measured);
   await saveCopy(SAVED_OFFSET, [measured]);
+}
+
+/** For a time that is sent to the server, where an offset saved by an earlier start is not sure enough. */
+export async function knownServerNow(): Promise<number> {
+  if (!isMeasured) await measureOffset().catch(() => Promise.reject(new Refusal('no_connection')));
+  return serverNow();
 }
 
 let retry: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +61,7 @@ function learnOffset(): void {
 }
 
 void loadCopy<number>(SAVED_OFFSET).then((saved) => {
-  offset.set(saved?.items[0] ?? 0);
+  if (!isMeasured) offset.set(saved?.items[0] ?? 0);
   learnOffset();
   // The rider may have set the clock while the app was away.
   onResume(learnOffset);

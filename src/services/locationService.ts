@@ -29,8 +29,10 @@ export const locationState: Observable<LocationState> = current;
 
 /** By the phone's clock. */
 let fixedAt = 0;
+const isFresh = (): boolean => Date.now() - fixedAt < FRESH_FOR_MS;
 
 function reportNoPosition(status: LocationState['status']): void {
+  fixedAt = 0;
   if (status !== current.get().status) current.set({ status, position: null, outdatedFixAt: null });
 }
 
@@ -57,9 +59,11 @@ async function findPosition(ask: Ask): Promise<void> {
   if (!(await Location.hasServicesEnabledAsync())) return reportNoPosition('off');
   if (status !== 'granted') return reportNoPosition('denied');
   if (['denied', 'off'].includes(current.get().status)) reportNoPosition('locating');
-  if (!current.get().position) {
+  if (!isFresh()) {
+    // While the rider followed directions in another app, the phone kept learning where it is.
     const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
-    if (lastKnown && !current.get().position) reportFix(lastKnown, lastKnown.timestamp);
+    if (lastKnown && lastKnown.timestamp > fixedAt) reportFix(lastKnown, Math.min(lastKnown.timestamp, Date.now()));
+    reportOutdatedFix();
   }
   const fix = await Location.getCurrentPositionAsync(FRESH_FIX);
   reportFix(fix, Date.now());
@@ -77,9 +81,9 @@ export async function locate(ask: Ask, timeoutMs = FIX_TIMEOUT_MS): Promise<void
 
 /** Where the rider stands now, to send with a pickup, swap or return. It never asks for the permission. */
 export async function getFreshPosition(): Promise<Point | null> {
-  const isFresh = (): boolean => Date.now() - fixedAt < FRESH_FOR_MS;
   if (!isFresh()) await locate('never', ACTION_TIMEOUT_MS);
-  return isFresh() ? current.get().position : null;
+  const { position, outdatedFixAt } = current.get();
+  return outdatedFixAt === null ? position : null;
 }
 
 /** Takes the shortest way to a fresh position. Resolves to false when only the rider can open the right settings. */
