@@ -10,6 +10,8 @@ import { phoneSchema, signInCodeSchema } from './riders/phone';
 import { idSchema as id } from './stored';
 
 const requestId = z.string().regex(/^[\w-]{8,64}$/);
+/** `notAfter` is the last moment, by the server's clock, at which the request may first run. */
+const action = { requestId, notAfter: z.number().optional() };
 const language = z.enum(LANGUAGES);
 /** `totalThb` is what the rider saw. The server sets the price, and refuses when the two differ. */
 const paying = { method: z.enum(PAYMENT_METHODS), totalThb: z.number().min(0) };
@@ -38,17 +40,18 @@ export const ACTION_COLLECTIONS = {
 export type ActionName = keyof typeof ACTION_COLLECTIONS;
 
 export const CALLABLE_INPUTS = {
-  createRental: z.object({ requestId, planId: id, pickupPointId: id, startAt: z.int().nullable(), ...paying }),
-  cancelRental: z.object({ requestId, rentalId: id }),
-  confirmPickup: z.object({ requestId, rentalId: id, code, position }),
-  reportBikeMissing: z.object({ requestId, rentalId: id, position }),
-  returnRental: z.object({ requestId, rentalId: id, returnPointId: id, code, position }),
+  createRental: z.object({ ...action, planId: id, pickupPointId: id, startAt: z.int().nullable(), ...paying }),
+  cancelRental: z.object({ ...action, rentalId: id }),
+  confirmPickup: z.object({ ...action, rentalId: id, code, position }),
+  /** `vehicleId` is the bike that the rider looked for. */
+  reportBikeMissing: z.object({ ...action, rentalId: id, vehicleId: id.nullish(), position }),
+  returnRental: z.object({ ...action, rentalId: id, returnPointId: id, code, position }),
   /** The code says which station it is. `stationId` only saves looking for it. */
-  swapBattery: z.object({ requestId, stationId: id.nullish(), stationCode: code, batteryCode: code, position }),
-  cancelSwap: z.object({ requestId, swapId: id }),
+  swapBattery: z.object({ ...action, stationId: id.nullish(), stationCode: code, batteryCode: code, position }),
+  cancelSwap: z.object({ ...action, swapId: id }),
   /** `targetId` is the swap's id for a swap fee, and otherwise the rental's. */
-  startPayment: z.object({ requestId, purpose: z.enum(PAYMENT_PURPOSES), targetId: id, ...paying }),
-  abandonPayment: z.object({ requestId, paymentId: id }),
+  startPayment: z.object({ ...action, purpose: z.enum(PAYMENT_PURPOSES), targetId: id, ...paying }),
+  abandonPayment: z.object({ ...action, paymentId: id }),
   recheckPayment: z.object({ paymentId: id }),
   getRequestOutcome: z.object({ callable: z.enum(Object.keys(ACTION_COLLECTIONS) as ActionName[]), requestId }),
   setPayoutAccount: z.object({ payoutAccount: payoutAccountSchema }),

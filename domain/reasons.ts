@@ -57,6 +57,9 @@ const REASONS = [
   'phone_in_use',
   'session_revoked',
   'payout_account_needed',
+  'request_expired',
+  'too_many_reports',
+  'far_from_point',
 ] as const;
 
 export type Reason = (typeof REASONS)[number];

@@ -7,7 +7,7 @@ let rider;
 inFreshWorld((first) => (rider = first));
 
 const remove = ({ vehicleId }) => world.db.doc(`vehicles/${vehicleId}`).delete();
-const report = ({ id }) => rider.send('reportBikeMissing', { rentalId: id });
+const report = ({ id }, more = {}) => rider.send('reportBikeMissing', { rentalId: id, ...more });
 
 describe('a paid rental whose bike is lost', () => {
   it('gets another from the sweep however it was lost, and all its money when none is left', async () => {
@@ -79,6 +79,13 @@ describe('a bike that is not there', () => {
     expect(await world.all('refunds')).toMatchObject([{ amountThb: 1250 }]);
     await world.edit(`vehicles/${rental.vehicleId}`, { reviewFlag: null });
     expect((await rider.book()).vehicleId).toBe(rental.vehicleId);
+  });
+
+  it('does not take its replacement with it when the report comes late', async () => {
+    const rental = await rider.book();
+    const replaced = await report(rental, { vehicleId: rental.vehicleId });
+    expect(await report(rental, { vehicleId: rental.vehicleId })).toEqual(replaced);
+    expect(await world.statuses('vehicles')).toEqual(['available', 'maintenance', 'reserved']);
   });
 
   it('is replaced five times a day, and can be reported only when it could be picked up', async () => {

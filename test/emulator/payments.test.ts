@@ -108,6 +108,18 @@ it('tells what became of a request, only to its rider, without sending it on', a
   expect(await world.all('devLedger')).toEqual([]);
 });
 
+it('refuses a first run that comes after its time limit or outlasts it, and still answers a replay', async () => {
+  const book = (notAfter) => rider.book(undefined, { requestId: 'request-1', notAfter });
+  await expect(book(world.now - 1)).rejects.toThrow('request_expired');
+  const clock = vi.spyOn(world.context, 'clock').mockImplementation(() => world.now++);
+  await expect(book(world.now)).rejects.toThrow('request_expired');
+  clock.mockRestore();
+  expect((await Promise.all(['rentals', 'requests', 'limits', 'devLedger'].map(world.all))).flat()).toEqual([]);
+
+  const rental = await book(world.now);
+  expect(await book(world.now - 1)).toEqual(rental);
+});
+
 describe('what reaches the gateway', () => {
   it('is twenty attempts an hour, and no recheck of an old failure', async () => {
     const declined = { status: 'failed', providerRef: 'ref', reason: 'declined' };

@@ -13,12 +13,10 @@ import { usableBike } from './fleet';
 import { cancelBooking, flagForReview, ownRental, replaceLostBike } from './lifecycle';
 import { countIfLongHold } from './longHolds';
 
-async function rentalToPickUp(unit: UnitOfWork, account: Account, rentalId: string): Promise<Rental> {
-  const rental = await ownRental(unit, account, rentalId);
+function requirePickupOpen(rental: Rental, now: number): void {
   if (isRiding(rental)) throw new Refusal('already_picked_up');
   if (rental.state !== 'paid') throw new Refusal(rental.state === 'pending_payment' ? 'not_paid' : 'rental_ended');
-  if (unit.now < pickupOpensAt(rental)) throw new Refusal('too_early');
-  return rental;
+  if (now < pickupOpensAt(rental)) throw new Refusal('too_early');
 }
 
 /** The profile can change after booking, and the person who counts is the one who rides. */
@@ -36,7 +34,8 @@ export async function confirmPickup(
   account: Account,
   input: Input<'confirmPickup'>,
 ): Promise<Rental> {
-  const rental = await rentalToPickUp(unit, account, input.rentalId);
+  const rental = await ownRental(unit, account, input.rentalId);
+  requirePickupOpen(rental, unit.now);
   const expectedBikeId = rental.vehicleId;
   await checkLimits(unit, ['wrongScans', account.id]);
   await requireFitToRide(unit, rental);
@@ -64,7 +63,10 @@ export async function reportBikeMissing(
   account: Account,
   input: Input<'reportBikeMissing'>,
 ): Promise<Rental> {
-  const rental = await rentalToPickUp(unit, account, input.rentalId);
+  const rental = await ownRental(unit, account, input.rentalId);
+  // That bike has been replaced since, and nobody has looked for the new one.
+  if (input.vehicleId && input.vehicleId !== rental.vehicleId) return rental;
+  requirePickupOpen(rental, unit.now);
   // It may only be behind the shutters.
   if (isOpenAt(rental.pickupPoint.hours, unit.now) === false) throw new Refusal('point_closed');
   const bike = await usableBike(unit, rental);

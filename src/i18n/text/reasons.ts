@@ -63,6 +63,9 @@ export const reasons = defineText<Record<Reason, string>>(
     phone_in_use: 'This number signs in to another account. Use another number, or delete that account first.',
     session_revoked: 'Your sign-in is no longer valid. Sign in again.',
     payout_account_needed: 'Money may still be due to you. Tell us where to send it first.',
+    request_expired: 'Your request took too long to reach us, so nothing was done. Try again.',
+    too_many_reports: 'You have reported several bikes missing in one day. Contact support about this one.',
+    far_from_point: 'You seem to be far from the pickup point. Report the bike when you are there.',
   },
   {
     no_connection: 'ไม่มีการเชื่อมต่อ กรุณาลองอีกครั้ง',
@@ -123,5 +126,8 @@ export const reasons = defineText<Record<Reason, string>>(
     phone_in_use: 'เบอร์นี้ใช้เข้าสู่ระบบบัญชีอื่นอยู่ ใช้เบอร์อื่นหรือลบบัญชีนั้นก่อน',
     session_revoked: 'การเข้าสู่ระบบหมดอายุแล้ว กรุณาเข้าสู่ระบบอีกครั้ง',
     payout_account_needed: 'คุณอาจยังมีเงินที่ต้องได้รับคืน กรุณาระบุบัญชีรับเงินก่อน',
+    request_expired: 'คำขอมาถึงช้าเกินไป จึงยังไม่ได้ทำรายการ กรุณาลองอีกครั้ง',
+    too_many_reports: 'คุณแจ้งไม่พบรถหลายคันในวันเดียว กรุณาติดต่อฝ่ายช่วยเหลือเรื่องรถคันนี้',
+    far_from_point: 'ดูเหมือนคุณอยู่ไกลจากจุดรับรถ กรุณาแจ้งอีกครั้งเมื่อถึงจุดรับรถ',
   },
 );
