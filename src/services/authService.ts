@@ -5,6 +5,7 @@ import { Refusal, type Reason } from '../../domain/reasons';
 import { auth } from '../firebase/app';
 import { call } from './callService';
 import { requireConnection } from './connectionService';
+import { riderId } from './sessionService';
 import { withTimeout } from './timeout';
 
 const AUTH_REASONS: Record<string, Reason> = {
@@ -45,7 +46,13 @@ export async function sendCode(request: Input<'sendSignInCode'>): Promise<string
   return (await call('sendSignInCode', request)).challengeId;
 }
 
-export async function signInWithCode(attempt: Input<'checkSignInCode'>): Promise<void> {
-  const { token } = await call('checkSignInCode', attempt);
+/** A code works once, so its token waits here until the sign-in has gone through. */
+let proved: { attempt: string; token: string } | undefined;
+riderId.subscribe(() => (proved = undefined));
+
+export async function signInWithCode(input: Input<'checkSignInCode'>): Promise<void> {
+  const attempt = `${input.challengeId}/${input.code}`;
+  const { token } = proved?.attempt === attempt ? proved : await call('checkSignInCode', input);
+  proved = { attempt, token };
   await withReasons(() => signInWithCustomToken(auth, token));
 }

@@ -150,6 +150,18 @@ describe('a sign-in code', () => {
     expect([...phone.storage].join()).not.toContain('challenge');
   });
 
+  test('is not spent by a sign-in that then stalls', async () => {
+    server.isStalled = true;
+    await type('6-digit code', '123456');
+    await tap('Sign in');
+    await wait(20);
+    sees('No connection, try again');
+    server.isStalled = false;
+    serve({ checkSignInCode: { reason: 'code_expired' } });
+    await tap('Sign in');
+    sees('Ready to ride?');
+  });
+
   test('can be sent again after a countdown, and a limit says how long to wait', async () => {
     await wait(10);
     expect(screen.getByRole('button', { name: /New code in 0:2\d/ })).toBeDisabled();

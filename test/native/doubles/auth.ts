@@ -31,6 +31,6 @@ export const auth = {
     void started().then(() => setTimeout(() => listener(user())));
     return events.auth.add(listener);
   },
-  signInWithCustomToken: async (_, uid) => signInAs(uid),
+  signInWithCustomToken: (_, uid) => started().then(() => signInAs(uid)),
   signOut: () => started().then(() => signInAs(null)),
 };
