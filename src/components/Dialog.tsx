@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../i18n/useText';
@@ -15,10 +15,18 @@ interface Props {
   children: ReactNode;
 }
 
+let openCount = 0;
+
+export const isDialogOpen = (): boolean => openCount > 0;
+
 /** Alert would do nothing on the web. */
 export function Dialog({ title, footer, onClose, children }: Props): ReactNode {
   const { t } = useText();
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    openCount++;
+    return () => void openCount--;
+  }, []);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View style={[styles.scrim, { paddingTop: top + space.page, paddingBottom: bottom + space.page }]}>

@@ -36,6 +36,16 @@ test('a neighbour’s code outside the square, or one that the camera cannot pla
   expect(server.callable.mock.calls).toEqual(SWAP_SENT);
 });
 
+test('a code behind a dialog does not count until the dialog is closed', async () => {
+  await openSwap();
+  await holdUp('ST-siam');
+  await tap('Help');
+  await holdUp('BAT-9');
+  await tap('Close');
+  await holdUp('BAT-2');
+  expect(server.callable.mock.calls).toEqual(SWAP_SENT);
+});
+
 test.each(['swap-at', 'swap-at/asok'])('from %s, the cabinet’s code picks the station', async (link) => {
   await launch(link);
   await typeCode('Station code', 'st siam');

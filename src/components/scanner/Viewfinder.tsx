@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/useText';
 import { colors, radii, space } from '../../styles/theme';
 import { Button } from '../Button';
+import { isDialogOpen } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -42,7 +43,7 @@ export function Viewfinder({ isAllowed, busy, onFailure, onType, ...scan }: Prop
     setMissedFor(null);
   }
   const read = useLatestCallback(({ data, bounds }: BarcodeScanningResult) => {
-    if (lock.current === scan.codeName || busy || scan.ignores?.(data)) return;
+    if (lock.current === scan.codeName || busy || isDialogOpen() || scan.ignores?.(data)) return;
     // Android reports only one code of those in view, so a neighbour can hide the right one until the rider is closer.
     if (!isInTarget(bounds, preview)) return setMissedFor(scan.codeName);
     lockFor(scan.codeName);
