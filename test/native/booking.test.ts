@@ -19,6 +19,19 @@ describe('the pickup point', () => {
     expect(screen.getAllByText(/^\d\d:00$/).map(({ children }) => children[0])).toEqual(['14:00', '15:00', '16:00']);
   });
 
+  test('follows the rider to another city, unless they chose it', async () => {
+    await openCheckout();
+    await quit();
+    standAt(CHIANG_MAI);
+    await launch('models/city');
+    await tap(/^Pick up at Nimman/);
+    await tap(/Siam hub/, 'radio');
+    await tap('Continue');
+    await quit();
+    await launch('models/city');
+    sees('Pick up at Siam hub');
+  });
+
   test('is not guessed for a rider who is near none, and Checkout says how far the chosen one is', async () => {
     standAt({ lat: 7.89, lng: 98.3 });
     await launch('models/city');

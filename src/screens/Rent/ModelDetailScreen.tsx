@@ -36,18 +36,18 @@ function Offer({ model }: { model: ModelOffer }): ReactNode {
   const now = useNow();
   const { position } = useLocationState('once');
   const blocker = useRentalBlocker();
-  const { plan, point, startAt, isStartDropped } = useBookingDraft(model, position, now);
+  const { plan, point, isPointChosen, startAt, isStartDropped } = useBookingDraft(model, position, now);
   const [choosing, setChoosing] = useState<'point' | 'start' | null>(null);
   const close = (): void => setChoosing(null);
   const terms = planTerms(plan);
   const earliest = point ? earliestStart(point.hours, now) : null;
 
   function toCheckout(): void {
-    dispatch(draftChanged({ planId: plan.id, pickupPointId: point?.id, startAt }));
+    dispatch(draftChanged({ planId: plan.id, pickupPointId: point?.id, isPointChosen, startAt }));
     go.to('Checkout', { purpose: 'rental' });
   }
   function choosePoint(pickupPointId: string): void {
-    dispatch(draftChanged({ pickupPointId }));
+    dispatch(draftChanged({ pickupPointId, isPointChosen: true }));
     close();
   }
 
@@ -111,7 +111,7 @@ function Offer({ model }: { model: ModelOffer }): ReactNode {
             hours={point.hours}
             earliest={earliest}
             value={startAt}
-            onChange={(chosen) => dispatch(draftChanged({ pickupPointId: point.id, startAt: chosen }))}
+            onChange={(chosen) => dispatch(draftChanged({ pickupPointId: point.id, isPointChosen, startAt: chosen }))}
           />
         </Dialog>
       )}

@@ -13,13 +13,22 @@ export interface SentCode {
 interface Draft {
   planId: string | null;
   pickupPointId: string | null;
+  /** The rider picked the point. Otherwise it was preselected for being near. */
+  isPointChosen: boolean;
   /** Null is the earliest. */
   startAt: number | null;
   method: PaymentMethod;
   sentCode: SentCode | null;
 }
 
-const initialState: Draft = { planId: null, pickupPointId: null, startAt: null, method: 'promptpay', sentCode: null };
+const initialState: Draft = {
+  planId: null,
+  pickupPointId: null,
+  isPointChosen: false,
+  startAt: null,
+  method: 'promptpay',
+  sentCode: null,
+};
 
 export const draftSlice = createSlice({
   name: 'draft',
