@@ -29,8 +29,9 @@ export function useSetPayoutAccount(): Mutation<PayoutAccount> {
 /** Where money may still be due, it goes on to ask where to send that. */
 export function useDeleteAccount(): Mutation<PayoutAccount | undefined> {
   const go = useAppNavigation();
+  const isMounted = useIsMounted();
   const { busy, run } = useAction((error) =>
-    reasonOf(error) === 'payout_account_needed' ? go.to('FinalPayout') : showFailure(error),
+    reasonOf(error) === 'payout_account_needed' && isMounted() ? go.to('FinalPayout') : showFailure(error),
   );
   return { busy, send: (account) => void run(() => deleteAccount(account)) };
 }

@@ -6,11 +6,10 @@ interface Action {
   run(work: () => Promise<unknown>): Promise<void>;
 }
 
-/** Runs one piece of work at a time, so that a double tap starts one, and reports why it failed. */
+/** Runs one piece of work at a time, so that a double tap starts one, and reports a failure even after Back. */
 export function useAction(onFailure: (error: unknown) => void = showFailure): Action {
   const [busy, setBusy] = useState(false);
   const isRunning = useRef(false);
-  const isMounted = useIsMounted();
   return {
     busy,
     async run(work) {
@@ -18,8 +17,7 @@ export function useAction(onFailure: (error: unknown) => void = showFailure): Ac
       isRunning.current = true;
       setBusy(true);
       hideToast();
-      // A screen that a listener has moved on to the result must not be followed by an error.
-      await work().catch((error: unknown) => isMounted() && onFailure(error));
+      await work().catch(onFailure);
       isRunning.current = false;
       setBusy(false);
     },

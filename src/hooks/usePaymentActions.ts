@@ -9,7 +9,7 @@ export function useStartPayment(lastPaymentId: string | null): Request<ActionInp
   return useRequest((input: ActionInput<'startPayment'>) => startPayment(input, lastPaymentId));
 }
 
-export function useRecheckPayment({ id }: Payment): Request {
+export function useRecheckPayment(id: string): Request {
   const { t } = useText();
   return useRequest(() => recheckPayment(id), {
     onDone: ({ status }) => status === 'pending' && showToast('info', t('payments.stillWaiting')),

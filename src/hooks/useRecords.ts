@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import type { Records } from '../../domain/records';
 import type { Battery } from '../../domain/records/back-office';
-import type { Account, Rental } from '../../domain/records/rider';
+import type { Account, Payment, PaymentPurpose, Rental } from '../../domain/records/rider';
 import type { HistoryKind } from '../services/history/HistoryStore';
 import type { History } from '../services/history/pages';
 import { historyStore, rememberRecords } from '../services/historyService';
@@ -43,6 +43,19 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null
   const saved = useHistory(kind).value?.items.find((item) => item.id === id);
   const isOpenRental = kind === 'rentals' && openRental && openRental.id === id;
   return { ...record, value: record.value ?? (isOpenRental ? (openRental as Records[Kind]) : saved) };
+}
+
+/** The latest attempt at something owed. While the listeners are cut off, its record still names the one before. */
+export function useLastAttempt(
+  purpose: PaymentPurpose,
+  targetId: string,
+  namedId: string | null | undefined,
+): Payment | undefined {
+  const named = useRecord('payments', namedId).value;
+  const newest = useHistory('payments').value?.items.find(
+    (payment) => payment.purpose === purpose && (payment.swapId ?? payment.rentalId) === targetId,
+  );
+  return !namedId || (named && newest && newest.createdAt > named.createdAt) ? newest : named;
 }
 
 /** A rental's payments or refunds, newest first. */

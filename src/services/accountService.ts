@@ -1,11 +1,13 @@
 import { onAuthStateChanged } from 'firebase/auth';
 import type { Input } from '../../domain/callables';
+import { reasonOf } from '../../domain/reasons';
 import type { PayoutAccount } from '../../domain/riders/payout-account';
 import { auth } from '../firebase/app';
 import { i18n } from '../i18n';
 import { call } from './callService';
 import { observable, type Observable } from './observable';
-import { endSession, riderId } from './sessionService';
+import { accountSource } from './recordService';
+import { endSession, requireRider, riderId } from './sessionService';
 import { withTimeout } from './timeout';
 import { showToast } from './toastService';
 
@@ -44,7 +46,15 @@ export async function changePhone(attempt: Input<'changePhone'>): Promise<void> 
 }
 
 export async function setPayoutAccount(payoutAccount: PayoutAccount): Promise<void> {
-  await call('setPayoutAccount', { payoutAccount });
+  const account = accountSource(requireRider());
+  const readSaved = (): string => JSON.stringify(account.get().value?.payoutAccount ?? null);
+  const before = readSaved();
+  try {
+    await call('setPayoutAccount', { payoutAccount });
+  } catch (error) {
+    // Only the answer may have been lost, while the listener brought the result.
+    if (reasonOf(error) !== 'no_answer' || readSaved() === before) throw error;
+  }
 }
 
 export function leaveDeletedAccount(): void {
@@ -53,6 +63,11 @@ export function leaveDeletedAccount(): void {
 }
 
 export async function deleteAccount(payoutAccount?: PayoutAccount): Promise<void> {
-  await call('deleteAccount', { payoutAccount });
-  leaveDeletedAccount();
+  try {
+    await call('deleteAccount', { payoutAccount });
+    leaveDeletedAccount();
+  } catch (error) {
+    // Whatever has ended the session meanwhile has also said why.
+    if (riderId.get()) throw error;
+  }
 }

@@ -14,6 +14,10 @@ const LINGER_MS = 1000;
 const LIMIT_BYTES = 400_000;
 
 export type LiveSource<Value> = Observable<Live<Value>>;
+export interface WritableSource<Value> extends LiveSource<Value> {
+  /** Takes what the server has said some other way. A source that nobody reads ignores it. */
+  put(value: Value): void;
+}
 type Feed<Value> = (onValue: (value: Value) => void, onUnavailable: () => void) => () => void;
 
 export function documentFeed<Stored>(path: string): Feed<Stored | null> {
@@ -54,7 +58,7 @@ export function saveValue(copy: string, value: unknown): void {
 
 const sources = new Map<string, unknown>();
 
-function createSource<Value>(uid: string, name: string, options: Options<Value>): LiveSource<Value> {
+function createSource<Value>(uid: string, name: string, options: Options<Value>): WritableSource<Value> {
   const { feed, restore, redact, saveAs } = options;
   const copy = saveAs ? riderCopy(uid, saveAs) : name;
   const state = observable<Live<Value>>({ value: undefined, failed: false, isLoading: true });
@@ -81,6 +85,7 @@ function createSource<Value>(uid: string, name: string, options: Options<Value>)
 
   return {
     get: state.get,
+    put: (value) => void started?.then(() => receive(value)),
     subscribe(onChange) {
       const unsubscribe = state.subscribe(onChange);
       readers++;
@@ -96,8 +101,8 @@ function createSource<Value>(uid: string, name: string, options: Options<Value>)
 }
 
 /** One listener for a subject, however many screens read it: the saved copy first, then what the server says. */
-export function liveSource<Value>(uid: string, subject: string, options: Options<Value>): LiveSource<Value> {
+export function liveSource<Value>(uid: string, subject: string, options: Options<Value>): WritableSource<Value> {
   const name = riderCopy(uid, subject);
   if (!sources.has(name)) sources.set(name, createSource(uid, name, options));
-  return sources.get(name) as LiveSource<Value>;
+  return sources.get(name) as WritableSource<Value>;
 }

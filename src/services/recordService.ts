@@ -15,7 +15,15 @@ import { idSchema } from '../../domain/stored';
 import { db } from '../firebase/app';
 import { reconnect } from './connectionService';
 import { askFirestore } from './firestoreRequest';
-import { documentFeed, liveSource, mapFeed, queryFeed, unavailableFeed, type LiveSource } from './live';
+import {
+  documentFeed,
+  liveSource,
+  mapFeed,
+  queryFeed,
+  unavailableFeed,
+  type LiveSource,
+  type WritableSource,
+} from './live';
 
 export type RecordKind = 'rentals' | 'swaps' | 'payments';
 
@@ -37,7 +45,7 @@ export function accountSource(uid: string): LiveSource<Account> {
   });
 }
 
-export function openRentalSource(uid: string): LiveSource<Rental | null> {
+export function openRentalSource(uid: string): WritableSource<Rental | null> {
   const open = ownRecords(uid, 'rentals', where('state', 'in', OPEN_STATES), limit(1));
   return liveSource(uid, 'openRental', {
     feed: mapFeed(queryFeed<Rental>(open), ([rental]) => rental ?? null),
@@ -65,7 +73,7 @@ export function recordSource<Kind extends RecordKind>(
   uid: string,
   kind: Kind,
   id: string,
-): LiveSource<Records[Kind] | null> {
+): WritableSource<Records[Kind] | null> {
   return liveSource(uid, `${kind}/${id}`, {
     // The id may come from a link.
     feed: idSchema.safeParse(id).success ? documentFeed<Records[Kind]>(`${kind}/${id}`) : unavailableFeed,

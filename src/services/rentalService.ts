@@ -19,7 +19,7 @@ export async function confirmPickup({ id }: Rental, code: string): Promise<Renta
 
 /** Resolves to the rental with another bike, or cancelled when there is none. */
 export async function reportBikeMissing({ id, vehicleId }: Rental): Promise<Rental> {
-  return sendRequest('reportBikeMissing', await withPosition({ rentalId: id }), vehicleId);
+  return sendRequest('reportBikeMissing', await withPosition({ rentalId: id, vehicleId }));
 }
 
 export async function returnRental({ id }: Rental, returnPointId: string, code: string): Promise<Rental> {

@@ -61,6 +61,7 @@ test('when the answer to Pay is lost, the app finds out instead of offering Pay 
   await button(page, 'Continue').click();
   await expect.poll(() => deviceStorage(page)).toMatch(/planId\W+lom-city-daily/);
   await restartWithoutBackend(page, '/checkout/rental');
+  await page.route('**/getServerTime', (route) => route.continue());
   await page.route('**/createRental', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Pay 1,250.00 THB').click();
   await sees(page, 'Checking your payment');

@@ -16,6 +16,7 @@ test('a bike that is not there is replaced, and the new plate is announced until
   await launch('pickup/ride');
   await tap('The bike isn’t here');
   await readAndTap('Report it missing');
+  expect(sent('reportBikeMissing')).toMatchObject([{ vehicleId: 'bike' }]);
   sees(/Plate 2ขข 5678/);
   await quit();
   await launch();
@@ -33,6 +34,22 @@ test('Home announces a booking that we cancelled, with its refund, and not one t
   sees(/We cancelled your booking of City One.*on its way: 1,250.00 THB/);
   await happen(() => write('rentals/ride', { cancelReason: 'by_rider' }));
   seesNo(/We cancelled/);
+});
+
+test.each([
+  ['pending', '', 'Checking payment', /^Cancelled|^Rent a/],
+  ['pending', 'rentals/ride', 'Checking payment', /^Cancelled|^Rent a/],
+  ['failed', '', 'Cancelled', /checking/i],
+])('offline past the time to pay, with a %s payment, /%s says %s', async (status, link, shown, hidden) => {
+  addBooking({ state: 'pending_payment' });
+  write('payments/paid', { status });
+  await launch();
+  await quit();
+  jest.setSystemTime(NOW + HOUR);
+  phone.isConnected = false;
+  await launch(link);
+  sees(shown);
+  seesNo(hidden);
 });
 
 test('Home warns as the due time nears', async () => {
@@ -64,6 +81,19 @@ describe('before the return scan', () => {
     await tap('Scan the bike');
     await typeCode('Bike code or plate', '1234');
     expect(sent('returnRental')).toMatchObject([{ code: '1234', returnPointId: 'hub', position: NEAR_SIAM }]);
+  });
+
+  test('a fix that is good enough for no warning is sent, also when it cannot be renewed', async () => {
+    standAt(NEAR_SIAM);
+    serve({ returnRental: { reason: 'wrong_bike' } });
+    await launch('return/ride');
+    standAt(new Promise(() => undefined));
+    await tap('Scan the bike');
+    await wait(60);
+    seesNo(HOLD);
+    await typeCode('Bike code or plate', '1234');
+    await wait(5);
+    expect(sent('returnRental')).toMatchObject([{ position: NEAR_SIAM }]);
   });
 
   test.each([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { write } from './doubles/firestore';
-import { phone, server } from './doubles/world';
+import { events, phone, server } from './doubles/world';
 import { happen, launch, quit, setAppState, setConnected, tap, wait } from './support/app';
 import { addBooking, addRide, addSwap, NEAR_EKKAMAI, NEAR_SIAM, NOW } from './support/records';
 import {
@@ -19,6 +19,7 @@ import {
 } from './support/rider';
 
 const NO_CONNECTION = 'No connection, try again';
+const FINDING_OUT = /finding out whether it went through/;
 const NOT_RUN = { record: null };
 const idsOf = (name) => sent(name).map(({ requestId }) => requestId);
 
@@ -51,6 +52,38 @@ describe('a Pay whose answer is lost', () => {
       seesNo(/connection/i);
     }
     sees('Payment successful');
+  });
+});
+
+describe('a request that has not run', () => {
+  test.each([0, 24, -24])('has failed only once it no longer can, on a clock that is %i hours out', async (hours) => {
+    server.clockAheadMs = hours * 3_600_000;
+    addRide();
+    serve({ returnRental: lost, getRequestOutcome: NOT_RUN });
+    // Neither the start nor the network's return learns the server's time.
+    phone.isConnected = false;
+    await launch('return/ride');
+    await happen(() => events.network.emit({ isConnected: true }));
+    await setConnected(true);
+    await tap('Scan the bike');
+    await holdUp('BIKE');
+    expect(sent('returnRental')[0].notAfter - server.clockAheadMs - Date.now()).toBeCloseTo(20_000, -3);
+    await wait(45);
+    sees(FINDING_OUT);
+    await wait(10);
+    sees(NO_CONNECTION);
+  });
+
+  test.each([
+    ['is refused', () => new Promise((resolve) => setTimeout(resolve, 5000, { reason: 'no_bike' })), 4, /run out/],
+    ['never arrives', lost, 51, NO_CONNECTION],
+  ])('and %s after the rider has left is shown as a toast', async (_, createRental, seconds, message) => {
+    serve({ createRental, getRequestOutcome: NOT_RUN });
+    await book();
+    await tap('Back');
+    await wait(1);
+    await wait(seconds);
+    sees(message);
   });
 });
 
@@ -147,8 +180,33 @@ describe('a swap whose answer is lost', () => {
   test('is shown as done when only a listener brings it', async () => {
     serve({ swapBattery: lost, getRequestOutcome: lost });
     await scan('bat 1');
-    sees(/finding out whether it went through/);
+    sees(FINDING_OUT);
     await happen(addSwap);
+    sees('Battery swapped');
+  });
+
+  test('holds another battery back while it may still arrive, but can itself be scanned again', async () => {
+    serve({ swapBattery: lost, getRequestOutcome: NOT_RUN });
+    await scan('BAT-1');
+    for (const code of ['BAT-1', 'BAT-2']) {
+      await tap('Scan again');
+      await holdUp(code);
+    }
+    serve({ getRequestOutcome: swap });
+    await tap('Check again');
+    sees(/Your earlier scan went through.*BAT-1/);
+    const [id] = idsOf('swapBattery');
+    expect(idsOf('swapBattery')).toEqual([id, id]);
+  });
+
+  test('is still asked about after another try without a signal', async () => {
+    serve({ swapBattery: lost, getRequestOutcome: lost });
+    await scan('BAT-1');
+    await tap('Scan again');
+    await holdUp('BAT-1');
+    sees(FINDING_OUT);
+    serve({ getRequestOutcome: swap });
+    await wait(10);
     sees('Battery swapped');
   });
 

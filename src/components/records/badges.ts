@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
-import type { Payment, RentalState, Swap } from '../../../domain/records/rider';
+import type { Payment, Swap } from '../../../domain/records/rider';
 import type { Tone } from '../../styles/theme';
+import type { ShownRentalState } from '../../types/rentals';
 import type { BadgeProps } from '../Badge';
 
-const TONES: Record<RentalState | Swap['state'] | Payment['status'], Tone> = {
+const TONES: Record<ShownRentalState | Swap['state'] | Payment['status'], Tone> = {
   pending_payment: 'warning',
   pending: 'warning',
+  checking: 'warning',
   paid: 'info',
   refunded: 'info',
   active: 'good',
@@ -17,7 +19,7 @@ const TONES: Record<RentalState | Swap['state'] | Payment['status'], Tone> = {
   cancelled: 'neutral',
 };
 
-export const rentalBadge = (state: RentalState, t: TFunction): BadgeProps => ({
+export const rentalBadge = (state: ShownRentalState, t: TFunction): BadgeProps => ({
   tone: TONES[state],
   label: t(`rental.states.${state}`),
 });

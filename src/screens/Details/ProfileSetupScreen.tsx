@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useIsMounted } from '../../hooks/useAction';
 import { useProfile } from '../../hooks/useRecords';
 import { useUiState } from '../../hooks/useStore';
 import { useSignInMethod } from '../../hooks/useSignInMethod';
@@ -19,7 +20,13 @@ export function ProfileSetupScreen(): ReactNode {
   const preferences = useUiState((state) => state.settings.preferences);
   const user = useProfile().value?.user;
   const phone = useSignInMethod()?.phone ?? user?.phone;
-  const details = useDetailsForm({ ...user, phone }, (filled) => saveProfile({ ...filled, ...preferences }));
+  const isMounted = useIsMounted();
+  const details = useDetailsForm({ ...user, phone }, (filled) =>
+    saveProfile({ ...filled, ...preferences }).catch((error: unknown) => {
+      // This screen goes once a listener brings the saved profile.
+      if (isMounted()) throw error;
+    }),
+  );
   return (
     <Page
       root

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { formatThb } from '../../../domain/money';
-import type { Rental, RentalState } from '../../../domain/records/rider';
+import type { Rental } from '../../../domain/records/rider';
 import { totalThb } from '../../../domain/rentals/terms';
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useText } from '../../i18n/useText';
+import type { ShownRentalState } from '../../types/rentals';
 
 interface Props {
   rental: Rental;
-  state: RentalState;
+  state: ShownRentalState;
   /** The screen already leads to a station. */
   showsStation?: boolean;
 }
@@ -19,6 +20,7 @@ export function NextStep({ rental, state, showsStation }: Props): ReactNode {
   const go = useAppNavigation();
   const { id: rentalId, owedThb } = rental;
 
+  if (state === 'checking') return null;
   if (state === 'pending_payment' || owedThb > 0) {
     const purpose = owedThb > 0 ? 'extra' : 'rental';
     return (

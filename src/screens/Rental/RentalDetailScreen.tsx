@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { RentalState } from '../../../domain/records/rider';
-import { canCancel, stateAt } from '../../../domain/rentals/timing';
+import type { Rental } from '../../../domain/records/rider';
+import { canCancel } from '../../../domain/rentals/timing';
 import { Card } from '../../components/Card';
 import { Outcome } from '../../components/Outcome';
 import { QrCode } from '../../components/QrCode';
@@ -8,8 +8,10 @@ import { ReturnCharges } from '../../components/records/ReturnCharges';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useRecord, useRentalRecords } from '../../hooks/useRecords';
+import { useRentalState } from '../../hooks/useRentalState';
 import { useText } from '../../i18n/useText';
-import type { StackProps } from '../../types/routes';
+import type { StackProps, StackRoutes } from '../../types/routes';
+import type { ShownRentalState } from '../../types/rentals';
 import { Help } from '../shared/Help';
 import { Page, PendingPage } from '../shared/Page';
 import { Refunds } from '../shared/Refunds';
@@ -19,28 +21,24 @@ import { RentalFacts } from './RentalFacts';
 import { RentalPayments, RentalReceipt } from './RentalMoney';
 import { RentalNotice } from './RentalNotice';
 
-const NEWS_IN: Partial<Record<RentalState, string[]>> = {
+const NEWS_IN: Partial<Record<ShownRentalState, string[]>> = {
   paid: ['paid'],
   active: ['pickedUp'],
   returned: ['returned', 'paid'],
 };
 
-export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): ReactNode {
+function RentalDetail({ rental, just }: { rental: Rental } & Pick<StackRoutes['RentalDetail'], 'just'>): ReactNode {
   const { t } = useText();
-  const { rentalId, just } = route.params;
-  const { value: rental, failed } = useRecord('rentals', rentalId);
-  const refunds = useRentalRecords('refunds', rentalId);
+  const refunds = useRentalRecords('refunds', rental.id);
   // The clock ticks by the minute, so it can trail a rental that has just been made.
-  const now = Math.max(useNow(), rental?.createdAt ?? 0);
-  if (!rental) return <PendingPage title={t('rental.title')} failed={failed} />;
-
-  const state = stateAt(rental, now);
+  const now = Math.max(useNow(), rental.createdAt);
+  const state = useRentalState(rental, now);
   return (
     <Page
       key={state}
       title={t('rental.title')}
       trailing={<Help look="icon" reference={rental.pickupCode} />}
-      footer={<NextStep rental={rental} state={state} />}
+      footer={state !== 'checking' && <NextStep rental={rental} state={state} />}
     >
       {just && NEWS_IN[state]?.includes(just) && <Outcome kind="good" title={t(`rental.just.${just}`)} />}
       <RentalNotice rental={rental} now={now} />
@@ -63,8 +61,19 @@ export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): React
       <Refunds refunds={refunds} />
       <RentalFacts rental={rental} state={state} />
       <RentalReceipt rental={rental} />
-      {(state === 'returned' || state === 'cancelled') && <RentalPayments rentalId={rentalId} />}
-      {canCancel({ ...rental, state }, now) && <CancelRentalButton rental={rental} />}
+      {(state === 'returned' || state === 'cancelled') && <RentalPayments rentalId={rental.id} />}
+      {state !== 'checking' && canCancel({ ...rental, state }, now) && <CancelRentalButton rental={rental} />}
     </Page>
+  );
+}
+
+export function RentalDetailScreen({ route }: StackProps<'RentalDetail'>): ReactNode {
+  const { t } = useText();
+  const { rentalId, just } = route.params;
+  const { value: rental, failed } = useRecord('rentals', rentalId);
+  return rental ? (
+    <RentalDetail rental={rental} just={just} />
+  ) : (
+    <PendingPage title={t('rental.title')} failed={failed} />
   );
 }

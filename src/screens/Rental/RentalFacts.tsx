@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PickupPoint } from '../../../domain/records/back-office';
-import type { Rental, RentalState } from '../../../domain/records/rider';
+import type { Rental } from '../../../domain/records/rider';
 import { riddenKm } from '../../../domain/rentals/savings';
 import { swapsLeft } from '../../../domain/rentals/swaps';
 import { isRiding } from '../../../domain/rentals/timing';
@@ -13,9 +13,10 @@ import { StepTracker } from '../../components/StepTracker';
 import { TitleRow } from '../../components/TitleRow';
 import { useCataloguePart } from '../../hooks/useCatalogue';
 import { useText } from '../../i18n/useText';
+import type { ShownRentalState } from '../../types/rentals';
 import { DirectionsButton } from '../shared/DirectionsButton';
 
-const STEP_REACHED: Partial<Record<RentalState, number>> = { paid: 0, active: 1, overdue: 1, returned: 2 };
+const STEP_REACHED: Partial<Record<ShownRentalState, number>> = { paid: 0, active: 1, overdue: 1, returned: 2 };
 
 /** A format 1 rental holds only the point's id. */
 function useReturnPoint({ returnPoint, returnPointId, pickupPoint }: Rental): PickupPoint | undefined {
@@ -24,7 +25,7 @@ function useReturnPoint({ returnPoint, returnPointId, pickupPoint }: Rental): Pi
   return known ?? listed?.find(({ id }) => id === returnPointId);
 }
 
-export function RentalFacts({ rental, state }: { rental: Rental; state: RentalState }): ReactNode {
+export function RentalFacts({ rental, state }: { rental: Rental; state: ShownRentalState }): ReactNode {
   const { t, format } = useText();
   const returnPoint = useReturnPoint(rental);
   const { pickedUpAt, returnedAt } = rental;

@@ -3,16 +3,26 @@ import type { ReactNode } from 'react';
 import { formatThb } from '../../../domain/money';
 import type { Rental } from '../../../domain/records/rider';
 import { returnCharges } from '../../../domain/rentals/charges';
-import { pickupOpensAt, stateAt } from '../../../domain/rentals/timing';
+import { pickupOpensAt } from '../../../domain/rentals/timing';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { Notice, type NoticeProps } from '../../components/Notice';
+import { useRentalState } from '../../hooks/useRentalState';
 import type { Format } from '../../i18n/format';
 import { useText } from '../../i18n/useText';
+import type { ShownRentalState } from '../../types/rentals';
 
 const WARN_BEFORE_DUE_MS = 3 * HOUR_MS;
 
-function noticeFor(rental: Rental, now: number, t: TFunction, format: Format): NoticeProps | null {
-  switch (stateAt(rental, now)) {
+function noticeFor(
+  rental: Rental,
+  state: ShownRentalState,
+  now: number,
+  t: TFunction,
+  format: Format,
+): NoticeProps | null {
+  switch (state) {
+    case 'checking':
+      return { tone: 'warning', icon: 'time-outline', message: t('rental.checking') };
     case 'pending_payment': {
       const time = format.time(rental.paymentDeadline);
       const message = t(rental.vehicleId ? 'payments.payBy' : 'payments.released', { time });
@@ -47,6 +57,6 @@ function noticeFor(rental: Rental, now: number, t: TFunction, format: Format): N
 /** What the rider most needs to know about a rental in its present state, if anything. */
 export function RentalNotice({ rental, now }: { rental: Rental; now: number }): ReactNode {
   const { t, format } = useText();
-  const notice = noticeFor(rental, now, t, format);
+  const notice = noticeFor(rental, useRentalState(rental, now), now, t, format);
   return notice && <Notice {...notice} />;
 }

@@ -41,6 +41,7 @@ function useUsualSteps(): NextSteps {
     station_not_ready: toStations,
     id_in_use: 'help',
     too_many_scans: 'help',
+    too_many_reports: 'help',
   };
 }
 

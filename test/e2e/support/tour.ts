@@ -51,10 +51,10 @@ export async function tour(page, folder, setting) {
   await stop('declined', t('payments.failed'));
   await local.gateway.setNextOutcome('hang');
   await page.route('**/{startPayment,getRequestOutcome}', (route) => route.abort(), { times: 2 });
+  const delayed = page.waitForRequest('**/startPayment');
   await press('payments.retry', { amount: '4,750.00 THB' });
   await stop('signal-lost', t('payments.unsure'));
-  await press('payments.check');
-  await press('payments.retry', { amount: '4,750.00 THB' });
+  await page.request.fetch(await delayed);
   await stop('waiting', t('payments.qrHint'));
   const [rental] = await stored('rentals');
   await local.gateway.finish(rental.paymentId, 'succeed');

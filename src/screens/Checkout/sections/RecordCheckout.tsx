@@ -8,11 +8,13 @@ import { describeSetback } from '../../../components/records/describe';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { useStartPayment } from '../../../hooks/usePaymentActions';
-import { useRecord } from '../../../hooks/useRecords';
+import { useLastAttempt } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
+import { hasPaid } from '../../../services/paymentService';
 import { Page, PendingPage } from '../../shared/Page';
 import { useAmountDue } from '../hooks/useAmountDue';
 import type { AmountDue } from '../purposes';
+import { CheckingPage } from './CheckingPage';
 import { PayPage } from './PayPage';
 import { WaitingPage } from './WaitingPage';
 
@@ -23,7 +25,7 @@ interface Target {
 
 function NextAttempt({ due, last, ...target }: Target & { due: AmountDue; last: Payment | undefined }): ReactNode {
   const { t, format } = useText();
-  const request = useStartPayment(due.paymentId);
+  const request = useStartPayment(last?.id ?? null);
   // A rider who gave an attempt up has not failed.
   const setback = last?.failureReason === 'cancelled' ? undefined : describeSetback(last, t);
   return (
@@ -55,19 +57,20 @@ export function RecordCheckout(target: Target): ReactNode {
   const go = useAppNavigation();
   const now = useNow(1000);
   const { value: due, failed } = useAmountDue(target.purpose, target.targetId);
-  const attempt = useRecord('payments', due?.paymentId);
-  const payment = attempt.value;
+  const payment = useLastAttempt(target.purpose, target.targetId, due?.paymentId);
 
   const showResult = useEffectEvent(() => due?.showResult());
   useEffect(() => void (due?.isPaid && showResult()), [due?.isPaid]);
 
-  if (!due || due.isPaid || (due.paymentId && !payment))
-    return <PendingPage title={t('payments.checkout')} failed={failed || attempt.failed} />;
+  if (!due || due.isPaid) return <PendingPage title={t('payments.checkout')} failed={failed} />;
+  const paymentId = payment?.id ?? due.paymentId;
+  if (paymentId && (!payment || hasPaid(payment)) && !due.hold?.isCancelled)
+    return <CheckingPage paymentId={paymentId} bill={due.bill} />;
   const { hold } = due;
   if (payment?.status === 'pending' && !hold?.isCancelled)
     return <WaitingPage key={payment.id} payment={payment} due={due} now={now} />;
   if (!hold || (!hold.isCancelled && now < hold.deadline))
-    return <NextAttempt key={due.paymentId} {...target} due={due} last={payment} />;
+    return <NextAttempt key={paymentId} {...target} due={due} last={payment} />;
 
   const onward = (
     <ButtonPair>

@@ -30,7 +30,7 @@ function stageOf(payment: Payment, leftMs: number): 'timeUp' | 'qr' | 'page' | '
 export function WaitingPage({ payment, due, now }: { payment: Payment; due: AmountDue; now: number }): ReactNode {
   const { t, format } = useText();
   const openLink = useOpenLink();
-  const recheck = useRecheckPayment(payment);
+  const recheck = useRecheckPayment(payment.id);
   const abandon = useAbandonPayment(payment);
   const saving = useAction(() => showToast('error', t('payments.qrNotSaved')));
   const qr = useRef<QrPicture>(null);

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Rental } from '../../../../domain/records/rider';
 import { swapsLeft } from '../../../../domain/rentals/swaps';
-import { isRiding, stateAt } from '../../../../domain/rentals/timing';
+import { isRiding } from '../../../../domain/rentals/timing';
 import { placeName } from '../../../../domain/stations/station';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -17,6 +18,7 @@ import { Touch } from '../../../components/Touch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { useAccount, useOpenRental, useRecord } from '../../../hooks/useRecords';
+import { useRentalState } from '../../../hooks/useRentalState';
 import { useText } from '../../../i18n/useText';
 import { reconnect } from '../../../services/connectionService';
 import { space } from '../../../styles/theme';
@@ -24,18 +26,12 @@ import { NextStep } from '../../Rental/NextStep';
 import { RentalNotice } from '../../Rental/RentalNotice';
 import { Invitation } from './Invitation';
 
-export function RentalCard(): ReactNode {
+function RentalSummary({ rental }: { rental: Rental }): ReactNode {
   const { t, format } = useText();
   const go = useAppNavigation();
   const now = useNow();
-  const open = useOpenRental();
-  const owed = useRecord('rentals', useAccount().value?.owedRentalId).value;
-  if (open.value === undefined) return <Pending failed={open.failed} onRetry={reconnect} />;
-  const rental = open.value ?? owed;
-  if (!rental) return <Invitation />;
-
   const { id: rentalId, pendingSwapId } = rental;
-  const state = stateAt(rental, now);
+  const state = useRentalState(rental, now);
   const isOnRoad = isRiding(rental);
   return (
     <Card>
@@ -80,6 +76,14 @@ export function RentalCard(): ReactNode {
       <NextStep showsStation rental={rental} state={state} />
     </Card>
   );
+}
+
+export function RentalCard(): ReactNode {
+  const open = useOpenRental();
+  const owed = useRecord('rentals', useAccount().value?.owedRentalId).value;
+  if (open.value === undefined) return <Pending failed={open.failed} onRetry={reconnect} />;
+  const rental = open.value ?? owed;
+  return rental ? <RentalSummary rental={rental} /> : <Invitation />;
 }
 
 const styles = StyleSheet.create({
