@@ -35,7 +35,7 @@ export const modelSchema = z.object({
 export const planSchema = z.object({
   id,
   modelId: id,
-  kind: lenientEnum(['daily', 'weekly', 'monthly']),
+  kind: lenientEnum(['daily', 'weekly', 'monthly'], { รายวัน: 'daily', รายสัปดาห์: 'weekly', รายเดือน: 'monthly' }),
   days: lenientNumber(z.int().min(1).max(366)),
   priceThb: thb.refine((price) => price > 0, 'must be more than 0'),
   depositThb: thb,

@@ -36,9 +36,17 @@ export function lenientText<Schema extends z.ZodType>(text: Schema): z.ZodPrepro
 
 export const lenientId = lenientText(idSchema);
 
-/** One of the lower-case words, in any letter case. */
-export function lenientEnum<const Word extends string>(words: readonly Word[]): z.ZodType<Word> {
-  return z.preprocess((value) => (typeof value === 'string' ? tidyTyped(value).toLowerCase() : value), z.enum(words));
+/** One of the lower-case words, in any letter case, or a translation of one. */
+export function lenientEnum<const Word extends string>(
+  words: readonly Word[],
+  translations: Record<string, NoInfer<Word>> = {},
+): z.ZodType<Word> {
+  const meanings = new Map(Object.entries(translations));
+  return z.preprocess((value) => {
+    if (typeof value !== 'string') return value;
+    const word = tidyTyped(value).toLowerCase();
+    return meanings.get(word) ?? word;
+  }, z.enum(words));
 }
 
 const YES = ['true', 'yes', 'y', '1', 'on', 'active', 'ใช่', 'จริง', 'เปิด', 'ใช้งาน'];

@@ -48,6 +48,12 @@ it.each([
   ['a daily plan', [{}], [250, 250]],
   ['a daily plan of three days', [{ days: 3, priceThb: 600 }], [200, 200]],
   ['a daily plan that is malformed but for its price', [{ includedSwaps: null, kind: 'Daily' }], [250]],
+  ['a daily plan whose kind is in Thai', [{ kind: 'รายวัน' }], [250, 250]],
+  ['a one-day plan with no kind', [{ kind: undefined }], [250]],
+  ['a one-day plan of an unknown kind', [{ kind: 'per day' }], [250]],
+  ['one with no kind and a sound one', [{ kind: undefined, priceThb: 99 }, {}], [250, 250]],
+  ['a 30-day plan with no kind', [{ kind: undefined, days: 30 }], [142.86]],
+  ['a plan with neither kind nor days', [{ kind: undefined, days: undefined }], []],
   ['a daily plan with no price', [{ priceThb: 'ask' }], []],
   ['one with no price and a sound one', [{ priceThb: 'ask' }, {}], [250, 250]],
 ])('sets the late fees of a model with a weekly plan and %s', (_, dailyChanges, fees) => {
