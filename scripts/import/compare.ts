@@ -19,6 +19,8 @@ export interface Comparison {
   unchanged: Row[];
   /** They differ, but belong to a rental in progress. */
   inUse: Change[];
+  /** Their `fields` are the locations and readings that differ, and stay as they are stored. */
+  kept: Change[];
   problems: Problem[];
   /** References to a kind that is imported later. They stop nothing. */
   warnings: Problem[];
@@ -28,6 +30,14 @@ function differences(fields: Fields, stored: Fields): Fields {
   return Object.fromEntries(
     Object.entries(fields).filter(([field, value]) => !isDeepStrictEqual(value, stored[field] ?? null)),
   );
+}
+
+/** Those of `fields` that would replace a stored location or reading. */
+function liveAmong(fields: Fields, { live = [], exclusive = [] }: Kind, stored: Fields): Fields {
+  const hasValue = (field: string): boolean => (stored[field] ?? '') !== '';
+  // A battery on a bike has no station, and does not lack one.
+  const isKnown = (field: string): boolean => (exclusive.includes(field) ? exclusive.some(hasValue) : hasValue(field));
+  return Object.fromEntries(Object.entries(fields).filter(([field]) => live.includes(field) && isKnown(field)));
 }
 
 async function checkReferences(project: Project, kind: Kind, rows: Row[], found: Comparison): Promise<void> {
@@ -65,18 +75,24 @@ function without<Kept extends Row>(rows: Kept[], problems: Problem[]): Kept[] {
 }
 
 /** Holds a file's rows against a project. It writes nothing. */
-export async function compareRows(db: Firestore, kind: Kind, rows: Row[]): Promise<Comparison> {
+export async function compareRows(db: Firestore, kind: Kind, rows: Row[], overwritesLive = false): Promise<Comparison> {
   const project = new Project(db);
   const documents = await project.documents(kind);
   const idsInUse = await project.idsInUse(kind);
-  const found: Comparison = { added: [], changed: [], unchanged: [], inUse: [], problems: [], warnings: [] };
+  const found: Comparison = { added: [], changed: [], unchanged: [], inUse: [], kept: [], problems: [], warnings: [] };
   await checkReferences(project, kind, rows, found);
 
   for (const row of without(rows, found.problems)) {
     const stored = documents.get(row.id);
-    const fields = differences(row.fields, stored?.fields ?? {});
-    if (!stored) found.added.push(row);
-    else if (Object.keys(fields).length === 0) found.unchanged.push(row);
+    if (!stored) {
+      found.added.push(row);
+      continue;
+    }
+    const differing = differences(row.fields, stored.fields);
+    const kept = overwritesLive ? {} : liveAmong(differing, kind, stored.fields);
+    const fields = Object.fromEntries(Object.entries(differing).filter(([field]) => !(field in kept)));
+    if (Object.keys(kept).length > 0) found.kept.push({ ...row, fields: kept, stored });
+    if (Object.keys(fields).length === 0) found.unchanged.push(row);
     else if (idsInUse.has(row.id)) found.inUse.push({ ...row, fields, stored });
     else found.changed.push({ ...row, fields, stored });
   }

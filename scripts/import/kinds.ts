@@ -27,6 +27,8 @@ export interface Kind {
   exclusive?: string[];
   /** The kind that each of these fields holds an id of. */
   references?: Record<string, Kind>;
+  /** Locations and readings. They change with use, so what is stored is taken to be newer than a file. */
+  live?: string[];
   /** The field whose age `updatedAt` tells. */
   reading?: string;
   maxDocuments?: number;
@@ -60,6 +62,7 @@ export const stations: Kind = {
   nouns: /station|cabinet|branch|site|store|place|stop|location(?=.)|สถานี|สถานที่|สาขา|ตู้/,
   makeId: idFromPlace,
   unique: ['qrCode'],
+  live: ['chargedAvailable'],
   reading: 'chargedAvailable',
 };
 
@@ -106,7 +109,7 @@ const plans: Kind = {
   fields: {
     id: code,
     modelId: code,
-    kind: word({ รายวัน: 'daily', รายสัปดาห์: 'weekly', รายเดือน: 'monthly' }),
+    kind: word(),
     days: amount,
     priceThb: money,
     depositThb: money,
@@ -138,6 +141,7 @@ export const batteries: Kind = {
   get references() {
     return { stationId: stations, vehicleId: vehicles };
   },
+  live: ['chargePct', 'estRangeKm', 'stationId', 'vehicleId'],
   reading: 'chargePct',
 };
 
@@ -160,6 +164,7 @@ export const vehicles: Kind = {
   defaults: { status: 'available' },
   unique: ['plate', 'qrCode', 'batteryId'],
   references: { modelId: models, pickupPointId: pickupPoints, batteryId: batteries },
+  live: ['pickupPointId', 'status', 'batteryId', 'odometerKm'],
 };
 
 const factors: Kind = {

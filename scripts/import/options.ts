@@ -12,6 +12,7 @@ FILE: CSV, TSV, .xlsx, JSON, JSON Lines, GeoJSON or a GTFS stops.txt. There are 
   --project ID           Write to this Firebase project. Without it, the file is only checked.
   --dry-run              Compare with the project, and write nothing.
   --skip-bad             Write the good rows even though some are bad.
+  --overwrite-live       Also replace stored stock, charge, odometers, bikes' statuses and where bikes and batteries are.
   --column FIELD=HEADER  Say which column holds a field, or with no header that none does. It can be repeated.
   --json                 Print the good rows as JSON Lines.`;
 
@@ -22,6 +23,7 @@ export interface Options {
   projectId: string | undefined;
   isDryRun: boolean;
   skipsBadRows: boolean;
+  overwritesLive: boolean;
   printsJson: boolean;
 }
 
@@ -29,6 +31,7 @@ const FLAGS = {
   project: { type: 'string' },
   'dry-run': { type: 'boolean', default: false },
   'skip-bad': { type: 'boolean', default: false },
+  'overwrite-live': { type: 'boolean', default: false },
   column: { type: 'string', multiple: true },
   json: { type: 'boolean', default: false },
 } as const;
@@ -59,6 +62,7 @@ export function readOptions(args: string[]): Options {
       projectId: values.project,
       isDryRun: values['dry-run'],
       skipsBadRows: values['skip-bad'],
+      overwritesLive: values['overwrite-live'],
       printsJson: values.json,
     };
   } catch (error) {

@@ -5,6 +5,7 @@ import type { Reading } from './read';
 import type { Row } from './rows';
 
 const MAX_LISTED = 20;
+const KEPT_TITLE = 'Rows that keep their stored location or readings (--overwrite-live replaces them)';
 
 export function describeProblems(problems: Problem[], { headers }: Reading): string[] {
   return [...problems]
@@ -44,15 +45,23 @@ function describeChange({ id, fields, stored }: Change): string {
   return `${id}: ${changes.join(', ')}`;
 }
 
+function describeKept({ id, fields, stored }: Change): string {
+  const values = Object.keys(fields).map(
+    (field) => `${field} ${quote(stored.fields[field])} (not ${quote(fields[field])})`,
+  );
+  return `${id}: ${values.join(', ')}`;
+}
+
 function section<Item>(title: string, items: Item[], describe: (item: Item) => string): string[] {
   return [`${title}: ${items.length}`, ...shorten(items, describe).map((line) => `  ${line}`)];
 }
 
-export function describeComparison({ added, changed, unchanged, inUse }: Comparison): string[] {
+export function describeComparison({ added, changed, unchanged, inUse, kept }: Comparison): string[] {
   return [
     ...section('New', added, describeRow),
     ...section('Changed', changed, describeChange),
     `Unchanged: ${unchanged.length}`,
     ...(inUse.length > 0 ? section('Left alone, since a rental has them', inUse, describeChange) : []),
+    ...(kept.length > 0 ? section(KEPT_TITLE, kept, describeKept) : []),
   ];
 }

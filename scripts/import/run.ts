@@ -11,7 +11,7 @@ export async function runImport(
   db: Firestore | undefined,
   say: (line: string) => void,
 ): Promise<boolean> {
-  const { kind, path, choices, isDryRun, skipsBadRows, printsJson } = options;
+  const { kind, path, choices, isDryRun, skipsBadRows, overwritesLive, printsJson } = options;
   const sayAll = (lines: string[]): void => lines.forEach((line) => say(line));
 
   say(`Reading ${kind.name}…`);
@@ -19,7 +19,7 @@ export async function runImport(
   sayAll(describeReading(reading));
 
   if (db) say(`Comparing with the project${process.env.FIRESTORE_EMULATOR_HOST ? ' on the emulator' : ''}…`);
-  const comparison = db && (await compareRows(db, kind, reading.rows));
+  const comparison = db && (await compareRows(db, kind, reading.rows, overwritesLive));
   if (comparison) sayAll([...describeComparison(comparison), ...describeProblems(comparison.warnings, reading)]);
 
   const problems = reading.problems.concat(comparison?.problems ?? []);

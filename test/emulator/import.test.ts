@@ -46,6 +46,32 @@ it('the templates make a catalogue that a rider can rent from and swap at, and a
   expect(swap).toMatchObject({ state: 'completed', oldPct: 100, newPct: 95 });
 });
 
+it('the same files undo nothing that has happened since, unless told to', async () => {
+  for (const { name } of KINDS) await load(name, template(name));
+  await world.db.doc('pickupPoints/fah-other').set(await world.read('pickupPoints/fah-asok'));
+  const booking = await rider.book('fah-city-daily', { pickupPointId: 'fah-asok', totalThb: 1250 });
+  await rider.pickUp(booking, booking.plate);
+  await world.edit('batteries/b-0001', { chargePct: 10, estRangeKm: 8 });
+  await world.edit('vehicles/v-0001', { odometerKm: 1260, status: 'maintenance' });
+  await rider.swap('bkk-001', 'BAT-9H3T6L', 'ST-7K2M9Q');
+  await rider.giveBack(booking, { code: booking.plate, returnPointId: 'fah-other' });
+  const before = await versions('stations', 'batteries', 'vehicles');
+
+  for (const [kind, count] of Object.entries({ stations: 1, batteries: 2, vehicles: 1 }))
+    expect((await load(kind, template(kind))).report).toContain(`(--overwrite-live replaces them): ${count}\n`);
+  expect(await versions('stations', 'batteries', 'vehicles')).toEqual(before);
+
+  await load('batteries', template('batteries'), '--overwrite-live');
+  expect(await world.read('batteries/b-0001')).toMatchObject({ chargePct: 100, stationId: null, vehicleId: 'v-0001' });
+});
+
+it('fills in a location that is lacking and makes other changes, while it keeps a reading of 0', async () => {
+  await world.edit('batteries/BAT-HUB-1', { stationId: null, chargePct: 0 });
+  const { report } = await load('batteries', file('id,serial,charge,station', 'BAT-HUB-1,NEW1,90,bare'));
+  expect(report).toContain('BAT-HUB-1: chargePct 0 (not 90)');
+  expect(await world.read('batteries/BAT-HUB-1')).toMatchObject({ serial: 'NEW1', chargePct: 0, stationId: 'bare' });
+});
+
 it('the command writes to the project that it is given', async () => {
   const args = ['scripts/import/index.ts', 'brands', template('brands'), '--project', world.db.projectId];
   const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', ...args]);
@@ -61,10 +87,12 @@ it('writes only what differs, and dates a station’s stock only when the stock 
     `bare,${bare.name},${bare.lat},${bare.lng},,6`,
   );
 
-  expect((await load('stations', path, '--dry-run')).report).toContain('  bare: chargedAvailable 0 → 6');
+  expect((await load('stations', path, '--dry-run', '--overwrite-live')).report).toContain(
+    '  bare: chargedAvailable 0 → 6',
+  );
   expect(await world.read('stations/bare')).toEqual(bare);
 
-  await load('stations', path);
+  await load('stations', path, '--overwrite-live');
   expect(await world.read('stations/hub')).toEqual({ ...hub, name: 'Renamed' });
   expect((await world.read('stations/bare')).updatedAt).toBeGreaterThan(bare.updatedAt);
 });
@@ -101,8 +129,16 @@ it('leaves alone the bikes and batteries of a ride, a booking and a swap that wa
 
   const bikes = [ride.vehicleId, booking.vehicleId];
   const serials = [...bikes.map((id) => `BAT-${id}`), 'BAT-HUB-1'];
-  const fleet = await load('vehicles', file(BIKE_COLUMNS, ...bikes.map((id) => bikeRow(id, 'maintenance'))));
-  const cells = await load('batteries', file('id,serial,charge,station', ...serials.map((id) => `${id},${id},5,bare`)));
+  const fleet = await load(
+    'vehicles',
+    file(BIKE_COLUMNS, ...bikes.map((id) => bikeRow(id, 'maintenance'))),
+    '--overwrite-live',
+  );
+  const cells = await load(
+    'batteries',
+    file('id,serial,charge,station', ...serials.map((id) => `${id},${id},5,bare`)),
+    '--overwrite-live',
+  );
   expect(fleet.report).toContain('Left alone, since a rental has them: 2');
   expect(cells.report).toContain('Left alone, since a rental has them: 3');
   expect(await versions('vehicles', 'batteries', 'rentals')).toEqual(before);
@@ -111,7 +147,7 @@ it('leaves alone the bikes and batteries of a ride, a booking and a swap that wa
 it('does not write over a bike that is booked while the import runs', async () => {
   await world.keepOneBike();
   const { rows } = await readRows(vehicles, file(BIKE_COLUMNS, bikeRow('1001', 'maintenance')));
-  const comparison = await compareRows(world.db, vehicles, rows);
+  const comparison = await compareRows(world.db, vehicles, rows, true);
   await rider.book();
   expect(await writeRows(world.db, vehicles, comparison, () => undefined)).toMatchObject([{ row: 2 }]);
   expect(await world.read('vehicles/1001')).toMatchObject({ status: 'reserved' });
