@@ -60,6 +60,30 @@ describe('a payment made just in time, whose webhook is lost', () => {
     expect(await world.statuses('swaps')).toEqual(['completed']);
   });
 
+  /** Ends just past the deadline, before the sweep would next have asked about the attempt that was given up. */
+  async function payGivenUpAttempt({ id, purpose, rentalId, swapId, amountThb, expiresAt }) {
+    await rider.send('abandonPayment', { paymentId: id });
+    await world.gateway.setNextOutcome('decline');
+    await rider.pay(purpose, swapId ?? rentalId, amountThb);
+    await world.sweepAfter(expiresAt - MINUTE_MS - world.now);
+    await payUnannounced(id, 0.5);
+    await world.sweepAfter(MINUTE_MS);
+  }
+
+  it('keeps its booking though the rider had given it up for another attempt', async () => {
+    const { paymentId } = await world.bookWith('hang', rider);
+    await payGivenUpAttempt((await world.all('payments'))[0]);
+    expect(await world.all('rentals')).toMatchObject([{ state: 'paid', paymentId }]);
+  });
+
+  it('completes its swap though the rider had given it up for another attempt', async () => {
+    await world.startPayingForSwaps(rider);
+    const swap = await rider.swap('hub', 'BAT-HUB-1');
+    await world.gateway.setNextOutcome('hang');
+    await payGivenUpAttempt(await rider.pay('swap_fee', swap.id, 45));
+    expect(await world.statuses('swaps')).toEqual(['completed']);
+  });
+
   it('clears its debt, which is then not charged again', async () => {
     const rental = await rider.startRiding();
     world.now += 6 * DAY_MS;

@@ -47,15 +47,36 @@ export async function attemptInFlight(unit: UnitOfWork, paymentId: string | null
 
 /** Ends a transaction that is about to expire something. `transactWithDeadlines` asks, and runs it again. */
 export class GatewayNotAsked extends Error {
-  constructor(readonly payment: Payment) {
-    super(`The gateway has not been asked about payments/${payment.id} since its deadline.`);
+  constructor(readonly payments: Payment[]) {
+    super('The gateway has not been asked about every attempt since the deadline.');
   }
 }
 
-/** The rider may have paid in the last minute, with the webhook lost, so nothing expires before the gateway is asked. */
-export async function requireAskedSince(unit: UnitOfWork, paymentId: string | null, deadline: number): Promise<void> {
-  const payment = await unit.get('payments', paymentId);
-  if (payment?.checkAt && (payment.askedAt ?? 0) < deadline) throw new GatewayNotAsked(payment);
+/** The rider's payments that the gateway may yet turn out to have taken. */
+export function watchedPayments(unit: UnitOfWork, uid: string): Promise<Payment[]> {
+  return unit.find('payments', (all) => all.where('userId', '==', uid).where('checkAt', '>', new Date(0)));
+}
+
+function isSameBill(a: Payment, b: Payment): boolean {
+  return a.purpose === b.purpose && a.rentalId === b.rentalId && a.swapId === b.swapId;
+}
+
+/**
+ * The rider may have paid in the last minute, even with a QR that they had given up, and the webhook may be lost. So
+ * nothing expires before the gateway is asked about each attempt at it that is still watched.
+ */
+export async function requireAskedSince(
+  unit: UnitOfWork,
+  lastPaymentId: string | null,
+  deadline: number,
+): Promise<void> {
+  const last = await unit.get('payments', lastPaymentId);
+  if (!last) return;
+  const unasked = (await watchedPayments(unit, last.userId))
+    .filter((payment) => isSameBill(payment, last) && (payment.askedAt ?? 0) < deadline)
+    // The latest goes last, since its failure frees the bike or the battery.
+    .sort((a, b) => a.attempt - b.attempt);
+  if (unasked.length > 0) throw new GatewayNotAsked(unasked);
 }
 
 /** The gateway may still take the money. The sweep keeps asking, and a late success is never lost. */

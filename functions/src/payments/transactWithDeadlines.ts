@@ -1,7 +1,8 @@
 import type { Context } from '../context';
 import { transact, type UnitOfWork } from '../store/UnitOfWork';
 import { GatewayNotAsked } from './attempts';
-import { recheck } from './charge';
+import { askStatus } from './charge';
+import { settle } from './settle';
 
 /**
  * `transact`, for work that applies deadlines. The gateway cannot be called inside a transaction, so when the work
@@ -15,8 +16,12 @@ export async function transactWithDeadlines<Result>(
     return await transact(context, body);
   } catch (error) {
     if (!(error instanceof GatewayNotAsked)) throw error;
+    // All at once, so that a gateway that hangs costs one time-out.
+    const answers = await Promise.all(
+      error.payments.map(async (payment) => ({ id: payment.id, answer: await askStatus(context, payment) })),
+    );
     // This notes the asking even when no answer comes, so each payment stops the work once.
-    await recheck(context, error.payment);
+    for (const { id, answer } of answers) await settle(context, id, answer);
     return transactWithDeadlines(context, body);
   }
 }
