@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { planSchema } from './back-office';
-import { lenientText, timeSchema as time } from './lenient';
+import { lenientEnum, lenientText, timeSchema as time } from './lenient';
 
 // What the server writes about a rider. A field that is added needs a default, so that older records still open.
 
 export const PAYMENT_METHODS = ['promptpay', 'card'] as const;
 export const PAYMENT_PURPOSES = ['rental', 'extra', 'swap_fee'] as const;
 export const UNFINISHED_REFUND_STATUSES = ['held', 'pending', 'needs_account', 'payout_due'] as const;
+export const RETURN_CHECKS = ['confirmed', 'unconfirmed', 'disputed'] as const;
 const FAILURE_REASONS = ['declined', 'insufficient_funds', 'expired', 'cancelled'] as const;
 const CANCEL_REASONS = ['by_rider', 'unpaid', 'replaced', 'no_show', 'no_bike', 'account_deleted'] as const;
 /** Why money that arrived bought nothing. */
@@ -70,7 +71,7 @@ export const rentalSchema = termsSchema.extend({
   returnedAt: timeOrNull,
   cancelledAt: timeOrNull,
   /** The back office settles an unconfirmed return here. A word that is none of these holds it, as a dispute does. */
-  returnCheck: z.enum(['confirmed', 'unconfirmed', 'disputed']).nullable().default(null).catch('disputed'),
+  returnCheck: lenientEnum(RETURN_CHECKS).nullable().default(null).catch('disputed'),
   /** When the bike and the deposit are released, unless it is disputed. Null once they are. */
   returnHeldUntil: timeOrNull,
   odoStartKm: numberOrNull,
@@ -88,7 +89,7 @@ export const rentalSchema = termsSchema.extend({
   cancelReason: z.enum(CANCEL_REASONS).nullable().default(null),
   reviewFlags: z.array(text).catch([]),
   co2Pending: flag,
-  /** Its document in `people`. */
+  /** Its document in `people`, only while it is open or owing. */
   personId: textOrNull,
 });
 

@@ -18,6 +18,8 @@ it('gives one person one rental and one debt whatever their accounts, and forget
   await rider.pay('extra', rental.id, 250);
   expect(await world.all('people')).toEqual([]);
   await second.giveBack(await second.startRiding());
+  await second.send('cancelRental', { rentalId: (await second.book()).id });
+  expect((await world.all('rentals')).map(({ personId }) => personId)).toEqual([null, null, null]);
   expect(await world.all('people')).toEqual([]);
 });
 
@@ -30,12 +32,15 @@ it('keeps a debt past a deleted account, without the ID number, until the back o
     SAME_ID.idNumber,
   );
 
+  await world.sweepAfter(0);
+  expect(await world.all('rentals')).toMatchObject([{ personId: rental.personId }]);
   const second = await secondAccount();
   await expect(second.book()).rejects.toThrow('id_in_use');
   const { docs } = await world.db.collection('people').where('refusedUserId', '==', 'second').get();
   await docs[0].ref.delete();
-  await world.sweepAfter(0);
   expect((await second.book()).state).toBe('paid');
+  await world.sweepAfter(DAY_MS);
+  expect(await world.read(`rentals/${rental.id}`)).toMatchObject({ personId: null });
 });
 
 it('goes by the ID number at pickup, when it has changed since booking', async () => {
@@ -66,10 +71,10 @@ it('allows only the earliest start for 30 days after a person cancels two bookin
 
 it('also counts a long hold that ends in a no-show, or in reporting the last bike missing', async () => {
   await world.keepOneBike();
-  const bookAhead = () => rider.book(undefined, { startAt: world.now + 7 * DAY_MS });
+  const bookAhead = (who = rider) => who.book(undefined, { startAt: world.now + 7 * DAY_MS });
   world.now = (await bookAhead()).dueAt;
   const { id, startAt } = await bookAhead();
   world.now = startAt;
   await rider.send('reportBikeMissing', { rentalId: id });
-  await expect(bookAhead()).rejects.toThrow('earliest_start_only');
+  for (const who of [rider, await secondAccount()]) await expect(bookAhead(who)).rejects.toThrow('earliest_start_only');
 });

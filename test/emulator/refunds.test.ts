@@ -14,6 +14,15 @@ async function rideAndReturn(refunds = 'succeed') {
   return `refund-${(await rider.giveBack(await rider.startRiding())).paymentId}`;
 }
 
+/** Leaves a whole payment of 1,250 THB due to the bank account, and resolves to the payout's id. */
+async function duePayout() {
+  await world.gateway.configure({ refunds: 'cards only' });
+  await rider.send('setPayoutAccount', { payoutAccount: BANK });
+  const { paymentId } = await rider.send('cancelRental', { rentalId: (await rider.book()).id });
+  await world.sweepAfter(0);
+  return `refund-${paymentId}`;
+}
+
 async function mark(id, status) {
   await world.edit(`payouts/${id}`, { status });
   await world.sweepAfter(MINUTE_MS);
@@ -107,7 +116,7 @@ describe('a payout', () => {
     expect(await world.all('payouts')).toMatchObject([{ status: 'due', amountThb: 1000, destination: PROMPTPAY }]);
 
     await world.gateway.configure({ refunds: 'succeed' });
-    for (const status of ['paid', 'paid', 'bounced']) await mark(id, status);
+    for (const status of ['paid', 'paid']) await mark(id, status);
     expect(await world.all('payouts')).toMatchObject([{ status: 'closed', destination: null }]);
     expect(await world.all('payments')).toMatchObject([{ refundedThb: 1000 }]);
     expect(await world.statuses('refunds')).toEqual(['succeeded']);
@@ -133,6 +142,70 @@ describe('a payout', () => {
     await mark(id, 'paid');
     expect(await world.all('payments')).toMatchObject([{ refundedThb: 1000 }]);
     expect(await world.netThb()).toBe(650);
+  });
+
+  it('is owed again when it bounces after it was booked as paid', async () => {
+    const id = await duePayout();
+    await mark(id, 'paid');
+    expect(await world.statuses('payments')).toEqual(['refunded']);
+    for (const status of ['bounced', 'bounced']) await mark(id, status);
+    expect(await world.all('payouts')).toMatchObject([{ status: 'needs_account', reviewFlag: null }]);
+    expect(await world.statuses('refunds')).toEqual(['needs_account']);
+    expect(await world.all('payments')).toMatchObject([{ status: 'succeeded', refundedThb: 0 }]);
+    expect(await world.read('accounts/first')).toMatchObject({ payoutDueThb: 1250, payoutAccount: null });
+
+    await rider.send('setPayoutAccount', { payoutAccount: PROMPTPAY });
+    await mark(id, 'paid');
+    expect(await world.all('payments')).toMatchObject([{ status: 'refunded', refundedThb: 1250 }]);
+  });
+
+  it.each(['due', 'paid'])(
+    'that bounces keeps an account corrected while it was %s, until that bounces too',
+    async (status) => {
+      const id = await duePayout();
+      await mark(id, status);
+      await rider.send('setPayoutAccount', { payoutAccount: PROMPTPAY });
+      await mark(id, 'bounced');
+      expect(await world.all('payouts')).toMatchObject([{ status: 'due', destination: PROMPTPAY }]);
+      await rider.send('setPayoutAccount', { payoutAccount: PROMPTPAY });
+      await mark(id, 'bounced');
+      expect([await world.statuses('payouts'), await world.all('payoutAccounts')]).toEqual([['needs_account'], []]);
+    },
+  );
+
+  it('follows a mark however it is typed, and logs one that cannot be read', async () => {
+    const id = await duePayout();
+    for (const [typed, status] of Object.entries({
+      Due: 'due',
+      sent: 'sent',
+      'Paid ': 'closed',
+      BOUNCED: 'needs_account',
+    })) {
+      await mark(id, typed);
+      expect(await world.statuses('payouts')).toEqual([status]);
+    }
+    expect(console.warn.mock.calls).toEqual([[expect.stringContaining(`payouts/${id}: malformed status`)]]);
+  });
+
+  it.each(['due', 'paid'])(
+    'of a deleted rider that was %s and bounces is flagged until staff pay it',
+    async (status) => {
+      const id = await duePayout();
+      await rider.send('deleteAccount');
+      for (const next of [status, 'bounced']) await mark(id, next);
+      expect(await world.all('payouts')).toMatchObject([{ status: 'needs_account', reviewFlag: 'deleted_account' }]);
+      await mark(id, 'paid');
+      expect(await world.all('payouts')).toMatchObject([{ status: 'closed', reviewFlag: null }]);
+    },
+  );
+
+  it('is provided for when the deletion itself finds a no-show', async () => {
+    await world.gateway.configure({ refunds: 'cards only' });
+    world.now = (await rider.book()).dueAt + 1000;
+    await expect(rider.send('deleteAccount')).rejects.toThrow('payout_account_needed');
+    await rider.send('deleteAccount', { payoutAccount: BANK });
+    await world.sweepAfter(0);
+    expect(await world.all('payouts')).toMatchObject([{ status: 'due', amountThb: 1000, destination: BANK }]);
   });
 
   it('reaches a deleted rider, who is asked for an account first, and that is kept only until it is paid', async () => {

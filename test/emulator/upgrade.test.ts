@@ -53,6 +53,13 @@ it('turns an old refund that the gateway kept refusing into a payout', async () 
   expect(await world.read('accounts/refunding')).toMatchObject({ payoutDueThb: 1000 });
 });
 
+it('flags the payout of a rider who was deleted before anyone was asked for an account', async () => {
+  await world.edit('accounts/refunding', { deleted: true });
+  await world.gateway.configure({ refunds: 'cards only' });
+  await world.sweepAfter(MINUTE_MS);
+  expect(await world.all('payouts')).toMatchObject([{ status: 'needs_account', reviewFlag: 'deleted_account' }]);
+});
+
 it('counts an old payment as the first attempt', async () => {
   const { id, paymentId } = await find('rentals', 'paying', 'pending_payment');
   await rider('paying').send('abandonPayment', { paymentId });

@@ -18,7 +18,8 @@ function listedFields(collection, mark) {
 }
 
 function wordsOf(schema) {
-  if (schema.def.innerType) return wordsOf(schema.def.innerType);
+  const wrapped = schema.def.innerType ?? schema.def.out;
+  if (wrapped) return wordsOf(wrapped);
   return schema.def.type === 'enum' ? schema.options : [];
 }
 

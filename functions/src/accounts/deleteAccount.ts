@@ -24,11 +24,13 @@ export async function deleteAccount(call: Call, { payoutAccount }: Input<'delete
   await transactWithDeadlines(call, async (unit) => {
     const [account, user] = await Promise.all([accountOf(unit, uid), unit.get('users', uid)]);
     if (account.deleted) return;
+    // Read first: a deadline can end it on the next line, and leave a refund.
+    const lastRental = await unit.get('rentals', account.openRentalId);
     const booking = await openRentalOf(unit, account);
     if (isRiding(booking)) throw new Refusal('still_riding');
     if (booking) await cancelBooking(unit, booking, 'account_deleted');
     if (payoutAccount) await savePayoutAccount(unit, account, payoutAccount);
-    await keepPayoutAccountUntilPaid(unit, uid, booking);
+    await keepPayoutAccountUntilPaid(unit, uid, lastRental);
 
     const debt = await unit.get('rentals', account.owedRentalId);
     if (debt) {

@@ -44,12 +44,20 @@ export async function addToPerson(unit: UnitOfWork, rental: Rental, personId: st
   unit.update('rentals', rental, { personId });
 }
 
+/** The rental forgets its person too, or else a deleted account's history could be joined to the ID number again. */
 export async function removeFromPerson(unit: UnitOfWork, rental: Rental): Promise<void> {
   const person = await unit.get('people', rental.personId);
+  unit.update('rentals', rental, { personId: null });
   if (!person) return;
   const rentalIds = person.rentalIds.filter((id) => id !== rental.id);
   if (rentalIds.length > 0) unit.update('people', person, { rentalIds });
   else unit.delete('people', person);
+}
+
+/** The back office clears a deleted account's debt by deleting the person's record. */
+export async function forgetPersonIfCleared(unit: UnitOfWork, rental: Rental): Promise<void> {
+  const person = await unit.get('people', rental.personId);
+  if (!person?.rentalIds.includes(rental.id)) unit.update('rentals', rental, { personId: null });
 }
 
 /** A rental of format 1 has no person. It gets one without question, since it has already been sold. */

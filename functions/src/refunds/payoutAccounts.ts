@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Input } from '../../../domain/callables';
 import { Refusal } from '../../../domain/reasons';
 import { UNFINISHED_REFUND_STATUSES, type Account, type Payment, type Rental } from '../../../domain/records/rider';
@@ -6,6 +7,7 @@ import { HOUR_MS } from '../../../domain/time';
 import { callerAccount } from '../accounts/account';
 import { requireLiveSession } from '../accounts/authUsers';
 import type { Call } from '../context';
+import { watchedPayments } from '../payments/attempts';
 import type { Collections, Payout } from '../store/collections';
 import { transact, type UnitOfWork } from '../store/UnitOfWork';
 import { addressPayout } from './payouts';
@@ -14,7 +16,10 @@ import { refundOf } from './refund';
 const UNPAID: Payout['status'][] = ['needs_account', 'due'];
 
 export async function savePayoutAccount(unit: UnitOfWork, account: Account, destination: PayoutAccount): Promise<void> {
-  unit.put('payoutAccounts', { id: account.id, destination, checkAt: null });
+  const saved = await unit.get('payoutAccounts', account.id);
+  const version =
+    saved && isDeepStrictEqual(saved.destination, destination) ? saved.version : unit.newId('payoutAccounts');
+  unit.put('payoutAccounts', { id: account.id, destination, version, checkAt: null });
   unit.update('accounts', account, {
     payoutAccount: { kind: destination.kind, lastDigits: destination.number.slice(-4) },
   });
@@ -44,11 +49,6 @@ async function hasUnfinishedRefund(unit: UnitOfWork, uid: string): Promise<boole
   return refunds.length > 0;
 }
 
-/** The payments that the gateway may yet turn out to have taken. */
-function unsettledPayments(unit: UnitOfWork, uid: string): Promise<Payment[]> {
-  return unit.find('payments', (all) => all.where('userId', '==', uid).where('checkAt', '>', new Date(0)));
-}
-
 function wasDeclined({ failureReason }: Payment): boolean {
   return failureReason === 'declined' || failureReason === 'insufficient_funds';
 }
@@ -56,7 +56,7 @@ function wasDeclined({ failureReason }: Payment): boolean {
 /** For a deleted rider: erases their payout account, or looks again later while money may still be due. */
 export async function eraseOrKeep(unit: UnitOfWork, saved: Collections['payoutAccounts']): Promise<void> {
   // Payments first: one that settles between the two queries has its refund by the second.
-  const mayBeDue = (await unsettledPayments(unit, saved.id)).length > 0 || (await hasUnfinishedRefund(unit, saved.id));
+  const mayBeDue = (await watchedPayments(unit, saved.id)).length > 0 || (await hasUnfinishedRefund(unit, saved.id));
   if (mayBeDue) unit.update('payoutAccounts', saved, { checkAt: unit.now + HOUR_MS });
   else unit.delete('payoutAccounts', saved);
 }
@@ -70,7 +70,7 @@ export async function keepPayoutAccountUntilPaid(
   const saved = await unit.get('payoutAccounts', uid);
   // The sweep takes it from here, with `eraseOrKeep`.
   if (saved) return unit.update('payoutAccounts', saved, { checkAt: unit.now });
-  const mayHavePaid = !(await unsettledPayments(unit, uid)).every(wasDeclined);
+  const mayHavePaid = !(await watchedPayments(unit, uid)).every(wasDeclined);
   const newRefund = await refundOf(unit, cancelled?.paymentId ?? null);
   if (mayHavePaid || newRefund || (await hasUnfinishedRefund(unit, uid))) throw new Refusal('payout_account_needed');
 }

@@ -29,7 +29,7 @@ export function createRefund(unit: UnitOfWork, payment: Payment, amountThb: numb
   });
 }
 
-/** Books money that has reached the rider, by the gateway or by a payout. */
+/** Books money that has reached the rider, by the gateway or by a payout. A negative amount has come back. */
 export async function bookRefunded(unit: UnitOfWork, refund: Refund, amountThb: number): Promise<void> {
   const payment = await unit.getOrThrow('payments', refund.paymentId);
   const refundedThb = sumThb(payment.refundedThb, amountThb);

@@ -34,6 +34,7 @@ export async function cancelBooking(unit: UnitOfWork, rental: Rental, cause: Can
   const cancelReason = isPaid && !(await usableBike(unit, rental)) ? 'no_bike' : cause;
   const refundThb = cancellationRefundThb(rental, cancelReason, unit.now);
   const refundReason = isPriceKept(rental, cancelReason, unit.now) ? 'deposit' : 'cancelled';
+  if (isPaid && cancelReason !== 'no_bike') await countIfLongHold(unit, rental);
   const [account] = await Promise.all([
     accountOf(unit, rental.userId),
     refundRental(unit, rental, refundThb, refundReason),
@@ -41,7 +42,6 @@ export async function cancelBooking(unit: UnitOfWork, rental: Rental, cause: Can
     releaseBike(unit, rental),
     removeFromPerson(unit, rental),
   ]);
-  if (isPaid && cancelReason !== 'no_bike') await countIfLongHold(unit, rental);
   unit.update('rentals', rental, { state: 'cancelled', cancelReason, cancelledAt: unit.now });
   if (account.openRentalId === rental.id) unit.update('accounts', account, { openRentalId: null });
 }

@@ -6,12 +6,15 @@ import type { Account, Rental } from '../../../domain/records/rider';
 import { isRiding, pickupOpensAt } from '../../../domain/rentals/timing';
 import { addToPerson, personIdOf, removeFromPerson, requireNothingOpen } from '../accounts/people';
 import { requireLicence } from '../accounts/requireLicence';
-import { checkLimits, refuseWrongScan, trySpend } from '../store/limits';
+import { checkLimits, personalLimits, refuseWrongScan, spendOrRefuse } from '../store/limits';
 import type { UnitOfWork } from '../store/UnitOfWork';
 import { appendEvent, metresFrom } from './events';
 import { usableBike } from './fleet';
-import { cancelBooking, flagForReview, ownRental, replaceLostBike } from './lifecycle';
+import { flagForReview, ownRental, replaceLostBike } from './lifecycle';
 import { countIfLongHold } from './longHolds';
+
+// Roomy, since a phone may give only a rough position.
+const MAX_REPORT_DISTANCE_M = 3000;
 
 function requirePickupOpen(rental: Rental, now: number): void {
   if (isRiding(rental)) throw new Refusal('already_picked_up');
@@ -69,17 +72,19 @@ export async function reportBikeMissing(
   requirePickupOpen(rental, unit.now);
   // It may only be behind the shutters.
   if (isOpenAt(rental.pickupPoint.hours, unit.now) === false) throw new Refusal('point_closed');
+  const distanceM = metresFrom(rental.pickupPoint, input.position);
+  if (distanceM !== null && distanceM > MAX_REPORT_DISTANCE_M) throw new Refusal('far_from_point');
   const bike = await usableBike(unit, rental);
   if (bike) {
+    // So that one person cannot withdraw a point's whole fleet.
+    await spendOrRefuse(unit, ...personalLimits('missingBikes', account.id, rental.personId));
     unit.update('vehicles', bike, { status: 'maintenance', reviewFlag: 'reported_missing' });
     flagForReview(unit, rental, 'bike_missing');
-    const distanceM = metresFrom(rental.pickupPoint, input.position);
     appendEvent(unit, rental, { kind: 'bike_missing', pointId: rental.pickupPointId, distanceM });
   }
-  // Past the limit the rider gets their money, so that one booking cannot withdraw a point's whole fleet.
-  const mayHaveAnother = await trySpend(unit, ['replacementBikes', account.id]);
-  await (mayHaveAnother ? replaceLostBike(unit, rental) : cancelBooking(unit, rental, 'no_bike'));
+  const booking = { ...rental };
+  await replaceLostBike(unit, rental);
   // Or else a report would be a way round the ration on long holds.
-  if (bike && rental.state === 'cancelled') await countIfLongHold(unit, rental);
+  if (bike && rental.state === 'cancelled') await countIfLongHold(unit, booking);
   return rental;
 }

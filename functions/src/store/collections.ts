@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { RECORD_SCHEMAS } from '../../../domain/records';
 import { batterySchema, vehicleSchema } from '../../../domain/records/back-office';
 import { readDocument, type Snapshot } from '../../../domain/records/documents';
-import { orNull, timeSchema as time } from '../../../domain/records/lenient';
+import { lenientEnum, orNull, timeSchema as time } from '../../../domain/records/lenient';
 import { payoutAccountSchema } from '../../../domain/riders/payout-account';
 
 const id = z.string();
@@ -32,9 +32,23 @@ const payoutSchema = z.object({
   rentalId: id,
   amountThb: z.number(),
   /** The back office turns `due` into `paid` or `bounced`, and the server writes the rest. */
-  status: z.enum(['needs_account', 'due', 'paid', 'bounced', 'closed']),
+  status: lenientEnum(['needs_account', 'due', 'paid', 'bounced', 'closed']),
   destination: orNull(payoutAccountSchema),
+  /** The `version` of the rider's payout account when this fell due. */
+  accountVersion: orNull(id),
+  /** It needs an account, and its rider can no longer be asked. */
+  reviewFlag: orNull(z.enum(['deleted_account'])),
   createdAt: time,
+});
+
+/** By rider. */
+const savedPayoutAccountSchema = z.object({
+  id,
+  destination: payoutAccountSchema,
+  /** New with each new destination. */
+  version: orNull(id),
+  /** When the sweep next sees whether a deleted rider's can be erased. */
+  checkAt: time.nullable(),
 });
 
 // One bad field must not stop a bike being returned by its code, or a battery being handed in. So these are null when
@@ -55,8 +69,7 @@ export const SCHEMAS = {
   batteries: slotBatterySchema,
   events: eventSchema,
   payouts: payoutSchema,
-  /** By rider. `checkAt` is when the sweep next sees whether a deleted rider's can be erased. */
-  payoutAccounts: z.object({ id, destination: payoutAccountSchema, checkAt: time.nullable() }),
+  payoutAccounts: savedPayoutAccountSchema,
   people: z.object({ id, rentalIds: z.array(id), refusedUserId: orNull(id) }),
   scans: z.object({ id, lastId: id.nullable(), resumeAt: time }),
   requests: z.object({ ...expiring, inputHash: z.string(), recordId: id }),

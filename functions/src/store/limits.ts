@@ -6,7 +6,7 @@ import type { UnitOfWork } from './UnitOfWork';
 const LIMITS = {
   bookings: { max: 10, withinMs: DAY_MS, reason: 'too_many_bookings' },
   cancelledLongHolds: { max: 2, withinMs: 30 * DAY_MS, reason: 'earliest_start_only' },
-  replacementBikes: { max: 5, withinMs: DAY_MS, reason: 'too_many_tries' },
+  missingBikes: { max: 3, withinMs: DAY_MS, reason: 'too_many_reports' },
   wrongScans: { max: 10, withinMs: 10 * MINUTE_MS, reason: 'too_many_scans' },
   swaps: { max: 10, withinMs: HOUR_MS, reason: 'too_many_swaps' },
   payments: { max: 20, withinMs: HOUR_MS, reason: 'too_many_payments' },
@@ -23,6 +23,11 @@ const LIMITS = {
 
 /** A limit, and whose uses it counts. */
 export type LimitKey = [name: keyof typeof LIMITS, subject: string];
+
+/** By person, so that a new account is no way round it, and by account, so that a new ID number is none either. */
+export function personalLimits(name: LimitKey[0], userId: string, personId: string | null): LimitKey[] {
+  return (personId ? [userId, personId] : [userId]).map((subject) => [name, subject]);
+}
 
 interface Limit {
   reason: Reason;

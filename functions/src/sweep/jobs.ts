@@ -1,5 +1,7 @@
+import { RETURN_CHECKS } from '../../../domain/records/rider';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { removeSignIn } from '../accounts/deleteAccount';
+import { forgetPersonIfCleared } from '../accounts/people';
 import { recheck } from '../payments/charge';
 import { transactWithDeadlines } from '../payments/transactWithDeadlines';
 import { eraseOrKeep } from '../refunds/payoutAccounts';
@@ -7,7 +9,7 @@ import { followPayoutMark } from '../refunds/payouts';
 import { sendRefund } from '../refunds/sendRefund';
 import { recordCo2 } from '../rentals/co2';
 import { applyDeadlines, replaceLostBike } from '../rentals/lifecycle';
-import { releaseReturn } from '../rentals/returnHold';
+import { releaseReturn, tidyReturnCheck } from '../rentals/returnHold';
 import { upgradeRental } from '../rentals/upgradeRental';
 import type { CollectionName, Collections } from '../store/collections';
 import { readNow } from '../store/readNow';
@@ -85,6 +87,11 @@ const RETURN_JOBS: Job[] = [
     where: (all) => all.where('returnCheck', '==', 'confirmed').where('returnHeldUntil', '>', new Date(0)),
     handle: inTransaction('rentals', releaseReturn),
   }),
+  dueJob({
+    collection: 'rentals',
+    where: (all) => all.where('returnCheck', 'not-in', RETURN_CHECKS),
+    handle: inTransaction('rentals', tidyReturnCheck),
+  }),
   async (sweep) => {
     if (await readNow(sweep, 'config', 'factors')) return writeMissingCo2(sweep);
     console.error('config/factors is missing or malformed, so no CO2 is being recorded');
@@ -109,16 +116,27 @@ const MONEY_JOBS = [
   }),
   dueJob({
     collection: 'payouts',
-    where: (all) => all.where('status', 'in', ['paid', 'bounced']),
+    // Finds a mark however it is written. One that cannot be read is logged.
+    where: (all) => all.where('status', 'not-in', ['needs_account', 'due', 'closed']),
     handle: inTransaction('payouts', followPayoutMark),
   }),
 ];
 
-const finishDeletions = dueJob({
-  collection: 'accounts',
-  where: (all) => all.where('closing', '==', true),
-  handle: (sweep, { id }) => removeSignIn(sweep, id),
-});
+const DELETION_JOBS = [
+  dueJob({
+    collection: 'accounts',
+    where: (all) => all.where('closing', '==', true),
+    handle: (sweep, { id }) => removeSignIn(sweep, id),
+  }),
+  scanJob(
+    { name: 'clearedDebts', restMs: DAY_MS },
+    {
+      collection: 'rentals',
+      where: (all) => all.where('reviewFlags', 'array-contains', 'debt_of_deleted_account'),
+      handle: inTransaction('rentals', forgetPersonIfCleared),
+    },
+  ),
+];
 
 const upgradeIfOld: Handler<'rentals'> = async (sweep, rental) => {
   if (rental.personId === null) await inTransaction('rentals', upgradeRental)(sweep, rental);
@@ -170,7 +188,7 @@ export const JOBS = [
   ...DEADLINE_JOBS,
   ...RETURN_JOBS,
   ...MONEY_JOBS,
-  finishDeletions,
+  ...DELETION_JOBS,
   ...UPGRADE_JOBS,
   ...FOLLOW_UP_JOBS,
 ];

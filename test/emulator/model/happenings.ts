@@ -7,8 +7,13 @@ import { newestFirst, pick } from './steps';
 
 /** The back office's bank keeps its own books, beside the gateway's. */
 async function transfer({ id, userId, amountThb }) {
-  await world.db.collection('devTransfers').add({ userId, amountThb });
+  await world.db.collection('devTransfers').add({ payoutId: id, userId, amountThb });
   await world.edit(`payouts/${id}`, { status: 'paid' });
+}
+
+async function returnTransfer({ id, userId, amountThb }) {
+  await world.db.collection('devTransfers').add({ payoutId: id, userId, amountThb: -amountThb });
+  await world.edit(`payouts/${id}`, { status: 'bounced' });
 }
 
 /** Brings back the deleted bike that this battery is on. */
@@ -22,7 +27,9 @@ export const HAPPENINGS = {
   wait: ({ choice }) =>
     (world.now += pick([MINUTE_MS, 6 * MINUTE_MS, 16 * MINUTE_MS, 2 * HOUR_MS, DAY_MS, 3 * DAY_MS], choice)),
   sweep: () => world.backend.sweep(),
-  async bank({ choice, outcome }, { payments }) {
+  async bank({ choice, variant, outcome }, { payments, payouts }) {
+    const transferred = payouts.filter(({ status }) => ['paid', 'closed'].includes(status));
+    if (transferred.length > 0 && variant % 3 === 0) await returnTransfer(pick(transferred, choice));
     const payment = pick(newestFirst(payments.filter(({ checkAt }) => checkAt !== null)).slice(0, 3), choice);
     if (payment) await world.gateway.finish(payment.id, outcome === 'decline' ? 'decline' : 'succeed');
   },

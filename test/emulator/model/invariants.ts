@@ -39,9 +39,18 @@ const LEGAL_MOVES = {
     needs_account: ['payout_due'],
     payout_due: ['needs_account', 'succeeded'],
   },
-  payouts: { needs_account: ['due'], due: ['paid', 'bounced'], bounced: ['needs_account', 'due'], paid: ['closed'] },
+  payouts: {
+    needs_account: ['due'],
+    due: ['paid', 'bounced'],
+    bounced: ['needs_account', 'due'],
+    paid: ['closed', 'bounced'],
+    closed: ['bounced'],
+  },
   swaps: { pending_payment: ['completed', 'cancelled'] },
 };
+
+// Only for a payout that the bank has returned.
+const REVERSALS = { payments: { refunded: ['succeeded'] }, refunds: { succeeded: ['needs_account', 'payout_due'] } };
 
 const ids = (records) => records.map(({ id }) => id);
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -102,6 +111,16 @@ export function expectBikesReserved({ rentals, vehicles }) {
     expect(vehicles.find((bike) => bike.id === vehicleId)).toMatchObject({ status: 'reserved', reservedFor: id });
 }
 
+/** True after a sweep: a payout is closed exactly when the bank's own books show that the rider has the money. */
+export function expectTransfersBooked({ payouts, devTransfers }) {
+  for (const { id, status, amountThb } of payouts) {
+    const transfers = devTransfers.filter(({ payoutId }) => payoutId === id);
+    expect(sum(transfers.map((transfer) => satang(transfer.amountThb)))).toBe(
+      status === 'closed' ? satang(amountThb) : 0,
+    );
+  }
+}
+
 /** At no moment has a payment gone back by more than its refund, by both ways together, or while that is held. */
 export function expectNoOverpayment({ refunds, payouts, rentals, accounts, devLedger }) {
   for (const { id, paymentId, amountThb, status } of refunds) {
@@ -113,8 +132,11 @@ export function expectNoOverpayment({ refunds, payouts, rentals, accounts, devLe
       isHeld ? 0 : satang(amountThb),
     );
   }
+  // One that bounces after it was closed stays booked until the next sweep.
+  const isBooked = ({ id, status }) =>
+    status === 'closed' || (status === 'bounced' && refunds.find((refund) => refund.id === id).status === 'succeeded');
   for (const { id, payoutDueThb } of accounts) {
-    const unpaid = payouts.filter(({ userId, status }) => userId === id && status !== 'closed');
+    const unpaid = payouts.filter((payout) => payout.userId === id && !isBooked(payout));
     expect(satang(payoutDueThb)).toBe(sum(unpaid.map(({ amountThb }) => satang(amountThb))));
   }
 }
@@ -132,11 +154,15 @@ function expectLegalSwaps(before, after) {
 
 export function expectLegalMoves(before, after) {
   expectLegalSwaps(before, after);
+  const bounced = before.payouts
+    .filter(({ status }) => status === 'bounced')
+    .flatMap(({ id, paymentId }) => [id, paymentId]);
   for (const [collection, moves] of Object.entries(LEGAL_MOVES)) {
     for (const record of before[collection]) {
       const later = after[collection].find(({ id }) => id === record.id);
       const from = record.state ?? record.status;
-      expect([from, ...(moves[from] ?? [])], `${collection} from ${from}`).toContain(later.state ?? later.status);
+      const allowed = { ...moves, ...(bounced.includes(record.id) && REVERSALS[collection]) };
+      expect([from, ...(allowed[from] ?? [])], `${collection} from ${from}`).toContain(later.state ?? later.status);
     }
   }
 }

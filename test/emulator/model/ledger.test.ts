@@ -13,6 +13,7 @@ import {
   expectConsistent,
   expectLegalMoves,
   expectNoOverpayment,
+  expectTransfersBooked,
   snapshot,
 } from './invariants';
 import { anyStep, ODD_PLAN, requestOf, RIDERS } from './steps';
@@ -56,6 +57,8 @@ function awaitsLastAsking({ payments }, uid) {
       userId === uid && checkAt && askedAt < expiresAt && expiresAt <= world.now,
   );
 }
+
+const closedPayouts = ({ payouts }) => payouts.filter(({ status }) => status === 'closed').length;
 
 /** Lets the gateway, the riders and the staff each do what is left to do. */
 async function settleUp() {
@@ -104,7 +107,11 @@ async function play(steps, seen) {
     expectConsistent(after);
     expectNoOverpayment(after);
     expectLegalMoves(before, after);
-    if (step.kind === 'sweep') expectBikesReserved(after);
+    if (step.kind === 'sweep') {
+      expectBikesReserved(after);
+      expectTransfersBooked(after);
+    }
+    if (closedPayouts(after) < closedPayouts(before)) seen('payout bounced after it was booked');
     before = after;
   }
 
@@ -142,6 +149,7 @@ it(`keeps every rule and every satang over ${STEPS} random steps`, { timeout: ST
       'swap_fee payment succeeded',
       'refund deposit',
       'payout of all',
+      'payout bounced after it was booked',
       'refused id_in_use',
     ]),
   );

@@ -86,6 +86,9 @@ export function requestOf({ kind, uid, choice, variant }, state) {
     abandon: ['abandonPayment', { paymentId }],
     cancelSwap: ['cancelSwap', { swapId: rental?.pendingSwapId ?? 'none' }],
     reportMissing: ['reportBikeMissing', { rentalId }],
-    payoutAccount: ['setPayoutAccount', { payoutAccount: PROMPTPAY }],
+    payoutAccount: [
+      'setPayoutAccount',
+      { payoutAccount: { ...PROMPTPAY, number: pick([PROMPTPAY.number, '0899999999'], variant) } },
+    ],
   }[kind === 'onward' ? onward(rental, choice) : kind];
 }
