@@ -26,10 +26,10 @@ export function useAppNavigation(): AppNavigation {
       to: navigation.navigate,
       back: () => navigation.goBack(),
       toTab: (screen) => toTabs({ screen }),
-      toStation: (stationId) => toTabs({ screen: 'Stations', params: { stationId } }),
+      toStation: (stationId) => toTabs({ screen: 'Stations', params: { stationId, startsAfresh: true } }),
       toChargedStations() {
         dispatch(filtersSet({ charged: true }));
-        toTabs({ screen: 'Stations', params: { nearRider: true } });
+        toTabs({ screen: 'Stations', params: { startsAfresh: true } });
       },
       finishAt(name, params) {
         toTabs({ screen: 'Home' });

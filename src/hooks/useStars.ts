@@ -16,13 +16,13 @@ export function useStar(stationId: string): { isStarred: boolean; toggle(): void
   const { t } = useText();
   const dispatch = useUiDispatch();
   const starredIds = useStarredIds();
-  const { stock, progress } = useStationNetwork();
+  const { stock, isPartial } = useStationNetwork();
   const isStarred = starredIds.includes(stationId);
 
   function toggle(): void {
     if (!isStarred && starredIds.length >= MAX_STARRED_STATIONS) {
       // A station that is no longer listed has no sheet on which to take its star off.
-      const unlistedId = progress === null && starredIds.find((id) => !stock.has(id));
+      const unlistedId = !isPartial && starredIds.find((id) => !stock.has(id));
       if (!unlistedId) return showToast('info', t('stations.tooManyStars', { limit: MAX_STARRED_STATIONS }));
       dispatch(starChanged({ stationId: unlistedId, isStarred: false }));
     }

@@ -6,8 +6,8 @@ import type { PaymentPurpose } from '../../domain/records/rider';
 export type TabRoutes = {
   Home: undefined;
   Rent: undefined;
-  /** `nearRider` starts the finder afresh from where the rider is. */
-  Stations: { stationId?: string; nearRider?: boolean } | undefined;
+  /** `startsAfresh` clears the search and the place, even when the station is the one already open. */
+  Stations: { stationId?: string; startsAfresh?: boolean } | undefined;
   History: undefined;
   Profile: undefined;
 };

@@ -4,6 +4,8 @@ export interface StationNetwork {
   /** In no set order, and replaced only when a place changes. Null until there is a list to show. */
   stations: readonly Station[] | null;
   stock: StockTable;
-  /** The share of the network that is here, while some of it is not. */
+  /** Some stations, or changes to some, are still to come. */
+  isPartial: boolean;
+  /** The share of the network that is here, during a first load. */
   progress: number | null;
 }

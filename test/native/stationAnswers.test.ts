@@ -31,6 +31,25 @@ test('from 12%, two taps start the directions to the nearest usable station', as
   expect(phone.openURL).toHaveBeenCalledWith(expect.stringContaining('13.737,100.5603'));
 });
 
+test.each(['stations', 'stations/asok'])('the banner opens its sheet after a ride away from %s', async (link) => {
+  rideWith(12, 10);
+  for (const id of ['siam', 'ekkamai']) write(`stations/${id}`, { chargedAvailable: 0 });
+  await launch(link);
+  standAt(NEAR_EKKAMAI);
+  await tap('Home', 'tab');
+  await tap(/battery is below 20%/);
+  expect(button('Asok, show more')).toBeOnTheScreen();
+});
+
+test('back from another app, Home uses the phone’s last fix while a fresh one is slow', async () => {
+  await launch();
+  await setAppState('background');
+  jest.setSystemTime(NOW + 5 * 60_000);
+  Object.assign(phone.location, { lastKnown: NEAR_EKKAMAI, fix: new Promise(() => undefined) });
+  await setAppState('active');
+  expect(cardNames()).toEqual(['Ekkamai']);
+});
+
 describe('the cards', () => {
   test('page through the usable stations, and the pin follows', async () => {
     write('stations/asok', { active: false });

@@ -67,6 +67,14 @@ describe('standing at Siam', () => {
     expect(cardNames()[0]).toBe('Asok');
   });
 
+  test('a slow fix for My location does not undo a place chosen meanwhile', async () => {
+    phone.location.fix = new Promise(() => undefined);
+    await tap('My location');
+    await submit('lampang');
+    await wait(10);
+    sees('Near Lampang');
+  });
+
   test('the list starts from where the map was dragged to, and from the rider while they are in view', async () => {
     await mapSays('regionChangeStart', {}, { isGesture: true });
     await panTo(NEAR_SIAM, 14);

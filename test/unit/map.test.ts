@@ -17,7 +17,7 @@ const stations = [
   station('north', { lat: 18.79, lng: 98.98 }),
 ];
 const [near, , acrossTown, north] = stations;
-const lost = { aim: { at: 'origin' }, frame, origin: null, answers: [], page: 0, selected: null, stations };
+const lost = { aim: { at: 'origin' }, frame, origin: null, answers: [], page: 0, turns: 0, selected: null, stations };
 const located = { ...lost, origin: SIAM, answers: stations };
 const shown = (camera) =>
   [station('rider'), ...stations].filter((point) => isInView(point, camera, frame)).map(({ id }) => id);
@@ -45,8 +45,11 @@ describe('the camera', () => {
     expect(nextCamera(located, emptied, camera, true)).toBeNull();
   });
 
-  it('shows the card that the rider turns to', () => {
-    expect(shown(nextCamera(located, { ...located, page: 2 }, aimedCamera(located), true))).toContain('across town');
+  it('shows the card that the rider turns to, but not one that live data moved', () => {
+    expect(nextCamera(located, { ...located, page: 2 }, aimedCamera(located), true)).toBeNull();
+    expect(shown(nextCamera(located, { ...located, page: 2, turns: 1 }, aimedCamera(located), true))).toContain(
+      'across town',
+    );
   });
 
   it('stays on an open sheet through later fixes and live data', () => {

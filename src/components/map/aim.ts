@@ -28,6 +28,8 @@ export interface Scene {
   answers: readonly Station[];
   /** Which of the cards is in view. */
   page: number;
+  /** Rises when the rider turns a card, and not when live data moves one. */
+  turns: number;
   selected: Station | null;
   stations: readonly Station[];
 }
@@ -64,7 +66,7 @@ export function nextCamera(before: Scene, scene: Scene, current: Camera, isHeld:
     const mayBeHidden = selected.id !== before.selected?.id || frame.bottom !== before.frame.bottom;
     return mayBeHidden ? fitCamera([selected], frame, current.zoom) : null;
   }
-  if (isHeld && scene.page === before.page) return null;
+  if (isHeld && scene.turns === before.turns) return null;
   const needed = essentials(scene);
   const isAnswered = needed.length <= essentials(before).length && needed.every((at) => isInView(at, current, frame));
   return isAnswered ? null : aimedCamera(scene);

@@ -17,11 +17,13 @@ export interface FinderState {
 }
 
 export type FinderEvent =
-  | { type: 'searchOpened' | 'closed' | 'placeCleared' | 'riderWanted' | 'reset' }
+  | { type: 'searchOpened' | 'closed' | 'placeCleared' }
+  | { type: 'restarted'; stationId?: string }
+  | { type: 'riderFound'; askedIn: FinderState }
   | { type: 'typed'; query: string }
   | { type: 'placeChosen'; choice: PlaceChoice }
   | { type: 'pannedTo'; place: Landmark }
-  | { type: 'stationChosen' | 'pinTapped' | 'linked'; id: string }
+  | { type: 'stationChosen' | 'pinTapped'; id: string }
   | { type: 'sameSpotTapped'; ids: string[] }
   | { type: 'expanded'; isExpanded: boolean };
 
@@ -69,8 +71,9 @@ export function finderReducer(state: FinderState, event: FinderEvent): FinderSta
       return { ...state, place: event.place };
     case 'placeCleared':
       return aimedAtResults({ ...state, place: null });
-    case 'riderWanted':
-      return { ...state, place: null, aim: { at: 'origin' } };
+    case 'riderFound':
+      // A fix can take ten seconds, and must not undo what the rider chose meanwhile.
+      return state === event.askedIn ? { ...state, place: null, aim: { at: 'origin' } } : state;
     case 'stationChosen':
       return { ...state, panel: sheetOf(event.id), aim: { at: 'selected' } };
     case 'pinTapped':
@@ -81,9 +84,7 @@ export function finderReducer(state: FinderState, event: FinderEvent): FinderSta
       return 'isExpanded' in panel ? { ...state, panel: { ...panel, isExpanded: event.isExpanded } } : state;
     case 'closed':
       return panel.kind === 'none' ? state : { ...state, panel: NO_PANEL };
-    case 'linked':
-      return initialFinder(event.id);
-    case 'reset':
-      return initialFinder();
+    case 'restarted':
+      return initialFinder(event.stationId);
   }
 }

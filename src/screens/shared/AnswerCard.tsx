@@ -33,7 +33,7 @@ function captionOf(facts: StationFacts, { title, isNearest }: Props, isPartial: 
 /** A recommended station, on Home and at the foot of the map. */
 export const AnswerCard = memo(function AnswerCard(props: Props): ReactNode {
   const { t } = useText();
-  const isPartial = useStationNetwork().progress !== null;
+  const { isPartial } = useStationNetwork();
   const caption = captionOf(stationFacts(props.station, props.stock, props.surroundings), props, isPartial, t);
   // The button's icon gives way to the longer words that a place or an old fix puts beside it.
   const { place, outdatedFixAt } = props.surroundings;

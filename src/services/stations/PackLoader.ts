@@ -38,6 +38,7 @@ export class PackLoader<Row> {
   readonly state = observable<PackState<Row>>({ head: null, parts: new Map() });
   private queue: Promise<unknown> = Promise.resolve();
   private newestReadAt = 0;
+  private unsavedHead: string | null = null;
 
   constructor(
     private readonly saved: SavedPack,
@@ -60,16 +61,20 @@ export class PackLoader<Row> {
     // The answer to a refresh can arrive after a newer head from the listener.
     if (head.readAt >= this.newestReadAt) {
       this.newestReadAt = head.readAt;
+      this.unsavedHead = packedHead;
       this.state.set({ ...this.state.get(), head });
-      void this.inTurn(() => this.saved.saveHead(packedHead));
     }
     await this.fetchMissing();
   }
 
   fetchMissing(): Promise<void> {
     return this.inTurn(async () => {
+      // A saved head holds the stock of the saved parts, so it stays until all of the new one's are here.
+      if (this.state.get().parts.size === 0) await this.saveHead();
       const missing = new Set(missingParts(this.state.get()));
-      await this.loadNearestFirst(missing, this.fetchPart, (...part) => this.save(...part));
+      await this.loadNearestFirst(missing, this.fetchPart, (...part) => this.savePart(...part));
+      if (missingParts(this.state.get()).length > 0) return;
+      await this.saveHead();
       await this.dropUnlisted();
     });
   }
@@ -118,7 +123,13 @@ export class PackLoader<Row> {
     }
   }
 
-  private async save(id: string, packed: string, rows: Row[]): Promise<void> {
+  private async saveHead(): Promise<void> {
+    const packed = this.unsavedHead;
+    this.unsavedHead = null;
+    if (packed !== null) await this.saved.saveHead(packed);
+  }
+
+  private async savePart(id: string, packed: string, rows: Row[]): Promise<void> {
     const order = this.nearestFirst();
     const isSaved = order.length <= MAX_PLAIN_PARTS && (await this.saved.savePlainPart(id, rows));
     if (!isSaved) await this.saved.savePart(id, packed, order);
@@ -126,7 +137,7 @@ export class PackLoader<Row> {
 
   private async dropUnlisted(): Promise<void> {
     const { head, parts } = this.state.get();
-    if (!head || missingParts({ head, parts }).length > 0 || parts.size === head.parts.length) return;
+    if (!head || parts.size === head.parts.length) return;
     const listed = new Set(head.parts.map(({ id }) => id));
     this.state.set({ head, parts: new Map([...parts].filter(([id]) => listed.has(id))) });
     await this.saved.removeParts((await this.saved.partIds()).filter((id) => !listed.has(id)));

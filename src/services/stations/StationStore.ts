@@ -1,3 +1,4 @@
+import type { Head } from '../../../domain/packs/head';
 import { unpackStock } from '../../../domain/packs/stock';
 import { silenceCutoff } from '../../../domain/stations/availability';
 import { placeOf, reportOf, type StationDocument } from '../../../domain/stations/document';
@@ -29,11 +30,12 @@ function isSameStock(a: Stock, b: Stock): boolean {
 
 /** The network as the rider sees it: the pack, under any newer reading of a single station. */
 export class StationStore {
-  readonly network = observable<StationNetwork>({ stations: null, stock: new Map(), progress: 0 });
+  readonly network = observable<StationNetwork>({ stations: null, stock: new Map(), isPartial: true, progress: 0 });
 
   private pack: PackState<Station> = { head: null, parts: new Map() };
   private packedPlaces = new Map<string, Station>();
-  private readonly packedReports = new Map<string, StockReport>();
+  private readonly packedStock = new Map<string, Stock>();
+  private silentBefore = -Infinity;
   private readonly readings = new Map<string, Reading>();
   /** The places that readings changed in the list as it stands. Null is a removal. */
   private corrections: [id: string, place: Station | null][] = [];
@@ -44,12 +46,7 @@ export class StationStore {
     const hasNewParts = pack.parts !== this.pack.parts;
     this.pack = pack;
     if (hasNewParts) this.readPlaces();
-    const readAt = pack.head?.readAt ?? 0;
-    for (const { id, stock } of pack.head?.parts ?? []) {
-      const rows = pack.parts.get(id);
-      if (!rows || !stock) continue;
-      unpackStock(stock, readAt).forEach((report, row) => this.takePacked(rows[row]?.id ?? '', report));
-    }
+    if (pack.head) this.readStock(pack.head);
     if (missingParts(pack).length === 0) for (const id of this.readings.keys()) this.dropIfOvertaken(id);
     this.publish(hasNewParts);
   }
@@ -72,12 +69,26 @@ export class StationStore {
     for (const partId of [...unlisted, ...listed]) {
       for (const station of this.pack.parts.get(partId) ?? []) this.packedPlaces.set(station.id, station);
     }
-    for (const id of this.packedReports.keys()) if (!this.packedPlaces.has(id)) this.packedReports.delete(id);
+    for (const id of this.packedStock.keys()) if (!this.packedPlaces.has(id)) this.packedStock.delete(id);
   }
 
-  private takePacked(id: string, report: StockReport): void {
-    this.packedReports.set(id, report);
-    this.dropIfOvertaken(id);
+  /** The stations of a part that has changed keep their last stock until the part arrives. */
+  private readStock({ parts, readAt }: Head): void {
+    const reportsByPart = parts.map(({ stock }) => (stock ? unpackStock(stock, readAt) : []));
+    this.silentBefore = silenceCutoff(reportsByPart.flat(), readAt);
+    parts.forEach((part, at) => {
+      this.pack.parts.get(part.id)?.forEach(({ id }, row) => {
+        const report = reportsByPart[at]?.[row];
+        if (report) this.packedStock.set(id, this.toStock(id, report));
+        this.dropIfOvertaken(id);
+      });
+    });
+  }
+
+  private toStock(id: string, { charged, updatedAt, isInService }: StockReport): Stock {
+    const stock = { charged, updatedAt, isInService, isSilent: updatedAt !== null && updatedAt < this.silentBefore };
+    const known = this.network.get().stock.get(id);
+    return known && isSameStock(known, stock) ? known : stock;
   }
 
   private dropIfOvertaken(id: string): void {
@@ -101,6 +112,7 @@ export class StationStore {
     this.network.set({
       stations: hasList ? (unchanged ?? this.places()) : null,
       stock: this.stock(),
+      isPartial: !head || missingParts(this.pack).length > 0,
       progress: loadedShare < 1 ? loadedShare : null,
     });
   }
@@ -115,20 +127,11 @@ export class StationStore {
   }
 
   private stock(): StockTable {
-    const reports = new Map(this.packedReports);
+    const table = new Map(this.packedStock);
     for (const [id, { document }] of this.readings) {
-      if (document) reports.set(id, reportOf(document));
-      else reports.delete(id);
+      if (document) table.set(id, this.toStock(id, reportOf(document)));
+      else table.delete(id);
     }
-    // From the pack alone: beside one fresh reading, a pack saved yesterday would look silent throughout.
-    const cutoff = silenceCutoff(this.packedReports.values(), this.pack.head?.readAt ?? 0);
-    const before = this.network.get().stock;
-    const table = new Map<string, Stock>();
-    reports.forEach(({ charged, updatedAt, isInService }, id) => {
-      const stock = { charged, updatedAt, isInService, isSilent: updatedAt !== null && updatedAt < cutoff };
-      const known = before.get(id);
-      table.set(id, known && isSameStock(known, stock) ? known : stock);
-    });
     return table;
   }
 }

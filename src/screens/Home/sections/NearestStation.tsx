@@ -13,7 +13,7 @@ export function NearestStation(): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
   const { station, surroundings } = useBestStation();
-  const { stock, progress } = useStationNetwork();
+  const { stock, isPartial, progress } = useStationNetwork();
   if (station) {
     return (
       <AnswerCard
@@ -26,7 +26,7 @@ export function NearestStation(): ReactNode {
       />
     );
   }
-  const isNoneUsable = surroundings.position !== null && progress === null;
+  const isNoneUsable = surroundings.position !== null && !isPartial;
   return (
     <Card compact>
       <MenuRow

@@ -13,6 +13,7 @@ export interface Answers {
   /** The first usable stations of the list, or its first stations if none is usable. */
   stations: readonly Station[];
   page: number;
+  turns: number;
   turnTo(page: number): void;
   finger: Finger;
 }
@@ -28,8 +29,9 @@ export function useAnswers(list: StationList | null, { position, now }: Surround
   const { value: stations, finger } = useSteady(latest, request);
 
   // The card that the rider turned to stays in view while live stock changes those before it.
-  const [turned, setTurned] = useState<{ request: unknown; id?: string }>({ request });
+  const [turned, setTurned] = useState<{ request: unknown; id?: string; turns: number }>({ request, turns: 0 });
   const turnedTo = turned.request === request ? stations.findIndex(({ id }) => id === turned.id) : 0;
-  const turnTo = (page: number): void => setTurned({ request, id: page > 0 ? stations[page]?.id : undefined });
-  return { stations, page: Math.max(0, turnedTo), turnTo, finger };
+  const turnTo = (page: number): void =>
+    setTurned({ request, id: page > 0 ? stations[page]?.id : undefined, turns: turned.turns + 1 });
+  return { stations, page: Math.max(0, turnedTo), turns: turned.turns, turnTo, finger };
 }

@@ -6,7 +6,7 @@ import { filtersSet } from '../../../store/slices/finderSlice';
 import type { Results } from './useResults';
 
 /** Why no station is shown, and what to do about it. Null while there are some, or may yet be. */
-export function useEmptyAdvice({ list, matchCount, found, isIndexing }: Results): Advice | null {
+export function useEmptyAdvice({ list, matchCount, found, isIndexing, isPartial }: Results): Advice | null {
   const { t } = useText();
   const dispatch = useUiDispatch();
   if (list.count > 0 || isIndexing) return null;
@@ -21,6 +21,8 @@ export function useEmptyAdvice({ list, matchCount, found, isIndexing }: Results)
       action: { label: t('stations.clearFilters'), onPress: () => dispatch(filtersSet(NO_FILTERS)) },
     };
   }
+  if (isPartial)
+    return { icon: 'cloud-download-outline', title: t('stations.partial'), hint: t('stations.partialHint') };
   if (found) return { icon: 'search-outline', title: t('stations.noMatch'), hint: t('stations.noMatchHint') };
   return { icon: 'map-outline', title: t('stations.noStations'), hint: t('stations.noStationsHint') };
 }

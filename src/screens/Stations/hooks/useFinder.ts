@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLatestCallback } from '../../../components/useLatestCallback';
 import type { TabProps } from '../../../types/routes';
@@ -13,7 +13,7 @@ import {
 
 /** The finder's state, kept in step with the route's `stations/<id>` whichever changes first. */
 export function useFinder({ route, navigation }: TabProps<'Stations'>): [FinderState, Send] {
-  const { stationId: linkedId, nearRider } = route.params ?? {};
+  const { stationId: linkedId, startsAfresh } = route.params ?? {};
   const [state, dispatch] = useReducer(finderReducer, linkedId, initialFinder);
   const send = useLatestCallback((event: FinderEvent) => {
     if (state.panel.kind === 'search' && finderReducer(state, event).panel.kind !== 'search') Keyboard.dismiss();
@@ -21,19 +21,19 @@ export function useFinder({ route, navigation }: TabProps<'Stations'>): [FinderS
   });
 
   const selectedId = selectedIdOf(state.panel);
-  const followLink = useEffectEvent((id: string | undefined) => {
-    if (id !== selectedId) send(id === undefined ? { type: 'closed' } : { type: 'linked', id });
-  });
-  const updateLink = useEffectEvent((id: string | undefined) => {
-    if (id !== linkedId) navigation.setParams({ stationId: id });
-  });
-  useEffect(() => followLink(linkedId), [linkedId]);
-  useEffect(() => updateLink(selectedId), [selectedId]);
+  // In the render, so that no effect sees the screen in view with the state from before the link.
+  const [followed, setFollowed] = useState(route.params);
+  if (route.params !== followed) {
+    setFollowed(route.params);
+    const isNewLink = linkedId !== followed?.stationId && linkedId !== selectedId;
+    if (startsAfresh || (isNewLink && linkedId !== undefined)) dispatch({ type: 'restarted', stationId: linkedId });
+    else if (isNewLink) dispatch({ type: 'closed' });
+  }
 
-  useEffect(() => {
-    if (!nearRider) return;
-    send({ type: 'reset' });
-    navigation.setParams({ nearRider: undefined });
-  }, [nearRider, navigation, send]);
+  const updateLink = useEffectEvent(() => {
+    if (startsAfresh || selectedId !== linkedId)
+      navigation.setParams({ stationId: selectedId, startsAfresh: undefined });
+  });
+  useEffect(() => updateLink(), [selectedId, startsAfresh]);
   return [state, send];
 }

@@ -25,6 +25,8 @@ export interface Results {
   order: 'distance' | 'name' | 'match';
   /** More may yet be found. */
   isIndexing: boolean;
+  /** Not every station has loaded. */
+  isPartial: boolean;
 }
 
 const AT_A_SPOT_KM = 5;
@@ -42,7 +44,7 @@ export function useResults(
   now: number,
 ): Results {
   const { language } = useText().format;
-  const { stations, stock } = useStationNetwork();
+  const { stations, stock, isPartial } = useStationNetwork();
   const words = tidyTyped(query) && query;
   const searcher = useSearcher(words !== '' || place !== null);
   // New words may name another place, so the chosen one only ranks them until the search is left.
@@ -70,11 +72,12 @@ export function useResults(
       found,
       list: keep ? filteredList(matches, keep) : matches,
       matchCount: matches.count,
-      emptyPlace: listedFrom && hasNoStation(listedFrom, matches) ? listedFrom : null,
+      emptyPlace: listedFrom && !isPartial && !isIndexing && hasNoStation(listedFrom, matches) ? listedFrom : null,
       highlight: searched?.highlight,
       order,
       isIndexing,
+      isPartial,
     }),
-    [found, listedFrom, matches, searched, keep, order, isIndexing],
+    [found, listedFrom, matches, searched, keep, order, isIndexing, isPartial],
   );
 }

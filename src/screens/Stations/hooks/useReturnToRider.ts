@@ -26,7 +26,7 @@ export function useReturnToRider(
     if (!isInView || !left.current) return;
     const hasMovedFar = distanceKm(left.current.position, position) > MOVED_FAR_KM;
     const hasArrived = selected !== null && distanceKm(selected, position) <= MOVED_FAR_KM;
-    if (hasMovedFar && !hasArrived) send({ type: 'reset' });
+    if (hasMovedFar && !hasArrived) send({ type: 'restarted' });
   }, [isInView, finder, selected, position, send]);
 
   useEffect(() => {

@@ -39,7 +39,8 @@ export function useSearchActions({ query, panel }: FinderState, results: Results
   });
   const submittedTooSoon = useRef<string | null>(null);
   const submit = useLatestCallback(() => {
-    submittedTooSoon.current = isIndexing && matchCount === 0 && !found?.choice ? query : null;
+    submittedTooSoon.current = isIndexing && found && !found.choice ? query : null;
+    if (submittedTooSoon.current !== null) return;
     if (found?.choice) return choosePlace(found.choice);
     const [only] = list.count === 1 ? list.all() : [];
     if (only) return chooseStation(only);

@@ -10,7 +10,7 @@ import { useLocationRequest } from '../../../hooks/useLocationState';
 import { useBattery } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
 import { colors, radii, shadows, sizes, space } from '../../../styles/theme';
-import type { Send } from '../finderState';
+import type { FinderState, Send } from '../finderState';
 import { ViewToggle } from './ViewToggle';
 
 const PILL_TEXT = { size: 'small', numberOfLines: 1, maxFontSizeMultiplier: 1.1 } as const;
@@ -35,11 +35,12 @@ function BatteryPill({ battery }: { battery: Battery }): ReactNode {
 
 interface Props {
   count: number;
+  finder: FinderState;
   send: Send;
   onOpenList(): void;
 }
 
-export const MapButtons = memo(function MapButtons({ count, send, onOpenList }: Props): ReactNode {
+export const MapButtons = memo(function MapButtons({ count, finder, send, onOpenList }: Props): ReactNode {
   const { t } = useText();
   const battery = useBattery().value;
   const { isLocating, request } = useLocationRequest();
@@ -58,7 +59,7 @@ export const MapButtons = memo(function MapButtons({ count, send, onOpenList }: 
         aria-label={t('stations.myLocation')}
         aria-busy={isLocating}
         disabled={isLocating}
-        onPress={() => request().then(() => send({ type: 'riderWanted' }))}
+        onPress={() => request().then(() => send({ type: 'riderFound', askedIn: finder }))}
         style={styles.floating}
       >
         {isLocating ? (

@@ -41,9 +41,10 @@ function Pane(props: Props): ReactNode {
   // In name order no station is a better answer than another.
   const answers = useAnswers(order === 'name' ? null : list, surroundings, request);
   const stations = useMemo(() => list.all(), [list]);
+  const { stations: carded, page, turns } = answers;
   const scene = useMemo(
-    () => ({ aim, frame, origin, answers: answers.stations, page: answers.page, selected, stations }),
-    [aim, frame, origin, answers.stations, answers.page, selected, stations],
+    () => ({ aim, frame, origin, answers: carded, page, turns, selected, stations }),
+    [aim, frame, origin, carded, page, turns, selected, stations],
   );
 
   const { pannedCentre, ...panEvents } = usePannedCentre(scene);
@@ -79,7 +80,7 @@ function Pane(props: Props): ReactNode {
       />
       {mode === 'map' && (
         <View style={styles.foot}>
-          <MapButtons count={list.count} send={send} onOpenList={listFromHere} />
+          <MapButtons count={list.count} finder={finder} send={send} onOpenList={listFromHere} />
           {answers.stations.length === 0 && <NoAnswer results={results} />}
           {answers.stations.length > 0 && (
             <AnswerPager
