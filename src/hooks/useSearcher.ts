@@ -1,4 +1,5 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { searcher, startIndexing, type Searcher } from '../services/searchService';
 
 // After the first paint, and before the first keystroke.
@@ -6,9 +7,11 @@ const INDEX_AFTER_MS = 300;
 
 /** Null, and deaf to the index's progress, while it is not needed. */
 export function useSearcher(isNeeded: boolean): Searcher | null {
-  useEffect(() => {
-    const timer = setTimeout(startIndexing, isNeeded ? 0 : INDEX_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [isNeeded]);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(startIndexing, isNeeded ? 0 : INDEX_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, [isNeeded]),
+  );
   return useSyncExternalStore(searcher.subscribe, () => (isNeeded ? searcher.get() : null));
 }

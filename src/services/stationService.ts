@@ -22,11 +22,15 @@ import { missingParts, PackLoader } from './stations/PackLoader';
 import { fetchHead, fetchPart } from './stations/packSource';
 import { StationStore } from './stations/StationStore';
 
+// Unpacking them would otherwise compete with the first screen.
+const LANDMARKS_AFTER_MS = 1500;
+
 const riderPosition = (): Point | null => locationState.get().position;
 const stationPack = new PackLoader<Station>(savedPacks.stations, fetchPart, riderPosition);
 const landmarkPack = new PackLoader<Landmark>(savedPacks.landmarks, fetchPart, riderPosition);
 const store = new StationStore(clockOffsetMs.get);
 const landmarks = observable<readonly Landmark[]>([]);
+const areLandmarksRestored = observable(false);
 
 export const stationNetwork: Observable<StationNetwork> = store.network;
 /** Those that the operator has added to the built-in ones. */
@@ -79,7 +83,7 @@ function publishLandmarks(): void {
 function followPacks(): () => void {
   let stopLandmarks: (() => void) | undefined;
   const stopStations = followPack('stations', stationPack, () => {
-    stopLandmarks ??= followPack('landmarks', landmarkPack, publishLandmarks);
+    stopLandmarks ??= runWhile(areLandmarksRestored, () => followPack('landmarks', landmarkPack, publishLandmarks));
   });
   return () => {
     stopStations();
@@ -93,8 +97,10 @@ async function start(): Promise<void> {
   const stationsRestored = stationPack.restore();
   whileInUse(followPacks);
   await stationsRestored;
+  await new Promise((resolve) => setTimeout(resolve, LANDMARKS_AFTER_MS));
   await landmarkPack.restore();
   publishLandmarks();
+  areLandmarksRestored.set(true);
 }
 
 void start();

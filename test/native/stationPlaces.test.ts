@@ -101,7 +101,7 @@ test('an operator’s landmark is found offline, with location denied', async ()
   phone.location.permission.riderAllows = false;
   write('landmarks/one', { kind: 'pier', name: 'ท่าวอมแบต', nameEn: 'Wombat Pier', ...NEAR_EKKAMAI });
   await openMap();
-  await wait(1);
+  await wait(2);
   await restartOffline('stations');
   await submit('wombat pier');
   sees('Near Wombat Pier');

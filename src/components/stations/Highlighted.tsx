@@ -1,7 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Highlight } from '../../../domain/search/highlight';
 import { colors } from '../../styles/theme';
 import { Text, type TextProps } from '../Text';
+
+export const noHighlight: Highlight = () => [];
+
+/** What the search matched. It comes by context, so that a keystroke redraws a row's words and not the row. */
+export const HighlightContext = createContext(noHighlight);
 
 interface Props extends TextProps {
   text: string;

@@ -16,3 +16,11 @@ export function listItems(list: StationList, limit: number, myIds: ReadonlySet<s
   });
   return items;
 }
+
+export function areSameItems(items: ListItem[], others: ListItem[]): boolean {
+  const isSame = (item: ListItem, other: ListItem | undefined): boolean =>
+    typeof item === 'object' && typeof other === 'object'
+      ? item.station === other.station && item.isClose === other.isClose
+      : item === other;
+  return items.length === others.length && items.every((item, at) => isSame(item, others[at]));
+}

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../../../components/ErrorBoundary';
@@ -16,21 +17,23 @@ interface Props extends Omit<StationMapProps, 'onLoaded'> {
 export function MapLoader({ onStatus, ...map }: Props): ReactNode {
   // The cards are the answer, so they are painted before the map starts to load.
   const [isStarted, setStarted] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setStarted(true))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const frame = requestAnimationFrame(() => (timer = setTimeout(() => setStarted(true))));
+      return () => {
+        cancelAnimationFrame(frame);
+        clearTimeout(timer);
+      };
+    }, []),
+  );
 
   const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
-    if (isLoaded) return undefined;
+    if (!isStarted || isLoaded) return undefined;
     const timer = setTimeout(() => onStatus('slow'), SLOW_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [isLoaded, onStatus]);
+  }, [isStarted, isLoaded, onStatus]);
   const onLoaded = useCallback(() => {
     setLoaded(true);
     onStatus('fine');
