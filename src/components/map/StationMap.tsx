@@ -36,7 +36,7 @@ export const StationMap = memo(function StationMap(props: StationMapProps): Reac
   const { surface, scene, stock, starredIds, surroundings } = props;
   const { frame, stations, answers, page, selected } = scene;
   const { position, outdatedFixAt, place, now } = surroundings;
-  const { target, camera, moveTo, onSettled, onHeld } = useCamera(scene);
+  const { target, camera, isFlying, moveTo, onSettled, onHeld } = useCamera(scene, props.covered);
 
   const { featured, grouping } = useMemo(() => {
     const ids = new Set([...answers.map(({ id }) => id), ...starredIds, selected?.id]);
@@ -78,7 +78,7 @@ export const StationMap = memo(function StationMap(props: StationMapProps): Reac
   return (
     <surface.Canvas
       target={target}
-      animated={!useReducedMotion()}
+      animated={!useReducedMotion() && isFlying}
       frame={frame}
       covered={props.covered}
       onSettled={(settled) => [onSettled, props.onSettled].forEach((report) => report(settled))}

@@ -7,17 +7,23 @@ interface CameraControl {
   target: Camera;
   /** Where it last came to rest, or is on its way to. */
   camera: Camera;
+  /** A map that comes out from under the list jumps, since the rider never saw where it would fly from. */
+  isFlying: boolean;
   moveTo(camera: Camera): void;
   onSettled(camera: Camera): void;
   onHeld(): void;
 }
 
-export function useCamera(scene: Scene): CameraControl {
+export function useCamera(scene: Scene, isCovered: boolean): CameraControl {
   const [target, setTarget] = useState(() => aimedCamera(scene));
   const [camera, onSettled] = useState(target);
   const [isHeld, setHeld] = useState(scene.selected !== null);
   const [before, setBefore] = useState(scene);
+  const [wasCovered, setWasCovered] = useState(isCovered);
+  if (isCovered !== wasCovered) setWasCovered(isCovered);
+  const [isFlying, setFlying] = useState(true);
   function moveTo(next: Camera): void {
+    setFlying(!wasCovered);
     setTarget(next);
     onSettled(next);
   }
@@ -27,5 +33,5 @@ export function useCamera(scene: Scene): CameraControl {
     const next = nextCamera(before, scene, camera, isHeld);
     if (next) moveTo(next);
   }
-  return { target, camera, moveTo, onSettled, onHeld: useCallback(() => setHeld(true), []) };
+  return { target, camera, isFlying, moveTo, onSettled, onHeld: useCallback(() => setHeld(true), []) };
 }

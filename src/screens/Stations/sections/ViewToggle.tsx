@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { useUiDispatch } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
 import { viewChosen } from '../../../store/slices/finderSlice';
-import { radii, shadows, sizes, space } from '../../../styles/theme';
+import { radii, shadows, sizes } from '../../../styles/theme';
 
 export const ViewToggle = memo(function ViewToggle({
   to,
