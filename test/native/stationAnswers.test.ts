@@ -160,7 +160,8 @@ describe('the sheet', () => {
   test('of an empty station leads to the best alternative', async () => {
     write('stations/siam', { chargedAvailable: 0 });
     await launch('stations/siam');
-    await readAndTap(/Go to Asok 3\.2\skm from you · 5 charged$/);
+    sees(/^3\.2\skm from you · 5 charged$/);
+    await readAndTap('Go to Asok');
     expect(phone.openURL).toHaveBeenCalledWith(expect.stringContaining('13.737,100.5603'));
     expect(button('Asok, show more')).toBeOnTheScreen();
   });
@@ -169,7 +170,7 @@ describe('the sheet', () => {
     write('stations/ekkamai', { active: false });
     await launch('stations/ekkamai');
     sees('Out of service');
-    expect(button(/Go to Asok 3\.3\skm from this station/)).toBeOnTheScreen();
+    expect(button('Go to Asok')).toHaveTextContent(/3\.3\skm from this station/);
   });
 
   test('folds equal days into one line', async () => {
