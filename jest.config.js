@@ -16,12 +16,12 @@ const shippedAsModules = [
   'flatqueue',
 ];
 
-const project = (platform) => {
+const project = (platform, files) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/native'],
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch: [`**/${files}.test.ts?(x)`],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`node_modules/(?!${shippedAsModules.join('|')})`],
@@ -29,7 +29,8 @@ const project = (platform) => {
 };
 
 module.exports = {
-  projects: [project('android'), project('ios')],
+  // iOS runs every screen, and the files that test code which differs between the two.
+  projects: [project('android', '*'), project('ios', '{screens,map,location,scanner,reminders,authPersistence}')],
   // Jest would use one worker on two cores, and more than two would each compile the same files.
   maxWorkers: 2,
   // With a cold cache, the first test also waits for the whole app to be compiled.

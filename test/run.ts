@@ -1,19 +1,18 @@
-// Runs the suites that need the emulators: tsx test/run.ts SUITE... [options for the runner]
+// Runs a suite that needs the emulators: tsx test/run.ts SUITE [options for the runner]
 import { LOOPBACK } from '../dev/stack/addresses';
 import { prepareBrowserRun } from '../dev/stack/browser';
 import { checkEmulatorNeeds, startEmulators } from '../dev/stack/emulators';
 import { launch, leave, run } from '../dev/stack/processes';
 
 const RUNNERS = {
-  emulator: ['npx', 'vitest', 'run', '--project', 'emulator'],
+  emulator: ['npx', 'vitest', 'run', '--project', 'emulator', '--maxWorkers', '2'],
   e2e: ['npx', 'playwright', 'test'],
 };
 
 launch(async () => {
-  const args = process.argv.slice(2);
-  const suites = args.filter((arg) => arg in RUNNERS);
+  const [suite, ...options] = process.argv.slice(2);
   await checkEmulatorNeeds(LOOPBACK);
-  await Promise.all([startEmulators(LOOPBACK), suites.includes('e2e') && prepareBrowserRun()]);
-  for (const suite of suites) await run([...RUNNERS[suite], ...args.filter((arg) => !suites.includes(arg))]);
+  await Promise.all([startEmulators(LOOPBACK), suite === 'e2e' && prepareBrowserRun()]);
+  await run([...RUNNERS[suite], ...options]);
   await leave(0);
 });

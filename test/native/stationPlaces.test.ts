@@ -31,9 +31,8 @@ describe('standing at Siam', () => {
 
   test('a landmark is offered with its kind and district, and lists the stations from there until cleared', async () => {
     await search('ทองหล่อ');
-    await happen(() =>
-      fireEvent.press(screen.getAllByRole('button', { name: /Near .*Thong ?[Ll]o.* · .*Bangkok/ })[0]),
-    );
+    sees('Rail station · Watthana, Bangkok');
+    await tap('Near BTS Thong Lo');
     expect(cardNames()[0]).toBe('Ekkamai');
     expect(screen.getByLabelText('The place that you chose')).toBeOnTheScreen();
     await tap('List');
