@@ -39,7 +39,7 @@ export class HistoryStore<Kind extends HistoryKind> {
 
   private readonly copy: string;
   private readonly opened: Promise<void>;
-  private loadingOlder: Promise<void> | undefined;
+  private loadingPage: Promise<void> | undefined;
   private firstPageAt = -Infinity;
 
   constructor(
@@ -74,18 +74,17 @@ export class HistoryStore<Kind extends HistoryKind> {
   /** Does nothing when that page was loaded a short while ago. */
   async loadFirstPage(): Promise<void> {
     if (serverNow() - this.firstPageAt < FIRST_PAGE_FRESH_MS) return;
-    await this.load(PAGE_SIZE);
-    this.firstPageAt = serverNow();
+    await this.onePageAtATime(async () => {
+      await this.load(PAGE_SIZE);
+      this.firstPageAt = serverNow();
+    });
   }
 
   /** Loads a page into the first gap. */
   async loadOlder(): Promise<void> {
     await this.opened;
     if (this.history.gaps.length === 0) return;
-    this.loadingOlder ??= this.load(PAGE_SIZE, untilFirstGap(this.history).at(-1)).finally(() => {
-      this.loadingOlder = undefined;
-    });
-    await this.loadingOlder;
+    await this.onePageAtATime(() => this.load(PAGE_SIZE, untilFirstGap(this.history).at(-1)));
   }
 
   /** The time back to which no record is missing. */
@@ -101,6 +100,12 @@ export class HistoryStore<Kind extends HistoryKind> {
 
   private get history(): History<Records[Kind]> {
     return this.state.get().value ?? EMPTY_HISTORY;
+  }
+
+  /** A short list reaches its end as soon as it opens, which would ask for a second page beside the first. */
+  private onePageAtATime(load: () => Promise<void>): Promise<void> {
+    this.loadingPage ??= load().finally(() => (this.loadingPage = undefined));
+    return this.loadingPage;
   }
 
   private query(...constraints: QueryConstraint[]): Query {
