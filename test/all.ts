@@ -1,12 +1,12 @@
-// Every check and suite. Those that keep only one core busy run side by side.
+// Every check and suite. Those that leave a core idle share their time with another.
 import { launch, leave, run } from '../dev/stack/processes';
 
-async function inTurn(...scripts) {
-  for (const script of scripts) await run(['npm', 'run', script]);
-}
+const npmRun = (script) => run(['npm', 'run', script]);
 
 launch(async () => {
-  await Promise.all([inTurn('check', 'test:unit'), inTurn('test:emulator')]);
-  await inTurn('test:native', 'test:release', 'test:e2e');
+  await Promise.all([npmRun('check').then(() => npmRun('test:unit')), npmRun('test:emulator')]);
+  await npmRun('test:native');
+  // The browser tests wait on a real clock, so the bundling gives way to them.
+  await Promise.all([npmRun('test:e2e'), run(['nice', 'npm', 'run', 'test:release'])]);
   await leave(0);
 });
