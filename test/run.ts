@@ -12,7 +12,7 @@ const RUNNERS = {
 launch(async () => {
   const [suite, ...options] = process.argv.slice(2);
   await checkEmulatorNeeds(LOOPBACK);
-  await Promise.all([startEmulators(LOOPBACK), suite === 'e2e' && prepareBrowserRun({ isMinified: false })]);
+  await Promise.all([startEmulators(LOOPBACK), suite === 'e2e' && prepareBrowserRun()]);
   await run([...RUNNERS[suite], ...options]);
   await leave(0);
 });

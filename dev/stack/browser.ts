@@ -23,12 +23,10 @@ export async function serveBuild(folder: string): Promise<string> {
 }
 
 /** Gets a browser, and serves an optimised web build of the local app at the address in APP_URL. */
-export async function prepareBrowserRun({ isMinified = true } = {}): Promise<void> {
+export async function prepareBrowserRun(): Promise<void> {
   enterLocalEnvironment();
   await installChromium();
   drawArtwork();
-  await run(['npx', 'expo', 'export', ...(isMinified ? [] : ['--no-minify']), '--platform', 'web', 'dev/app'], {
-    quiet: true,
-  });
+  await run(['npx', 'expo', 'export', 'dev/app', '--platform', 'web'], { quiet: true });
   process.env.APP_URL = await serveBuild('dev/app/dist');
 }
