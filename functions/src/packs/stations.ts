@@ -9,7 +9,7 @@ import { PackWriter } from './PackWriter';
 import { partition } from './partition';
 
 // Every write costs each open app one read. This is as seldom as keeps stock right within 20 seconds.
-export const WRITE_EVERY_MS = 15_000;
+export const WRITE_EVERY_MS = 18_000;
 
 // A listener hands over the same snapshot until its document changes, so each is checked, and logged, once.
 const checked = new WeakMap<QueryDocumentSnapshot, StationDocument | null>();

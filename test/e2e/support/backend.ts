@@ -23,7 +23,7 @@ export const SWAP_STATIONS = [
   station('far', { name: 'ตู้รังสิต', nameEn: 'Rangsit Far', ...away(25), chargedAvailable: 9 }),
 ];
 
-/** What the scheduled function does every 15 seconds. */
+/** What the scheduled function does on each of its rounds. */
 export const repack = () => packStations(local.context);
 
 export async function resetBackend(stations = SWAP_STATIONS) {
