@@ -1,6 +1,7 @@
 import { costLimit, runPricer, withOneMoreRun } from './costs';
 import type { Interpretation } from './interpret';
 import type { SoughtTerm } from './query/sought';
+import { createRecentCache } from './recent-cache';
 import { findRuns, type Run } from './runs';
 import { NO_SCORES } from './scores';
 import { addFields, createCorpus, type Corpus } from './text/corpus';
@@ -39,16 +40,29 @@ function bestRuns(corpus: Corpus, terms: SoughtTerm[], best: number): Run[] {
   return chosen.map(({ run }) => run);
 }
 
-/** Finds the terms in one displayed text, by searching it as a corpus of its own. */
-function highlightRanges(text: string, splits: SoughtTerm[][], best: number): Range[] {
+/** One displayed text as a corpus of its own. `origins` leads from each folded letter back into the text. */
+interface Searchable {
+  corpus: Corpus;
+  origins: number[];
+}
+
+function toSearchable(text: string): Searchable {
   const corpus = createCorpus(1);
   addFields(corpus, 'names', [{ item: 0, text, isTranslated: false }]);
   const origins: number[] = [];
   foldFields([text], origins);
+  return { corpus, origins };
+}
+
+// Most rows outlast a keystroke.
+const searchables = createRecentCache<Searchable>();
+
+function highlightRanges(text: string, splits: SoughtTerm[][], best: number): Range[] {
+  const { corpus, origins } = searchables.get(text, () => toSearchable(text));
+  const runs = splits.flatMap((sought) => bestRuns(corpus, sought, best));
+  if (runs.length === 0) return [];
   const matched = new Uint8Array(text.length);
-  for (const { start, end } of splits.flatMap((sought) => bestRuns(corpus, sought, best))) {
-    matched.fill(1, origins[start], (origins[end - 1] ?? 0) + 1);
-  }
+  for (const { start, end } of runs) matched.fill(1, origins[start], (origins[end - 1] ?? 0) + 1);
 
   const ranges: Range[] = [];
   for (const { 0: cluster, index: start } of text.matchAll(CLUSTER)) {
@@ -64,5 +78,6 @@ function highlightRanges(text: string, splits: SoughtTerm[][], best: number): Ra
 /** The first scores of the interpretation must be the stations'. */
 export function highlighter({ splits, scores: [stations = NO_SCORES] }: Interpretation): Highlight {
   const { best } = stations;
+  searchables.nextRound();
   return (text) => highlightRanges(text, splits, best);
 }

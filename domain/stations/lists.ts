@@ -23,10 +23,13 @@ export function unsearchedList(stations: readonly Station[], rider: Point | null
 }
 
 export function filteredList(list: StationList, keep: Keep): StationList {
-  const kept = list.all().filter(keep);
+  let kept: Station[] | undefined;
+  const all = (): Station[] => (kept ??= list.all().filter(keep));
   return {
-    count: kept.length,
-    all: () => kept,
+    get count() {
+      return all().length;
+    },
+    all,
     first: (limit, also) => list.first(limit, also ? (station) => keep(station) && also(station) : keep),
   };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ interface Props {
   onChange(checked: boolean): void;
 }
 
-export const Chip = memo(function Chip({ label, icon, checked, onChange }: Props): ReactNode {
+export function Chip({ label, icon, checked, onChange }: Props): ReactNode {
   const isNarrow = useWindowDimensions().width < sizes.narrowPhone;
   const ink = checked ? 'onAction' : 'label';
   return (
@@ -26,7 +26,7 @@ export const Chip = memo(function Chip({ label, icon, checked, onChange }: Props
       </Row>
     </Touch>
   );
-});
+}
 
 /** A choice that stands until it is tapped away. */
 export function RemovableChip({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
@@ -10,12 +10,12 @@ interface Props extends TouchProps {
   color?: ColorName;
 }
 
-export function IconButton({ icon, label, color = 'label', style, ...rest }: Props): ReactNode {
+export const IconButton = memo(function IconButton({ icon, label, color = 'label', style, ...rest }: Props): ReactNode {
   return (
     <Touch aria-label={label} style={[styles.button, style]} {...rest}>
       <Icon name={icon} color={color} />
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { searcher, startIndexing, type Searcher } from '../services/searchService';
 
-// After the first paint, and before the first keystroke.
-const INDEX_AFTER_MS = 300;
+// Indexing would otherwise compete with the drawing of the map.
+const INDEX_AFTER_MS = 1200;
 
 /** Null, and deaf to the index's progress, while it is not needed. */
 export function useSearcher(isNeeded: boolean): Searcher | null {

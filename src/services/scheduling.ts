@@ -28,3 +28,13 @@ export function runAfter(delayMs: number, start: () => () => void): () => void {
     stop?.();
   };
 }
+
+/** Does the work once the next frame is on screen, unless the result is called first. */
+export function afterPaint(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}

@@ -20,11 +20,23 @@ export const searcher: Observable<Searcher> = current;
 let nextSlice: ReturnType<typeof setTimeout> | undefined;
 let announcedAt = 0;
 
+const warmUpQueries = ['ปตท พหลโยธิน', 'phahon', 'เขตดุสิต กรุงเทพ'];
+
+/** A first search loads code and builds tables, which the rider's first keystroke would otherwise wait for. */
+function warmUp(): void {
+  const [anyStation] = stationNetwork.get().stations ?? [];
+  const query = anyStation && warmUpQueries.shift();
+  if (!query) return;
+  finder.search(query, anyStation).stations.highlight(query);
+  setTimeout(warmUp);
+}
+
 function indexSlice(): void {
   const startedAt = performance.now();
   let hasMore = finder.step();
   while (hasMore && performance.now() - startedAt < SLICE_MS) hasMore = finder.step();
   nextSlice = hasMore ? setTimeout(indexSlice) : undefined;
+  if (!hasMore) setTimeout(warmUp);
   if (hasMore && startedAt - announcedAt < ANNOUNCE_EVERY_MS) return;
   announcedAt = startedAt;
   current.set(searcherFor(hasMore));

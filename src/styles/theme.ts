@@ -32,7 +32,15 @@ export const space = {
   card: Math.min(20, Math.round(moderateScale(20, 2))),
 } as const;
 
-export const sizes = { target: 48, field: 52, header: 60, narrowPhone: 360, phoneColumn: 480, tallPhone: 700 } as const;
+export const sizes = {
+  target: 48,
+  field: 52,
+  header: 60,
+  stationRow: 78,
+  narrowPhone: 360,
+  phoneColumn: 480,
+  tallPhone: 700,
+} as const;
 export const PRESSED_OPACITY = 0.7;
 
 export const shadows = {

@@ -1,7 +1,8 @@
-import { createContext, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, memo, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { Highlight } from '../../../domain/search/highlight';
-import { colors } from '../../styles/theme';
+import { colors, fonts } from '../../styles/theme';
 import { Text, type TextProps } from '../Text';
 
 export const noHighlight: Highlight = () => [];
@@ -16,8 +17,7 @@ interface Props extends TextProps {
   fromMatch?: boolean;
 }
 
-/** Its children come before the text. */
-export function Highlighted({ text, ranges, fromMatch, children, ...rest }: Props): ReactNode {
+function MarkedText({ text, ranges, fromMatch, children, ...rest }: Props): ReactNode {
   const from = fromMatch ? text.lastIndexOf(' ', ranges[0]?.[0] ?? 0) + 1 : 0;
   return (
     <Text {...rest}>
@@ -25,13 +25,22 @@ export function Highlighted({ text, ranges, fromMatch, children, ...rest }: Prop
       {from > 0 && '…'}
       {ranges.flatMap(([start, end], index) => [
         text.slice(ranges[index - 1]?.[1] ?? from, start),
-        <Text key={index} testID="match" bold size={rest.size} color="action" style={styles.match}>
+        <NativeText key={index} testID="match" style={styles.match}>
           {text.slice(start, end)}
-        </Text>,
+        </NativeText>,
       ])}
       {text.slice(ranges.at(-1)?.[1] ?? from)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ match: { backgroundColor: colors.accentTint } });
+function areSameProps({ ranges, ...rest }: Props, { ranges: nextRanges, ...nextRest }: Props): boolean {
+  return ranges.join() === nextRanges.join() && shallowEqual(rest, nextRest);
+}
+
+/** Its children come before the text. */
+export const Highlighted = memo(MarkedText, areSameProps);
+
+const styles = StyleSheet.create({
+  match: { fontFamily: fonts.bold, color: colors.action, backgroundColor: colors.accentTint },
+});

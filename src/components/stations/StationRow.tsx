@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { placeName, type Station, type Stock } from '../../../domain/stations/station';
 import { useText } from '../../i18n/useText';
-import { colors, listRow } from '../../styles/theme';
+import { colors, listRow, sizes } from '../../styles/theme';
 import type { Surroundings } from '../../types/surroundings';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
@@ -61,7 +61,7 @@ export const StationRow = memo(function StationRow(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  row: { ...listRow, backgroundColor: colors.card },
+  row: { ...listRow, minHeight: sizes.stationRow, backgroundColor: colors.card },
   dimmed: { backgroundColor: colors.page },
   words: { flex: 1 },
 });

@@ -32,7 +32,8 @@ function firstMatch(
 export function StationWords({ station, name, area, isDimmed, trip, remarks }: Props): ReactNode {
   const highlight = use(HighlightContext);
   const nameRanges = highlight(name);
-  const unshown = nameRanges.length > 0 ? [] : [station.name, station.nameEn, station.addressEn, station.address];
+  const texts = [station.name, station.nameEn, station.addressEn, station.address];
+  const unshown = nameRanges.length > 0 ? [] : texts.filter((text) => text !== name);
   const below = firstMatch([area, ...unshown], highlight) ?? { text: area, ranges: [] };
   return (
     <>

@@ -19,6 +19,11 @@ export function describeCount(charged: number | null, t: TFunction): string {
   return charged === 0 ? t('stations.noneCharged') : t('stations.charged', { count: charged });
 }
 
+/** Adds how far the battery will go, where that is known. */
+export function withRange(label: string, rangeKm: number | null, t: TFunction): string {
+  return rangeKm === null ? label : `${label} · ~${t('common.km', { value: Math.round(rangeKm) })}`;
+}
+
 function describeClosed(opening: Opening, t: TFunction): string {
   return t(
     opening.state === 'closed' && opening.isTemporary ? 'stations.temporarilyClosed' : 'stations.obstacle.closed',

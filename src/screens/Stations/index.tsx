@@ -7,7 +7,7 @@ import { useLocationState } from '../../hooks/useLocationState';
 import { useStationNetwork, useStationRefresh, useSurroundings } from '../../hooks/useStations';
 import { useUiState } from '../../hooks/useStore';
 import { useText } from '../../i18n/useText';
-import { colors, shadows, space } from '../../styles/theme';
+import { colors, shadows, sizes, space } from '../../styles/theme';
 import type { TabProps } from '../../types/routes';
 import { modeOf, selectedIdOf, showsMap } from './finderState';
 import { useBackPress } from './hooks/useBackPress';
@@ -85,6 +85,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
           <ListPane
             {...shared}
             request={JSON.stringify([query, place, filters])}
+            likelyHeight={frame.height - frame.top - (mode === 'search' ? 0 : sizes.header)}
             hasMap={hasMap}
             onChoose={chooseStation}
             onChoosePlace={choosePlace}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { withRange } from '../../../components/stations/describe';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBattery } from '../../../hooks/useRecords';
 import { useText } from '../../../i18n/useText';
@@ -15,14 +16,12 @@ export function RidingPanel(): ReactNode {
   const { t } = useText();
   const go = useAppNavigation();
   const battery = useBattery().value;
-  const rangeKm = battery?.estRangeKm ?? null;
-  const range = rangeKm === null ? '' : ` · ~${t('common.km', { value: Math.round(rangeKm) })}`;
   return (
     <>
       <LowBatteryBanner />
       {battery && (
         <Card compact onPress={() => go.to('Battery')} style={styles.battery}>
-          <BatteryReading battery={battery} label={t('swaps.battery') + range} />
+          <BatteryReading battery={battery} label={withRange(t('swaps.battery'), battery.estRangeKm, t)} />
         </Card>
       )}
       <NearestStation />

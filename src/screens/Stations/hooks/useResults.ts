@@ -17,6 +17,8 @@ export interface Results {
   found: SearchResult | null;
   /** The stations that match and pass the filters. */
   list: StationList;
+  /** The list as it is with "Has charged batteries" off, and with it on. */
+  byChargedFilter: [off: StationList, on: StationList];
   /** How many match, before the filters. */
   matchCount: number;
   /** The chosen place, if no station is there. */
@@ -46,7 +48,7 @@ export function useResults(
   const { language } = useText().format;
   const { stations, stock, isPartial } = useStationNetwork();
   const words = tidyTyped(query) && query;
-  const searcher = useSearcher(words !== '' || place !== null);
+  const searcher = useSearcher(panel.kind === 'search' || words !== '' || place !== null);
   // New words may name another place, so the chosen one only ranks them until the search is left.
   const listedFrom = panel.kind === 'search' && words ? null : place;
 
@@ -59,18 +61,20 @@ export function useResults(
   const searched = near ?? found?.stations;
   const matches = searched ?? unsearched;
 
-  const isFiltered = filters.charged || filters.openNow;
-  const keep = useMemo(
-    () => (isFiltered ? stationFilter(filters, stock, now) : null),
-    [isFiltered, filters, stock, now],
-  );
+  const { charged, openNow } = filters;
+  const byChargedFilter = useMemo((): Results['byChargedFilter'] => {
+    const filtered = (isOn: boolean): StationList =>
+      filteredList(matches, stationFilter({ charged: isOn, openNow }, stock, now));
+    return [openNow ? filtered(false) : matches, filtered(true)];
+  }, [matches, openNow, stock, now]);
   const isIndexing = searcher?.isIndexing ?? false;
   const unsearchedOrder = place || rider ? 'distance' : 'name';
   const order = found && !near ? 'match' : unsearchedOrder;
   return useMemo(
     () => ({
       found,
-      list: keep ? filteredList(matches, keep) : matches,
+      list: byChargedFilter[charged ? 1 : 0],
+      byChargedFilter,
       matchCount: matches.count,
       emptyPlace: listedFrom && !isPartial && !isIndexing && hasNoStation(listedFrom, matches) ? listedFrom : null,
       highlight: searched?.highlight,
@@ -78,6 +82,6 @@ export function useResults(
       isIndexing,
       isPartial,
     }),
-    [found, listedFrom, matches, searched, keep, order, isIndexing, isPartial],
+    [found, listedFrom, matches, searched, byChargedFilter, charged, order, isIndexing, isPartial],
   );
 }

@@ -1,13 +1,21 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Landmark } from '../../../../domain/places/landmark';
+import type { Filters } from '../../../../domain/stations/filters';
 import { Chip, RemovableChip } from '../../../components/Chip';
+import type { IconName } from '../../../components/Icon';
 import { describePlace } from '../../../components/stations/describePlace';
 import { useUiDispatch, useUiState } from '../../../hooks/useStore';
 import { useText } from '../../../i18n/useText';
 import { filtersSet } from '../../../store/slices/finderSlice';
 import { space } from '../../../styles/theme';
 import type { Send } from '../finderState';
+
+function FilterChip({ filter, ...look }: { filter: keyof Filters; icon: IconName; label: string }): ReactNode {
+  const dispatch = useUiDispatch();
+  const isOn = useUiState((state) => state.finder.filters[filter]);
+  return <Chip {...look} checked={isOn} onChange={(checked) => dispatch(filtersSet({ [filter]: checked }))} />;
+}
 
 export const FilterChips = memo(function FilterChips({
   place,
@@ -18,8 +26,6 @@ export const FilterChips = memo(function FilterChips({
 }): ReactNode {
   const { t, format } = useText();
   const name = place && describePlace(place, t, format);
-  const dispatch = useUiDispatch();
-  const filters = useUiState((state) => state.finder.filters);
   return (
     <ScrollView
       // A new place starts the strip from its left end, where the place's chip is.
@@ -37,18 +43,8 @@ export const FilterChips = memo(function FilterChips({
           onRemove={() => send({ type: 'placeCleared' })}
         />
       )}
-      <Chip
-        icon="flash-outline"
-        label={t('stations.hasCharged')}
-        checked={filters.charged}
-        onChange={(charged) => dispatch(filtersSet({ charged }))}
-      />
-      <Chip
-        icon="time-outline"
-        label={t('stations.openNow')}
-        checked={filters.openNow}
-        onChange={(openNow) => dispatch(filtersSet({ openNow }))}
-      />
+      <FilterChip filter="charged" icon="flash-outline" label={t('stations.hasCharged')} />
+      <FilterChip filter="openNow" icon="time-outline" label={t('stations.openNow')} />
     </ScrollView>
   );
 });

@@ -27,6 +27,11 @@ export interface ListHeaderProps {
   onChoosePlace(choice: PlaceChoice): void;
 }
 
+export function shownSuggestions({ found, list }: Results, isTyping: boolean): PlaceChoice[] {
+  const offered = isTyping ? (found?.suggestions ?? []) : [];
+  return offered.slice(0, Math.max(SUGGESTIONS_ABOVE_STATIONS, offered.length - list.count));
+}
+
 /** What comes above the rows, or stands in for them. */
 export function ListHeader({
   results,
@@ -39,8 +44,7 @@ export function ListHeader({
   const { t } = useText();
   const advice = useEmptyAdvice(results);
   const { found, list, isIndexing } = results;
-  const offered = isTyping ? (found?.suggestions ?? []) : [];
-  const suggestions = offered.slice(0, Math.max(SUGGESTIONS_ABOVE_STATIONS, offered.length - list.count));
+  const suggestions = shownSuggestions(results, isTyping);
   const hasFreshFix = surroundings.position !== null && surroundings.outdatedFixAt === null;
   return (
     <>

@@ -4,6 +4,7 @@ import type { Battery } from '../../../../domain/records/back-office';
 import { isLow } from '../../../../domain/rentals/swaps';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
+import { withRange } from '../../../components/stations/describe';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useLocationRequest } from '../../../hooks/useLocationState';
@@ -17,8 +18,7 @@ const PILL_TEXT = { size: 'small', numberOfLines: 1, maxFontSizeMultiplier: 1.1 
 
 function BatteryPill({ battery }: { battery: Battery }): ReactNode {
   const { t } = useText();
-  const range = battery.estRangeKm === null ? '' : ` · ~${t('common.km', { value: Math.round(battery.estRangeKm) })}`;
-  const summary = `${battery.chargePct}%${range}`;
+  const summary = withRange(`${battery.chargePct}%`, battery.estRangeKm, t);
   const isNarrow = useWindowDimensions().width < sizes.narrowPhone;
   const color = isLow(battery) ? 'error' : 'good';
   return (

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../../../components/ErrorBoundary';
 import { StationMap, type StationMapProps } from '../../../components/map/StationMap';
+import { afterPaint } from '../../../services/scheduling';
 
 // Google's map may never say that its tiles have loaded.
 const SLOW_AFTER_MS = 10_000;
@@ -14,19 +15,14 @@ interface Props extends Omit<StationMapProps, 'onLoaded'> {
 }
 
 /** Loads the map, and reports one that is slow or fails. */
-export function MapLoader({ onStatus, ...map }: Props): ReactNode {
+export function MapLoader(props: Props): ReactNode {
+  // A map that comes out from under the list has much to catch up on, and the sheet or the cards do not wait for it.
+  const earlierProps = useDeferredValue(props);
+  const { onStatus, ...map } = earlierProps.covered ? earlierProps : props;
+
   // The cards are the answer, so they are painted before the map starts to load.
   const [isStarted, setStarted] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const frame = requestAnimationFrame(() => (timer = setTimeout(() => setStarted(true))));
-      return () => {
-        cancelAnimationFrame(frame);
-        clearTimeout(timer);
-      };
-    }, []),
-  );
+  useFocusEffect(useCallback(() => afterPaint(() => setStarted(true)), []));
 
   const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
@@ -41,10 +37,17 @@ export function MapLoader({ onStatus, ...map }: Props): ReactNode {
 
   return (
     // If this view could be flattened, aria-hidden would give the map a new parent, and Android would make it anew.
-    <View testID="map" aria-hidden={map.covered} collapsable={false} style={StyleSheet.absoluteFill}>
+    <View
+      testID="map"
+      aria-hidden={map.covered}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, map.covered && styles.covered]}
+    >
       <ErrorBoundary onError={() => onStatus('unavailable')}>
         {isStarted && <StationMap {...map} onLoaded={onLoaded} />}
       </ErrorBoundary>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ covered: { visibility: 'hidden' } });

@@ -4,63 +4,78 @@ import { StyleSheet, View } from 'react-native';
 import type { Station } from '../../../../domain/stations/station';
 import { HighlightContext, noHighlight } from '../../../components/stations/Highlighted';
 import { useLatestCallback } from '../../../components/useLatestCallback';
-import { useMyStationIds } from '../hooks/useMyStationIds';
+import { useStationNetwork } from '../../../hooks/useStations';
+import { sizes } from '../../../styles/theme';
+import { useListItems } from '../hooks/useListItems';
 import { useSteady } from '../hooks/useSteady';
-import { areSameItems, listItems, type ListItem } from '../listItems';
-import { ListHeader, type ListHeaderProps } from './ListHeader';
-import { HeaderContext, ResultRows } from './ResultRows';
-
-// FlashList lays out every item that it is given, on every keystroke.
-const FIRST_ROWS = 14;
+import type { ListItem } from '../listItems';
+import { FirstRows } from './FirstRows';
+import { ListHeader, shownSuggestions, type ListHeaderProps } from './ListHeader';
+import { ResultRows, TopContext } from './ResultRows';
 
 export interface ResultListProps extends ListHeaderProps {
   /** Changes when the rider asks for other results. */
   request: string;
+  /** Serves until the list is measured. */
+  likelyHeight: number;
   onChoose(station: Station): void;
 }
 
-export const ResultList = memo(function ResultList({ request, onChoose, ...header }: ResultListProps): ReactNode {
-  const { results, surroundings } = header;
+export const ResultList = memo(function ResultList(props: ResultListProps): ReactNode {
+  const { request, likelyHeight, onChoose, ...header } = props;
+  const { results, surroundings, isTyping } = header;
   const { value: steady, finger } = useSteady(results, request);
-  const { list, found, highlight = noHighlight } = steady;
-  const myIds = useMyStationIds();
-  const showsMine = !found && !surroundings.place;
+  const { stock } = useStationNetwork();
+  const rowProps = useMemo(() => ({ stock, surroundings, onChoose }), [stock, surroundings, onChoose]);
 
-  const [extent, setExtent] = useState({ request, limit: FIRST_ROWS });
-  const limit = extent.request === request ? extent.limit : FIRST_ROWS;
-  const extend = useLatestCallback(() => limit < list.count && setExtent({ request, limit: 3 * limit }));
-  const latest = useMemo(() => listItems(list, limit, showsMine ? myIds : null), [list, limit, showsMine, myIds]);
-  const [items, setItems] = useState(latest);
-  if (!areSameItems(items, latest)) setItems(latest);
+  const [height, setHeight] = useState(likelyHeight);
+  const room = height - shownSuggestions(results, isTyping).length * sizes.target;
+  const { first, prepared, later, hasMore, showLater, showMore } = useListItems(steady, {
+    request,
+    firstCount: Math.max(1, Math.ceil(room / sizes.stationRow)),
+    showsMine: !steady.found && !surroundings.place,
+    isTyping,
+  });
 
   const rows = useRef<FlashListRef<ListItem>>(null);
   const scrolledBy = useRef(0);
-  const [scrolledDuring, setScrolledDuring] = useState<string>();
   const followScroll = useLatestCallback((offset: number) => {
     scrolledBy.current = offset;
-    setScrolledDuring(request);
+    if (offset > 0) showLater();
     finger.scrolled();
   });
   useEffect(() => {
     if (scrolledBy.current > 0) rows.current?.scrollToOffset({ offset: 0, animated: false });
   }, [request]);
 
+  const top = (
+    <>
+      <ListHeader {...header} />
+      <FirstRows shown={first} prepared={prepared} rowProps={rowProps} />
+    </>
+  );
   return (
-    <View style={styles.fill} onTouchStart={finger.down} onTouchEnd={finger.up} onTouchCancel={finger.up}>
-      <HeaderContext value={<ListHeader {...header} />}>
-        <HighlightContext value={highlight}>
+    <View
+      style={styles.fill}
+      // A hidden tab measures nothing.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
+      onTouchStart={finger.down}
+      onTouchEnd={finger.up}
+      onTouchCancel={finger.up}
+    >
+      <TopContext value={top}>
+        <HighlightContext value={steady.highlight ?? noHighlight}>
           <ResultRows
             ref={rows}
-            items={items}
-            surroundings={surroundings}
-            hasScrolled={scrolledDuring === request}
+            items={later}
+            hasMore={hasMore}
+            rowProps={rowProps}
             finger={finger}
             onScroll={followScroll}
-            onEndReached={extend}
-            onChoose={onChoose}
+            onEndReached={showMore}
           />
         </HighlightContext>
-      </HeaderContext>
+      </TopContext>
     </View>
   );
 });

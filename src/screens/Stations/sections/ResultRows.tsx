@@ -1,69 +1,56 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { createContext, memo, use, useCallback, useState, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
-import { stockOf, type Station } from '../../../../domain/stations/station';
-import { StationRow } from '../../../components/stations/StationRow';
-import { useStationNetwork, useStationRefresh } from '../../../hooks/useStations';
-import type { Surroundings } from '../../../types/surroundings';
+import { StyleSheet, View } from 'react-native';
+import { useStationRefresh } from '../../../hooks/useStations';
+import { sizes } from '../../../styles/theme';
 import type { Finger } from '../hooks/useSteady';
 import type { ListItem } from '../listItems';
-import { SectionHeading } from './SectionHeading';
+import { ListRow, type RowProps } from './ListRow';
 
-const SCROLLING_DRAW_DISTANCE = 250;
 // Anchoring would make re-sorted results jump.
 const UNANCHORED = { disabled: true };
 
 const typeOfItem = (item: ListItem): string => typeof item;
 
-/** The header comes by context, so that a keystroke which leaves the rows as they are does not redraw the list. */
-export const HeaderContext = createContext<ReactNode>(null);
+/** The top of the list comes by context, so that a keystroke does not make FlashList measure and draw again. */
+export const TopContext = createContext<ReactNode>(null);
 
-function Header({ onHeight }: { onHeight(height: number): void }): ReactNode {
-  return <View onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>{use(HeaderContext)}</View>;
+function Top(): ReactNode {
+  return use(TopContext);
+}
+
+function RoomToScroll(): ReactNode {
+  return <View style={styles.room} />;
 }
 
 interface Props {
   ref: Ref<FlashListRef<ListItem>>;
+  /** Those below the top. */
   items: ListItem[];
-  surroundings: Surroundings;
-  /** Until the rider scrolls, no row beyond the screen's edge is drawn. */
-  hasScrolled: boolean;
+  hasMore: boolean;
+  rowProps: RowProps;
   finger: Finger;
   onScroll(offset: number): void;
   onEndReached(): void;
-  onChoose(station: Station): void;
 }
 
 export const ResultRows = memo(function ResultRows(props: Props): ReactNode {
-  const { ref, items, surroundings, hasScrolled, finger, onScroll, onEndReached, onChoose } = props;
-  const { stock } = useStationNetwork();
+  const { ref, items, hasMore, rowProps, finger, onScroll, onEndReached } = props;
   const { isRefreshing, refresh } = useStationRefresh();
   // FlashList measures where its rows start only when it renders.
-  const [, setHeaderHeight] = useState(0);
-
+  const [, setTopHeight] = useState(0);
   const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item }) =>
-      typeof item === 'string' ? (
-        <SectionHeading section={item} place={surroundings.place} />
-      ) : (
-        <StationRow
-          station={item.station}
-          stock={stockOf(stock, item.station)}
-          surroundings={surroundings}
-          isCloseMatch={item.isClose}
-          onPress={onChoose}
-        />
-      ),
-    [stock, surroundings, onChoose],
+    ({ item }) => <ListRow item={item} {...rowProps} />,
+    [rowProps],
   );
 
   return (
     <FlashList
       ref={ref}
+      testID="station-list"
       data={items}
       renderItem={renderItem}
       getItemType={typeOfItem}
-      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
@@ -72,9 +59,16 @@ export const ResultRows = memo(function ResultRows(props: Props): ReactNode {
       onScrollBeginDrag={finger.down}
       onScrollEndDrag={finger.up}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
-      onEndReachedThreshold={hasScrolled ? 1 : 0}
+      onEndReachedThreshold={1}
       onEndReached={onEndReached}
-      ListHeaderComponent={<Header onHeight={setHeaderHeight} />}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => items.length > 0 && setTopHeight(nativeEvent.layout.height)}>
+          <Top />
+        </View>
+      }
+      ListFooterComponent={hasMore ? RoomToScroll : null}
     />
   );
 });
+
+const styles = StyleSheet.create({ room: { height: 3 * sizes.stationRow } });

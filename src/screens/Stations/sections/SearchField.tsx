@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -20,6 +20,7 @@ interface Props {
 export const SearchField = memo(function SearchField({ query, mode, send, onSubmit, onBack }: Props): ReactNode {
   const { t } = useText();
   const isTyping = mode === 'search';
+  const clear = useCallback(() => send({ type: 'typed', query: '' }), [send]);
   return (
     <View style={[styles.field, showsMap(mode) && styles.floating, isTyping && styles.focused]}>
       {isTyping ? (
@@ -47,12 +48,7 @@ export const SearchField = memo(function SearchField({ query, mode, send, onSubm
         onSubmitEditing={onSubmit}
       />
       {query !== '' && (
-        <IconButton
-          icon="close-circle"
-          color="secondary"
-          label={t('stations.clearSearch')}
-          onPress={() => send({ type: 'typed', query: '' })}
-        />
+        <IconButton icon="close-circle" color="secondary" label={t('stations.clearSearch')} onPress={clear} />
       )}
     </View>
   );
