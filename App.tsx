@@ -16,6 +16,7 @@ import { MapSurfaceContext, type MapSurface } from './src/components/map/surface
 import { ToastHost } from './src/components/ToastHost';
 import { TextProvider } from './src/i18n/useText';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { StartGate } from './src/navigation/StartGate';
 import { persistor, store } from './src/store';
 import { colors, sizes } from './src/styles/theme';
 
@@ -23,7 +24,6 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ mapSurface = deviceSurface }: { mapSurface?: MapSurface | null }): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ NotoSansThai_400Regular, NotoSansThai_700Bold, ...Ionicons.font });
-  if (!fontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider style={styles.column}>
@@ -33,7 +33,9 @@ export function App({ mapSurface = deviceSurface }: { mapSurface?: MapSurface | 
             <PersistGate persistor={persistor}>
               <MapSurfaceContext value={mapSurface}>
                 <ErrorBoundary onError={SplashScreen.hide}>
-                  <RootNavigator onReady={SplashScreen.hide} />
+                  <StartGate areFontsReady={fontsLoaded || fontError !== null}>
+                    <RootNavigator onReady={SplashScreen.hide} />
+                  </StartGate>
                 </ErrorBoundary>
               </MapSurfaceContext>
               <ToastHost />

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from '../components/useReducedMotion';
 import { useSignOutWhenDeleted } from '../hooks/useAccountActions';
@@ -36,17 +36,13 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 // A list on a screen that is hidden measures its rows as empty, and so loses its place.
 const OVER_A_LIST = { detachPreviousScreen: false };
 
+/** Modules load at their first use, so with `getComponent` a start loads only the screen that it shows. */
 export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
   const { t } = useText();
   const uid = useObservable(riderId);
-  const { value: profile, isLoading } = useProfile();
+  const profile = useProfile().value;
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   useSignOutWhenDeleted();
-
-  // The splash stays until the saved sign-in and profile have been read.
-  const [started, setStarted] = useState(false);
-  if (!started && uid !== undefined && !isLoading) setStarted(true);
-  if (!started) return null;
 
   const stage = uid ? (profile?.stage ?? 'unknown') : 'signedOut';
   return (
@@ -64,30 +60,30 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
         screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
         screenLayout={guardScreen}
       >
-        {stage === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-        {stage === 'unknown' && <Stack.Screen name="Connecting" component={ConnectingScreen} />}
-        {stage === 'incomplete' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {stage === 'signedOut' && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
+        {stage === 'unknown' && <Stack.Screen name="Connecting" getComponent={() => ConnectingScreen} />}
+        {stage === 'incomplete' && <Stack.Screen name="ProfileSetup" getComponent={() => ProfileSetupScreen} />}
         {stage === 'complete' && (
           <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Models" component={ModelsScreen} />
-            <Stack.Screen name="ModelDetail" component={ModelDetailScreen} />
-            <Stack.Screen name="Checkout" component={CheckoutScreen} />
-            <Stack.Screen name="RentalDetail" component={RentalDetailScreen} options={OVER_A_LIST} />
-            <Stack.Screen name="Pickup" component={PickupScreen} />
-            <Stack.Screen name="Return" component={ReturnScreen} />
-            <Stack.Screen name="Swap" component={SwapScreen} />
-            <Stack.Screen name="SwapDetail" component={SwapDetailScreen} options={OVER_A_LIST} />
-            <Stack.Screen name="PaymentDetail" component={PaymentDetailScreen} options={OVER_A_LIST} />
-            <Stack.Screen name="Battery" component={BatteryScreen} />
-            <Stack.Screen name="Co2Report" component={Co2ReportScreen} />
-            <Stack.Screen name="EditDetails" component={EditDetailsScreen} />
-            <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
-            <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+            <Stack.Screen name="Models" getComponent={() => ModelsScreen} />
+            <Stack.Screen name="ModelDetail" getComponent={() => ModelDetailScreen} />
+            <Stack.Screen name="Checkout" getComponent={() => CheckoutScreen} />
+            <Stack.Screen name="RentalDetail" getComponent={() => RentalDetailScreen} options={OVER_A_LIST} />
+            <Stack.Screen name="Pickup" getComponent={() => PickupScreen} />
+            <Stack.Screen name="Return" getComponent={() => ReturnScreen} />
+            <Stack.Screen name="Swap" getComponent={() => SwapScreen} />
+            <Stack.Screen name="SwapDetail" getComponent={() => SwapDetailScreen} options={OVER_A_LIST} />
+            <Stack.Screen name="PaymentDetail" getComponent={() => PaymentDetailScreen} options={OVER_A_LIST} />
+            <Stack.Screen name="Battery" getComponent={() => BatteryScreen} />
+            <Stack.Screen name="Co2Report" getComponent={() => Co2ReportScreen} />
+            <Stack.Screen name="EditDetails" getComponent={() => EditDetailsScreen} />
+            <Stack.Screen name="ChangePhone" getComponent={() => ChangePhoneScreen} />
+            <Stack.Screen name="PayoutAccount" getComponent={() => PayoutAccountScreen} />
           </>
         )}
         {(stage === 'complete' || stage === 'incomplete') && (
-          <Stack.Screen name="FinalPayout" component={PayoutAccountScreen} />
+          <Stack.Screen name="FinalPayout" getComponent={() => PayoutAccountScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

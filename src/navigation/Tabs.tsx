@@ -8,6 +8,7 @@ import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { ProfileScreen } from '../screens/Profile';
 import { BrandsScreen } from '../screens/Rent/BrandsScreen';
+import { AfterPaint } from '../screens/shared/AfterPaint';
 import { StationsScreen } from '../screens/Stations';
 import type { TabRoutes } from '../types/routes';
 import { guardScreen } from './guardScreen';
@@ -35,13 +36,15 @@ export function Tabs(): ReactNode {
         screenOptions={{ headerShown: false }}
         screenLayout={guardScreen}
       >
-        <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen name="Rent" component={BrandsScreen} />
-        <Tab.Screen name="Stations" component={StationsScreen} />
-        <Tab.Screen name="History" component={HistoryScreen} />
-        <Tab.Screen name="Profile" component={ProfileScreen} />
+        <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+        <Tab.Screen name="Rent" getComponent={() => BrandsScreen} />
+        <Tab.Screen name="Stations" getComponent={() => StationsScreen} />
+        <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+        <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
       </Tab.Navigator>
-      <Background />
+      <AfterPaint>
+        <Background />
+      </AfterPaint>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { isRiding } from '../../../domain/rentals/timing';
 import { Motion } from '../../components/Motion';
 import { useOpenRental } from '../../hooks/useRecords';
 import type { TabProps } from '../../types/routes';
+import { AfterPaint } from '../shared/AfterPaint';
 import { Page } from '../shared/Page';
 import { Announcements } from './sections/Announcements';
 import { Co2Tile } from './sections/Co2Tile';
@@ -25,16 +26,21 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   }, [navigation]);
 
   const rental = useOpenRental().value;
-  return (
-    // A new stage of the rental starts at the top, where its next step is.
-    <Page key={rental?.state} root>
-      {isRiding(rental) && <RidingPanel />}
-      <Announcements />
+  const cards = (
+    <>
       <Motion effect="fadeUp">
         <RentalCard />
       </Motion>
       {!isRiding(rental) && <NearestStation />}
       <Co2Tile />
+    </>
+  );
+  return (
+    // A new stage of the rental starts at the top, where its next step is.
+    <Page key={rental?.state} root>
+      {isRiding(rental) && <RidingPanel />}
+      <Announcements />
+      {isRiding(rental) ? <AfterPaint>{cards}</AfterPaint> : cards}
     </Page>
   );
 }
