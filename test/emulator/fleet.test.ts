@@ -174,6 +174,13 @@ describe('a return “in Phuket” from Bangkok', () => {
     await expectReleased();
   });
 
+  it('is released when its time is up, also if the back office has cleared its check', async () => {
+    const { id } = await returnFromAfar();
+    await world.edit(`rentals/${id}`, { returnCheck: null });
+    await world.sweepAfter(DAY_MS);
+    await expectReleased();
+  });
+
   it('is held for as long as the back office disputes it, and released when that confirms it', async () => {
     const { id } = await returnFromAfar();
     await world.edit(`rentals/${id}`, { returnCheck: 'disputed' });

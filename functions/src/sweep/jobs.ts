@@ -92,6 +92,15 @@ const RETURN_JOBS: Job[] = [
     where: (all) => all.where('returnCheck', 'not-in', RETURN_CHECKS),
     handle: inTransaction('rentals', tidyReturnCheck),
   }),
+  // Those queries miss a hold whose returnCheck was deleted.
+  scanJob(
+    { name: 'lapsedHolds', restMs: HOUR_MS },
+    {
+      collection: 'rentals',
+      where: (all, now) => all.where('returnHeldUntil', '<=', now),
+      handle: inTransaction('rentals', releaseReturn),
+    },
+  ),
   async (sweep) => {
     if (await readNow(sweep, 'config', 'factors')) return writeMissingCo2(sweep);
     console.error('config/factors is missing or malformed, so no CO2 is being recorded');
