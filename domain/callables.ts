@@ -56,7 +56,7 @@ export const CALLABLE_INPUTS = {
   getRequestOutcome: z.object({ callable: z.enum(Object.keys(ACTION_COLLECTIONS) as ActionName[]), requestId }),
   setPayoutAccount: z.object({ payoutAccount: payoutAccountSchema }),
   deleteAccount: z.object({ payoutAccount: payoutAccountSchema.nullish() }),
-  sendSignInCode: z.object({ phone: phoneSchema, language }),
+  sendSignInCode: z.object({ phone: phoneSchema, language, challengeId: z.uuidv4().optional() }),
   checkSignInCode: z.object(provedPhone),
   changePhone: z.object(provedPhone),
   sendPasswordReset: z.object({ email: emailSchema, language }),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { FirebaseError } from 'firebase/app';
 import { createUserWithEmailAndPassword, signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 import type { Input } from '../../domain/callables';
@@ -40,6 +41,9 @@ export function signInWithEmail(email: string, password: string): Promise<void> 
 export async function sendPasswordReset(request: Input<'sendPasswordReset'>): Promise<void> {
   await call('sendPasswordReset', request);
 }
+
+/** The app makes it, so that a code can be used even when the server's answer is lost. */
+export const newChallengeId: () => string = randomUUID;
 
 /** Resolves to the challenge id, which goes with each guess. */
 export async function sendCode(request: Input<'sendSignInCode'>): Promise<string> {

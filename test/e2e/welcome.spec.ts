@@ -14,7 +14,7 @@ test('a phone signs in with a pasted message, after a failed network, a wrong co
   await page.route('**/sendSignInCode', (route) => route.abort(), { times: 1 });
   await button(page, 'Send code').click();
   await sees(page, 'No connection, try again');
-  await button(page, 'Send code').click();
+  await button(page, 'Send a new code').click();
   await sees(page, 'We sent it to 081 234 5678.');
   const [{ text }] = await latestMessages(db);
   await field(page, '6-digit code').fill(text.startsWith('0') ? '999999' : '000000');

@@ -10,8 +10,8 @@ const call = (name, input, address = 'here') => world.backend.call(name, { langu
 const check = async (attempt) => (await call('checkSignInCode', attempt)).reason ?? 'ok';
 const wrong = (attempt, by = 1) => ({ ...attempt, code: String((Number(attempt.code) + by) % 1e6).padStart(6, '0') });
 
-async function askForCode(phone = '0812345678') {
-  const { record } = await call('sendSignInCode', { phone });
+async function askForCode(phone = '0812345678', challengeId = undefined) {
+  const { record } = await call('sendSignInCode', { phone, challengeId });
   return { ...record, phone, code: /\d{6}/.exec((await latestMessages(world.db))[0].text)[0] };
 }
 
@@ -37,6 +37,13 @@ describe('a sign-in code', () => {
     );
     expect(await check({ ...attempt, phone: '0899999999' })).toBe('wrong_code');
     expect((await Promise.all([check(attempt), check(attempt)])).sort()).toEqual(['code_expired', 'ok']);
+  });
+
+  it('goes with the caller’s own challenge id, under which a new code replaces the old', async () => {
+    const challengeId = crypto.randomUUID();
+    const first = await askForCode('0812345678', challengeId);
+    const second = await askForCode('0899999999', challengeId);
+    expect([first.challengeId, await check(first), await check(second)]).toEqual([challengeId, 'wrong_code', 'ok']);
   });
 
   it('expires after five minutes', async () => {

@@ -4,7 +4,7 @@ import { write } from './doubles/firestore';
 import { phone, server } from './doubles/world';
 import { happen, launch, quit, setConnected, tap, type, wait } from './support/app';
 import { addBooking } from './support/records';
-import { book, confirmDeletion, lost, readAndTap, sees, sent, serve } from './support/rider';
+import { book, confirmDeletion, lost, readAndTap, sees, sent, serve, stalled } from './support/rider';
 
 const WELCOME = 'Swap and keep going';
 const CODE_SENT = { record: { challengeId: 'challenge' } };
@@ -175,6 +175,20 @@ describe('a sign-in code', () => {
     await tap('Sign in');
     expect(sent('checkSignInCode')).toMatchObject([{ challengeId: 'second' }]);
   });
+});
+
+test('a code can be typed when the answer to sending it was lost', async () => {
+  phone.signedInAs = null;
+  serve({ sendSignInCode: stalled, checkSignInCode: { record: { token: 'rider' } } });
+  await launch();
+  await type('Phone number', '0812345678');
+  await tap('Send code');
+  await wait(20);
+  sees('No connection, try again');
+  await type('6-digit code', '123456');
+  await tap('Sign in');
+  expect(sent('checkSignInCode')).toMatchObject([{ challengeId: sent('sendSignInCode')[0].challengeId }]);
+  sees('Ready to ride?');
 });
 
 test.each([

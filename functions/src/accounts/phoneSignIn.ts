@@ -32,16 +32,22 @@ function mobileCountry(phone: string): string | undefined {
 
 export async function sendSignInCode(
   call: Call,
-  { phone, language }: Input<'sendSignInCode'>,
+  { phone, language, challengeId = randomUUID() }: Input<'sendSignInCode'>,
 ): Promise<Outputs['sendSignInCode']> {
   if (!call.sms) throw new Refusal('sms_unavailable');
   const country = mobileCountry(phone);
   if (!country) throw new Refusal('not_mobile');
-  const challengeId = randomUUID();
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
   await transact(call, async (unit) => {
     await spendOrRefuse(unit, ...sendLimits(phone, call.address));
     if (country !== 'TH') await spendOrRefuse(unit, ['dailySendsAbroad', 'all']);
+  });
+  await call.sms.send({ to: phone, text: MESSAGES[language](code) }).catch((error: unknown) => {
+    logError('The SMS sender failed', error);
+    throw new Refusal('sms_unavailable');
+  });
+  // Only a code that was sent replaces the one before it.
+  await transact(call, async (unit) => {
     // The challenge id salts the hash and is itself never stored, so the database alone cannot reveal a code.
     unit.put('challenges', {
       id: hashOf(challengeId),
@@ -49,10 +55,6 @@ export async function sendSignInCode(
       guessesLeft: GUESSES,
       expiresAt: unit.now + VALID_MINUTES * MINUTE_MS,
     });
-  });
-  await call.sms.send({ to: phone, text: MESSAGES[language](code) }).catch((error: unknown) => {
-    logError('The SMS sender failed', error);
-    throw new Refusal('sms_unavailable');
   });
   return { challengeId };
 }

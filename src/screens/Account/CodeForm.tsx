@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { CALLABLE_INPUTS } from '../../../domain/callables';
-import { displayPhone } from '../../../domain/riders/phone';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { useAction } from '../../hooks/useAction';
@@ -11,12 +10,12 @@ import { useText } from '../../i18n/useText';
 const resolver = zodResolver(CALLABLE_INPUTS.checkSignInCode.pick({ code: true }));
 
 interface Props {
-  phone: string;
+  hint: string;
   submitLabel: string;
   onCode(code: string): Promise<void>;
 }
 
-export function CodeForm({ phone, submitLabel, onCode }: Props): ReactNode {
+export function CodeForm({ hint, submitLabel, onCode }: Props): ReactNode {
   const { t } = useText();
   const { busy, run } = useAction();
   const form = useForm({ resolver, defaultValues: { code: '' } });
@@ -27,7 +26,7 @@ export function CodeForm({ phone, submitLabel, onCode }: Props): ReactNode {
         control={form.control}
         name="code"
         label={t('welcome.code')}
-        hint={t('welcome.codeSent', { phone: displayPhone(phone) })}
+        hint={hint}
         autoFocus
         inputMode="numeric"
         autoComplete={process.env.EXPO_OS === 'android' ? 'sms-otp' : 'one-time-code'}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { CALLABLE_INPUTS, type Input } from '../../../domain/callables';
+import { displayPhone } from '../../../domain/riders/phone';
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
 import { FormField } from '../../components/FormField';
@@ -37,17 +38,17 @@ export function PhoneProof({ purpose, phoneLabel, submitLabel, prove }: Props): 
   const submit = form.handleSubmit(({ phone }) => send(phone));
 
   if (sent) {
-    const { challengeId, phone, sentAt } = sent;
+    const { challengeId, phone, sentAt, isUnconfirmed } = sent;
     return (
       <>
         <CodeForm
-          key={challengeId}
-          phone={phone}
+          key={sentAt}
+          hint={t(isUnconfirmed ? 'welcome.codeMayCome' : 'welcome.codeSent', { phone: displayPhone(phone) })}
           submitLabel={submitLabel}
           onCode={(code) => prove({ challengeId, phone, code }).then(forget)}
         />
         <ButtonPair>
-          <ResendButton sentAt={sentAt} busy={busy} onPress={() => send(phone)} />
+          <ResendButton sentAt={isUnconfirmed ? 0 : sentAt} busy={busy} onPress={() => send(phone)} />
           <Button kind="link" label={t('welcome.changePhone')} onPress={forget} />
         </ButtonPair>
       </>

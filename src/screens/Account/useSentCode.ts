@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
+import { Refusal } from '../../../domain/reasons';
 import { MINUTE_MS } from '../../../domain/time';
 import { useAction } from '../../hooks/useAction';
 import { useUiDispatch, useUiState } from '../../hooks/useStore';
 import { useText } from '../../i18n/useText';
-import { sendCode } from '../../services/authService';
+import { newChallengeId, sendCode } from '../../services/authService';
 import { serverNow } from '../../services/clockService';
 import { showToast } from '../../services/toastService';
 import { draftChanged, type SentCode } from '../../store/slices/draftSlice';
@@ -29,8 +30,15 @@ export function useSentCode(purpose: SentCode['purpose']): CodeSender {
 
   const sent = saved?.purpose === purpose ? saved : null;
   async function send(phone: string): Promise<void> {
-    const challengeId = await sendCode({ phone, language: format.language });
-    dispatch(draftChanged({ sentCode: { purpose, phone, challengeId, sentAt: serverNow() } }));
+    const challengeId = sent?.challengeId ?? newChallengeId();
+    const remember = (code: Pick<SentCode, 'challengeId' | 'isUnconfirmed'>): unknown =>
+      dispatch(draftChanged({ sentCode: { purpose, phone, sentAt: serverNow(), ...code } }));
+    try {
+      remember({ challengeId: await sendCode({ phone, language: format.language, challengeId }) });
+    } catch (error) {
+      if (error instanceof Refusal && error.reason === 'no_answer') remember({ challengeId, isUnconfirmed: true });
+      throw error;
+    }
     if (sent) showToast('success', t('welcome.resent'));
   }
   return {

@@ -7,6 +7,8 @@ export interface SentCode {
   phone: string;
   challengeId: string;
   sentAt: number;
+  /** The server's answer was lost, so the text may or may not come. */
+  isUnconfirmed?: boolean;
 }
 
 /** What the rider has begun and not finished. */
