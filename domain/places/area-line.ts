@@ -30,8 +30,13 @@ export function addressedDistrict(place: Located): District | null {
   return district;
 }
 
-function withProvince({ name, nameEn, area, areaEn }: Landmark, language: Language): string {
-  return language === 'en' ? `${nameEn}, ${areaEn}` : `${name} ${area?.replace('กรุงเทพมหานคร', 'กรุงเทพฯ')}`;
+/** Where a landmark lies, as that language writes it. Empty when that is not known. */
+export function areaOfLandmark({ area = '', areaEn = '' }: Landmark, language: Language): string {
+  return language === 'en' ? areaEn : area.replaceAll(', ', ' ').replace('กรุงเทพมหานคร', 'กรุงเทพฯ');
+}
+
+function withProvince(landmark: Landmark, language: Language): string {
+  return [placeName(landmark, language), areaOfLandmark(landmark, language)].join(language === 'en' ? ', ' : ' ');
 }
 
 /** Says where a station or a point is, in known names only. Null far from Thailand. It needs no search index. */

@@ -9,6 +9,7 @@ import { Touch } from './Touch';
 
 export interface NoticeProps {
   tone: Tone;
+  title?: string;
   message: string;
   icon?: IconName;
   /** Makes the whole notice a button. */
@@ -29,7 +30,9 @@ const ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-function Message({ tone, message, icon = ICONS[tone], action, isFloating, style }: NoticeProps): ReactNode {
+const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
+
+function Message({ tone, title, message, icon = ICONS[tone], action, isFloating, style }: NoticeProps): ReactNode {
   const { ink, ground } = tones[tone];
   const frame = [styles.notice, { backgroundColor: colors[ground] }, isFloating && styles.floating, style];
   const scaling = isFloating && COMPACT_TEXT;
@@ -37,8 +40,9 @@ function Message({ tone, message, icon = ICONS[tone], action, isFloating, style 
     <>
       <Icon name={icon} size={20} color={ink} />
       <Text fill size="small" color={ink} {...scaling}>
+        {title && <Text bold size="small" color={ink} {...scaling}>{`${title}\n`}</Text>}
         {message}
-        {action && <Text bold size="small" color="action" {...scaling}>{` ${action.label}`}</Text>}
+        {action && <Text bold size="small" color="action" {...scaling}>{` ${unbroken(action.label)}`}</Text>}
       </Text>
     </>
   );

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  StyleSheet,
+  type TextProps as NativeProps,
+  type TextStyle,
+} from 'react-native';
 import { colors, fonts, fontSizes, LINE_HEIGHT, type ColorName } from '../styles/theme';
 
 export interface TextProps extends NativeProps {
@@ -26,6 +32,11 @@ export function Text({ size = 'body', color = 'text', bold, centered, fill, styl
       {...rest}
     />
   );
+}
+
+/** Large text needs more lines for the same words. */
+export function scaledLines(lines: number): number {
+  return Math.round(lines * Math.max(1, PixelRatio.getFontScale()));
 }
 
 function stylesOf<Value>(

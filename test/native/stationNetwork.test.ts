@@ -49,11 +49,16 @@ test('a link to a station that is newer than the pack opens it, and never calls 
   expect(screen.getByRole('button', { name: 'Brand new, show more' })).toBeOnTheScreen();
 });
 
-test.each(['removed', '__x__'])('a link to the station %s says that it is not listed', async (id) => {
-  await launch(`stations/${id}`);
-  await wait(1);
-  sees('That station is no longer listed.');
-});
+test.each(['removed', '__x__'])(
+  'a link to the station %s says that it is not listed, and offers others',
+  async (id) => {
+    await launch(`stations/${id}`);
+    await wait(1);
+    sees('That station is no longer listed.');
+    await tap(/^Asok.*min/);
+    expect(screen.getByRole('button', { name: 'Asok, show more' })).toBeOnTheScreen();
+  },
+);
 
 test('behind another app it hears nothing, and it catches up on its return', async () => {
   await launch();

@@ -91,7 +91,14 @@ export function Viewfinder({ isAllowed, busy, onFailure, onType, ...scan }: Prop
         )}
       </View>
       <Row style={styles.controls}>
-        <Button kind="secondary" icon="keypad-outline" label={t('scanner.type')} onPress={onType} style={styles.type} />
+        <Button
+          kind="secondary"
+          icon="keypad-outline"
+          label={t('scanner.type')}
+          maxFontSizeMultiplier={1.2}
+          onPress={onType}
+          style={styles.type}
+        />
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}

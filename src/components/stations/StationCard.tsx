@@ -41,7 +41,14 @@ export function StationCard({ station, stock, surroundings, caption, pageLabel, 
     <View testID="station-card" style={styles.card}>
       <Touch onPress={() => onPress(station)}>
         <Row>
-          <Text bold fill size="caption" color={caption.color} numberOfLines={1} {...COMPACT_TEXT}>
+          <Text
+            bold
+            fill
+            size="caption"
+            color={caption.color}
+            numberOfLines={caption.color === 'error' ? 2 : 1}
+            {...COMPACT_TEXT}
+          >
             {caption.text}
           </Text>
           <Text size="caption" color="secondary" {...COMPACT_TEXT}>

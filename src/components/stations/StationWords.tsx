@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
 import type { Highlight } from '../../../domain/search/highlight';
 import type { Station } from '../../../domain/stations/station';
+import { scaledLines } from '../Text';
 import { HighlightContext, Highlighted } from './Highlighted';
 
 const NAME_LINES = 2;
@@ -41,12 +41,18 @@ export function StationWords({ station, name, area, isDimmed, trip, remarks }: P
         testID="station-name"
         bold={!isDimmed}
         color={isDimmed ? 'secondary' : 'text'}
-        numberOfLines={Math.round(NAME_LINES * PixelRatio.getFontScale())}
+        numberOfLines={scaledLines(NAME_LINES)}
         text={name}
         ranges={nameRanges}
       />
       {trip}
-      <Highlighted size="caption" color="secondary" numberOfLines={1} fromMatch={below.text !== area} {...below}>
+      <Highlighted
+        size="caption"
+        color="secondary"
+        numberOfLines={scaledLines(1)}
+        fromMatch={below.text !== area}
+        {...below}
+      >
         {remarks}
       </Highlighted>
     </>

@@ -10,7 +10,7 @@ export const places = defineText(
     noneThere: 'No station at {{place}}. These are the nearest.',
     outside: 'Outside {{place}}',
     farther: 'Farther away',
-    shortLink: 'A short link can’t be read offline',
+    shortLink: 'A short link holds no position',
     shortLinkHint: 'Open it in your map app, then paste the coordinates, the full link or the address here.',
     kind: {
       province: 'Province',
@@ -41,7 +41,7 @@ export const places = defineText(
     noneThere: 'ไม่มีสถานีที่ {{place}} จึงแสดงสถานีที่ใกล้ที่สุด',
     outside: 'นอกพื้นที่ {{place}}',
     farther: 'ไกลออกไป',
-    shortLink: 'อ่านลิงก์แบบย่อขณะออฟไลน์ไม่ได้',
+    shortLink: 'ลิงก์แบบย่อไม่มีพิกัด',
     shortLinkHint: 'เปิดลิงก์ในแอปแผนที่ แล้วคัดลอกพิกัด ลิงก์เต็ม หรือที่อยู่มาวางที่นี่',
     kind: {
       province: 'จังหวัด',

@@ -201,7 +201,7 @@ export const stations = defineText(
       denied: 'ยังไม่ได้อนุญาตตำแหน่ง',
       off: 'ตำแหน่งปิดอยู่',
       noAnswer: 'หาตำแหน่งไม่พบ',
-      outdated: 'ตำแหน่งของคุณเมื่อ {{age}}',
+      outdated: 'ตำแหน่งเมื่อ {{age}}',
     },
     turnOn: 'เปิดใช้',
     allowLocation: 'อนุญาตให้ไปต่อใช้ตำแหน่งในการตั้งค่า แล้วลองอีกครั้ง',

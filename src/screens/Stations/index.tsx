@@ -1,5 +1,5 @@
 import { use, useMemo, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { MapSurfaceContext } from '../../components/map/surface';
 import { Pending } from '../../components/Pending';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -74,9 +74,9 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
           <ProgressBar label={t('stations.loading')} share={progress} style={styles.progress} />
         )}
         {!stations && (
-          <View style={styles.pending}>
+          <ScrollView contentContainerStyle={styles.pending}>
             <Pending failed={!surroundings.isLive} onRetry={refresh} />
-          </View>
+          </ScrollView>
         )}
         {stations && mode === 'map' && (
           <MapNotice results={results} surroundings={surroundings} isMapSlow={mapStatus === 'slow'} />
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   opaque: { backgroundColor: colors.page, pointerEvents: 'auto' },
-  pending: { flex: 1, padding: space.page },
+  pending: { flexGrow: 1, padding: space.page },
   progress: {
     marginHorizontal: space.page,
     marginBottom: space.tight,

@@ -60,7 +60,10 @@ export function ListHeader({
       {suggestions.map((choice, at) => (
         <PlaceSuggestion key={at} {...choice} onChoose={onChoosePlace} />
       ))}
-      {advice && (advice.action || suggestions.length === 0) && <EmptyState {...advice} />}
+      {advice && suggestions.length === 0 && <EmptyState {...advice} />}
+      {advice?.action && suggestions.length > 0 && (
+        <Notice tone="neutral" icon={advice.icon} message={advice.hint} action={advice.action} style={styles.strip} />
+      )}
       {isIndexing && list.count === 0 && <Skeleton />}
     </>
   );

@@ -16,7 +16,7 @@ export function NoAnswer({ results }: { results: Results }): ReactNode {
   const { status } = useKnownLocation();
   if (advice) {
     const { icon, title, hint, action } = advice;
-    return <Notice tone="neutral" icon={icon} message={`${title}\n${hint}`} action={action} {...LOOK} />;
+    return <Notice tone="neutral" icon={icon} title={title} message={hint} action={action} {...LOOK} />;
   }
   if (results.isIndexing) return <Notice tone="neutral" message={t('common.loading')} {...LOOK} />;
   if (status !== 'locating') return <LocationNotice {...LOOK} />;

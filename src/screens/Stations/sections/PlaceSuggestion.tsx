@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { areaOfLandmark } from '../../../../domain/places/area-line';
 import type { PlaceChoice } from '../../../../domain/places/finder';
 import { knownKind, type LandmarkKind } from '../../../../domain/places/landmark';
 import { placeName } from '../../../../domain/stations/station';
 import { Icon, type IconName } from '../../../components/Icon';
 import { describeArea } from '../../../components/stations/describePlace';
-import { Text } from '../../../components/Text';
+import { scaledLines, Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useText } from '../../../i18n/useText';
 import { colors, listRow } from '../../../styles/theme';
@@ -33,16 +34,15 @@ export const PlaceSuggestion = memo(function PlaceSuggestion({ place, words, onC
   const { t, format } = useText();
   const kind = knownKind(place.kind);
   const name = placeName(place, format.language);
-  const ownArea = format.language === 'en' ? place.areaEn : place.area;
-  const area = kind === 'province' ? '' : (ownArea ?? describeArea(place, t, format));
+  const area = kind === 'province' ? '' : areaOfLandmark(place, format.language) || describeArea(place, t, format);
   return (
     <Touch testID="place-suggestion" onPress={() => onChoose({ place, words })} style={styles.row}>
       <Icon name={ICONS[kind] ?? 'flag-outline'} size={20} color="action" />
       <View style={styles.words}>
-        <Text bold color="action" numberOfLines={1}>
+        <Text bold color="action" numberOfLines={scaledLines(1)}>
           {words ? t('places.wordsNear', { words, place: name }) : t('places.near', { place: name })}
         </Text>
-        <Text size="caption" color="secondaryOnInset" numberOfLines={1}>
+        <Text size="caption" color="secondaryOnInset" numberOfLines={scaledLines(1)}>
           {t(`places.kind.${kind}`) + (area && ` · ${area}`)}
         </Text>
       </View>

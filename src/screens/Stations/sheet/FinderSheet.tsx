@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Station } from '../../../../domain/stations/station';
-import { Notice } from '../../../components/Notice';
-import { Sheet, type SheetFrame } from '../../../components/Sheet';
-import { Skeleton } from '../../../components/Skeleton';
+import type { SheetFrame } from '../../../components/Sheet';
 import { useLiveStation } from '../../../hooks/useStations';
-import { useText } from '../../../i18n/useText';
 import type { Surroundings } from '../../../types/surroundings';
 import { selectedIdOf, type Panel, type Send } from '../finderState';
 import type { Layout } from '../layout';
 import { SameSpotSheet } from './SameSpotSheet';
 import { StationSheet } from './StationSheet';
+import { UnlistedSheet } from './UnlistedSheet';
 
 interface Props {
   panel: Panel;
@@ -21,7 +19,6 @@ interface Props {
 }
 
 export function FinderSheet({ panel, selected, layout, send, ...shared }: Props): ReactNode {
-  const { t } = useText();
   const { isGone } = useLiveStation(selectedIdOf(panel));
   if (!('isExpanded' in panel)) return null;
   const frame: SheetFrame = {
@@ -33,12 +30,5 @@ export function FinderSheet({ panel, selected, layout, send, ...shared }: Props)
   };
   if (panel.kind === 'sameSpot') return <SameSpotSheet ids={panel.ids} frame={frame} {...shared} />;
   if (selected) return <StationSheet station={selected} frame={frame} {...shared} />;
-  // A link can name a station that is newer than the list.
-  return (
-    <Sheet {...frame} title={t('stations.station')}>
-      {isGone && <Notice tone="warning" message={t('stations.gone')} />}
-      {!isGone && !shared.surroundings.isLive && <Notice tone="neutral" message={t('common.loadFailedHint')} />}
-      {!isGone && shared.surroundings.isLive && <Skeleton />}
-    </Sheet>
-  );
+  return <UnlistedSheet isGone={isGone} frame={frame} {...shared} />;
 }

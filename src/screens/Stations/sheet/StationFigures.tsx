@@ -7,6 +7,9 @@ import { Text } from '../../../components/Text';
 import { useText } from '../../../i18n/useText';
 import { colors, radii, space, tones, type Tone } from '../../../styles/theme';
 
+// Any larger, and the three would not share a line on a narrow phone.
+const FIGURE_TEXT = { maxFontSizeMultiplier: 1.15 };
+
 interface FigureProps {
   value: string;
   label: string;
@@ -18,10 +21,10 @@ function Figure({ value, label, tone, spoken = `${value} ${label}` }: FigureProp
   const { ink, ground } = tones[tone ?? 'neutral'];
   return (
     <View accessible role="img" aria-label={spoken} style={[styles.figure, { backgroundColor: colors[ground] }]}>
-      <Text bold size="headline" color={tone ? ink : 'text'} maxFontSizeMultiplier={1.3} style={styles.value}>
+      <Text bold size="headline" color={tone ? ink : 'text'} {...FIGURE_TEXT} style={styles.value}>
         {value}
       </Text>
-      <Text size="caption" color={ink} maxFontSizeMultiplier={1.3}>
+      <Text size="caption" color={ink} {...FIGURE_TEXT}>
         {label}
       </Text>
     </View>

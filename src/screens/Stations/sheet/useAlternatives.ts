@@ -4,7 +4,7 @@ import type { Station } from '../../../../domain/stations/station';
 import { useNearestUsable } from '../../../hooks/useStations';
 import type { Surroundings } from '../../../types/surroundings';
 
-const OFFERED = 3;
+export const ALTERNATIVES_OFFERED = 3;
 // Closer than this, the rider is on the way there. Further off, they are planning a trip to that area.
 const ON_THE_WAY_KM = 5;
 
@@ -21,5 +21,5 @@ export function useAlternatives(unusable: Station | null, around: Surroundings):
     return { ...around, place: unusable && !isOnTheWay ? { ...unusable, kind: 'place' } : null };
   }, [unusable, around]);
   const from = unusable && (surroundings.place ?? surroundings.position);
-  return { stations: useNearestUsable(from, surroundings, OFFERED), surroundings };
+  return { stations: useNearestUsable(from, surroundings, ALTERNATIVES_OFFERED), surroundings };
 }
