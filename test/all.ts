@@ -1,12 +1,12 @@
-// Every check and suite. Those that leave a core idle share their time with another.
+// Every check and suite. Jest keeps two cores busy by itself, and the others do so in pairs.
 import { launch, leave, run } from '../dev/stack/processes';
 
-const npmRun = (script) => run(['npm', 'run', script]);
+async function runInTurn(...scripts) {
+  for (const script of scripts) await run(['npm', 'run', script]);
+}
 
 launch(async () => {
-  await Promise.all([npmRun('check').then(() => npmRun('test:unit')), npmRun('test:emulator')]);
-  await npmRun('test:native');
-  // The browser tests wait on a real clock, so the bundling gives way to them.
-  await Promise.all([npmRun('test:e2e'), run(['nice', 'npm', 'run', 'test:release'])]);
+  await Promise.all([runInTurn('test:emulator', 'test:e2e'), runInTurn('check', 'test:unit', 'test:release')]);
+  await runInTurn('test:native');
   await leave(0);
 });

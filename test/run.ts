@@ -9,10 +9,13 @@ const RUNNERS = {
   e2e: ['npx', 'playwright', 'test'],
 };
 
+// A suite is over before Java's optimising compiler earns back the time that it takes.
+process.env.JAVA_TOOL_OPTIONS = `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
+
 launch(async () => {
   const [suite, ...options] = process.argv.slice(2);
   await checkEmulatorNeeds(LOOPBACK);
-  await Promise.all([startEmulators(LOOPBACK), suite === 'e2e' && prepareBrowserRun()]);
+  await Promise.all([startEmulators(LOOPBACK), suite === 'e2e' && prepareBrowserRun('--no-minify')]);
   await run([...RUNNERS[suite], ...options]);
   await leave(0);
 });

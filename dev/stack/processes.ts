@@ -49,10 +49,10 @@ function track(child: ChildProcess): ChildProcess {
   return child.on('exit', () => running.delete(child));
 }
 
-export async function run([command = '', ...args]: string[], { quiet = false } = {}): Promise<void> {
+export async function run([command = '', ...args]: string[], { quiet = false, cwd = '.' } = {}): Promise<void> {
   if (leaving) return;
   const child = track(
-    spawn(command, args, { stdio: ['ignore', quiet ? 'ignore' : 'inherit', 'inherit'], detached: true }),
+    spawn(command, args, { cwd, stdio: ['ignore', quiet ? 'ignore' : 'inherit', 'inherit'], detached: true }),
   );
   const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) throw new SetupProblem(`${[command, ...args].join(' ')} failed.`);

@@ -35,7 +35,10 @@ function enlargeText(scale) {
 /** Checks the screen as it stands, and leaves a picture of it at `path`. */
 export async function inspect(page, path, { language, textScale = 1 }) {
   await page.evaluate(enlargeText, textScale);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   await page.screenshot({ path });
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   expect

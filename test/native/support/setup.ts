@@ -10,6 +10,9 @@ import { NOW, seed } from './records';
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'Segmenter']) Reflect.deleteProperty(Intl, name);
 Reflect.deleteProperty(Array.prototype, 'toSorted');
 
+// React takes a stack trace for each element that it makes, and jest's are a hundred frames deep.
+Error.stackTraceLimit = 10;
+
 installModules();
 connectReactNative();
 collectComplaints();
