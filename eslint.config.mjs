@@ -41,6 +41,8 @@ const notInHermes = (property, object) => ({ object, property, message: 'Hermes 
 export default defineConfig(
   globalIgnores(['**/.expo', '**/.cache', '**/dist', 'functions/lib', 'test-results']),
   expo,
+  // The import rules would otherwise parse every library, which is most of the time that lint takes.
+  { settings: { 'import/ignore': ['node_modules', '\\.(json|css)$'] } },
   // fast-check and typescript-eslint document their default exports.
   { files: ['test/**', '*.mjs'], rules: { 'import/no-named-as-default-member': 'off' } },
   {

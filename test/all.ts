@@ -1,12 +1,15 @@
-// Every check and suite. Jest keeps two cores busy by itself, and the others do so in pairs.
+// Every check and suite, in two lanes that together keep two cores busy.
 import { launch, leave, run } from '../dev/stack/processes';
 
-async function runInTurn(...scripts) {
-  for (const script of scripts) await run(['npm', 'run', script]);
+async function runInTurn(command, scripts) {
+  for (const script of scripts) await run([...command, script]);
 }
 
 launch(async () => {
-  await Promise.all([runInTurn('test:emulator', 'test:e2e'), runInTurn('check', 'test:unit', 'test:release')]);
-  await runInTurn('test:native');
+  await Promise.all([
+    runInTurn(['npm', 'run'], ['test:emulator', 'test:e2e']),
+    // Those wait on a real clock, so these give way to them.
+    runInTurn(['nice', 'npm', 'run'], ['check', 'test:unit', 'test:release', 'test:native']),
+  ]);
   await leave(0);
 });

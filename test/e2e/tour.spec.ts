@@ -15,7 +15,8 @@ test.beforeEach(async ({ page }) => {
 
 test('acceptance 12: switching from Thai to English relabels every screen without a restart', async ({ page }) => {
   await option(page, 'English').click();
-  await tour(page, 'test-results/tour-en', { language: 'en', details: VISITOR });
+  // The tour below runs axe on these same screens.
+  await tour(page, 'test-results/tour-en', { language: 'en', details: VISITOR, runsAxe: false });
 
   // Screens that are already mounted follow too.
   for (const [from, language, name] of [

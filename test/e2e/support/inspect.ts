@@ -32,14 +32,11 @@ function enlargeText(scale) {
   }
 }
 
-/** Checks the screen as it stands, and leaves a picture of it at `path`. */
-export async function inspect(page, path, { language, textScale = 1 }) {
-  await page.evaluate(enlargeText, textScale);
+async function checkAccess(page, path) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
-  await page.screenshot({ path });
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   expect
     .soft(
@@ -47,6 +44,13 @@ export async function inspect(page, path, { language, textScale = 1 }) {
       path,
     )
     .toEqual([]);
+}
+
+/** Checks the screen as it stands, and leaves a picture of it at `path`. */
+export async function inspect(page, path, { language, textScale = 1, runsAxe = true }) {
+  await page.evaluate(enlargeText, textScale);
+  if (runsAxe) await checkAccess(page, path);
+  await page.screenshot({ path });
 
   const { texts, overflowing } = await page.evaluate(readScreen);
   const foreign = sentences(textIn(language === 'th' ? 'en' : 'th'));
