@@ -30,8 +30,6 @@ const ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
-
 function Message({ tone, title, message, icon = ICONS[tone], action, isFloating, style }: NoticeProps): ReactNode {
   const { ink, ground } = tones[tone];
   const frame = [styles.notice, { backgroundColor: colors[ground] }, isFloating && styles.floating, style];
@@ -39,15 +37,21 @@ function Message({ tone, title, message, icon = ICONS[tone], action, isFloating,
   const content = (
     <>
       <Icon name={icon} size={20} color={ink} />
-      <Text fill size="small" color={ink} {...scaling}>
-        {title && <Text bold size="small" color={ink} {...scaling}>{`${title}\n`}</Text>}
-        {message}
-        {action && <Text bold size="small" color="action" {...scaling}>{` ${unbroken(action.label)}`}</Text>}
-      </Text>
+      <View style={styles.words}>
+        <Text size="small" color={ink} style={styles.sentence} {...scaling}>
+          {title && <Text bold size="small" color={ink} {...scaling}>{`${title}\n`}</Text>}
+          {message}
+        </Text>
+        {action && (
+          <Text bold size="small" color="action" style={styles.sentence} {...scaling}>
+            {action.label}
+          </Text>
+        )}
+      </View>
     </>
   );
   return action ? (
-    <Touch onPress={action.onPress} style={frame}>
+    <Touch aria-label={[title, message, action.label].filter(Boolean).join(' ')} onPress={action.onPress} style={frame}>
       {content}
     </Touch>
   ) : (
@@ -71,6 +75,9 @@ export function Notice({ onDismiss, ...notice }: NoticeProps): ReactNode {
 const styles = StyleSheet.create({
   floating: { backgroundColor: colors.card, ...shadows.floating },
   dismissible: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: radii.control },
+  // The action moves to the next line whole.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.tight },
+  sentence: { flexShrink: 1 },
   beside: { flex: 1, paddingRight: 0 },
   notice: {
     flexDirection: 'row',

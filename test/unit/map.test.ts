@@ -45,6 +45,20 @@ describe('the camera', () => {
     expect(nextCamera(located, emptied, camera, true)).toBeNull();
   });
 
+  it('closes in when nearer stations load after far ones, and widens when there is no position', () => {
+    const partial = { ...located, answers: [acrossTown] };
+    expect(nextCamera(partial, located, aimedCamera(partial), false)).toEqual(aimedCamera(located));
+    expect(nextCamera(partial, located, aimedCamera(partial), true)).toBeNull();
+    const corner = { ...lost, stations: [near] };
+    expect(nextCamera(corner, lost, aimedCamera(corner), false)).toEqual(aimedCamera(lost));
+  });
+
+  it('moves the answer clear of a notice', () => {
+    const noticed = { ...located, frame: { ...frame, top: frame.top + 60 } };
+    expect(nextCamera(located, noticed, aimedCamera(located), false)).toEqual(aimedCamera(noticed));
+    expect(nextCamera(noticed, located, aimedCamera(noticed), false)).toBeNull();
+  });
+
   it('shows the card that the rider turns to, but not one that live data moved', () => {
     expect(nextCamera(located, { ...located, page: 2 }, aimedCamera(located), true)).toBeNull();
     expect(shown(nextCamera(located, { ...located, page: 2, turns: 1 }, aimedCamera(located), true))).toContain(

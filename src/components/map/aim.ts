@@ -4,6 +4,7 @@ import { fitCamera, isInView, type Camera, type Frame } from './camera';
 
 // Close enough that the nearest stations in a dense centre stand apart.
 const BLOCK_ZOOM = 17;
+const ZOOM_SLACK = 1;
 const ANSWERS_SHOWN = 3;
 const NEIGHBOURHOOD_KM = 2;
 const SAME_TOWN_KM = 10;
@@ -69,5 +70,11 @@ export function nextCamera(before: Scene, scene: Scene, current: Camera, isHeld:
   if (isHeld && scene.turns === before.turns) return null;
   const needed = essentials(scene);
   const isAnswered = needed.length <= essentials(before).length && needed.every((at) => isInView(at, current, frame));
-  return isAnswered ? null : aimedCamera(scene);
+  const mayBeUnderNotice = frame.top > before.frame.top;
+  if (!isAnswered || mayBeUnderNotice) return aimedCamera(scene);
+  // The first stations to load may all have been far away, or all in one corner of the country.
+  const hasNews =
+    needed.length > 0 ? scene.answers[0]?.id !== before.answers[0]?.id : scene.stations !== before.stations;
+  const aimed = hasNews && !isHeld ? aimedCamera(scene) : current;
+  return Math.abs(aimed.zoom - current.zoom) > ZOOM_SLACK ? aimed : null;
 }

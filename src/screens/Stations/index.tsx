@@ -19,7 +19,7 @@ import { useSearchActions } from './hooks/useSearchActions';
 import { FilterChips } from './sections/FilterChips';
 import { ListPane } from './sections/ListPane';
 import type { MapStatus } from './sections/MapLoader';
-import { MapNotice } from './sections/MapNotice';
+import { hasMapNotice, MapNotice } from './sections/MapNotice';
 import { MapPane } from './sections/MapPane';
 import { SearchField } from './sections/SearchField';
 import { FinderSheet } from './sheet/FinderSheet';
@@ -41,7 +41,8 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
   const [mapStatus, setMapStatus] = useState<MapStatus>('fine');
   const hasMap = surface !== null && mapStatus !== 'unavailable';
   const mode = modeOf(panel, view, hasMap);
-  const { layout, frame, statusBar, onLayout } = useFinderLayout(mode, results.emptyPlace !== null);
+  const notice = { results, surroundings, isMapSlow: mapStatus === 'slow' };
+  const { layout, frame, statusBar, onLayout } = useFinderLayout(mode, hasMapNotice(notice));
   // A rider who keeps to the list never pays for loading the map.
   const [wasMapShown, setMapShown] = useState(showsMap(mode));
   if (!wasMapShown && showsMap(mode)) setMapShown(true);
@@ -78,9 +79,7 @@ export function StationsScreen(screen: TabProps<'Stations'>): ReactNode {
             <Pending failed={!surroundings.isLive} onRetry={refresh} />
           </ScrollView>
         )}
-        {stations && mode === 'map' && (
-          <MapNotice results={results} surroundings={surroundings} isMapSlow={mapStatus === 'slow'} />
-        )}
+        {stations && mode === 'map' && <MapNotice {...notice} />}
         {stations && (view === 'list' || !showsMap(mode)) && (
           <ListPane
             {...shared}

@@ -6,10 +6,12 @@ const ROOM_FOR_PIN = 100;
 /** The cards, and the buttons above them. */
 const FOOT_HEIGHT = 176;
 const FOOT_TEXT_HEIGHT = 80;
+const NOTICE_HEIGHT = 60;
 
 export interface Layout {
   lowSheetHeight: number;
   fullSheetHeight: number;
+  noticeHeight: number;
   showsSearch: boolean;
   showsChips: boolean;
   /** How much of the map is covered. */
@@ -30,6 +32,7 @@ export function finderLayout(height: number, statusBar: number, fontScale: numbe
   return {
     lowSheetHeight,
     fullSheetHeight,
+    noticeHeight: Math.round(NOTICE_HEIGHT * textScale),
     top,
     bottom,
     showsSearch: top >= belowSearch,

@@ -30,7 +30,7 @@ export function useFinderLayout(mode: Mode, hasNotice: boolean): FinderLayout {
 
   const layout = finderLayout(height, insets.top, window.fontScale, mode === 'sheetOverMap');
   const { bottom } = layout;
-  const top = layout.top + (hasNotice && mode === 'map' ? sizes.header : 0);
+  const top = layout.top + (hasNotice && mode === 'map' ? layout.noticeHeight : 0);
   const frame = useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
   return { layout, frame, statusBar: insets.top, onLayout };
 }

@@ -18,15 +18,31 @@ interface Props {
 }
 
 /** The map has room for one notice, so this is the most pressing. */
-export function MapNotice({ results, surroundings, isMapSlow }: Props): ReactNode {
+function subjectOf({ results, surroundings, isMapSlow }: Props): 'results' | 'oldFix' | 'slowMap' | 'offline' | null {
+  if (results.emptyPlace || results.found?.reading) return 'results';
+  if (surroundings.outdatedFixAt !== null) return 'oldFix';
+  if (isMapSlow) return 'slowMap';
+  return surroundings.isLive ? null : 'offline';
+}
+
+export function hasMapNotice(props: Props): boolean {
+  return subjectOf(props) !== null;
+}
+
+export function MapNotice(props: Props): ReactNode {
   const { t } = useText();
   const dispatch = useUiDispatch();
-  if (results.emptyPlace || results.found?.reading) return <ResultNotice results={results} {...LOOK} />;
-  if (surroundings.outdatedFixAt !== null) return <LocationNotice {...LOOK} />;
-  if (isMapSlow) {
-    const action = { label: t('stations.showList'), onPress: () => dispatch(viewChosen('list')) };
-    return <Notice tone="warning" message={t('stations.mapSlow')} action={action} {...LOOK} />;
+  const showList = { label: t('stations.showList'), onPress: () => dispatch(viewChosen('list')) };
+  switch (subjectOf(props)) {
+    case 'results':
+      return <ResultNotice results={props.results} {...LOOK} />;
+    case 'oldFix':
+      return <LocationNotice {...LOOK} />;
+    case 'slowMap':
+      return <Notice tone="warning" message={t('stations.mapSlow')} action={showList} {...LOOK} />;
+    case 'offline':
+      return <Notice tone="neutral" icon="cloud-offline-outline" message={t('common.offline')} {...LOOK} />;
+    case null:
+      return null;
   }
-  if (surroundings.isLive) return null;
-  return <Notice tone="neutral" icon="cloud-offline-outline" message={t('common.offline')} {...LOOK} />;
 }

@@ -68,6 +68,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
       {isSwapNext && <Button {...swap} {...FOOTER_TEXT} />}
     </ButtonPair>
   );
+  const help = <Help look="link" reference={`${name} (${station.id})`} />;
   const measuredFrom = alternatives.surroundings.place ? 'stations.nearStation' : 'stations.nearYou';
 
   return (
@@ -78,7 +79,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
         {best && <Button kind="link" {...swap} />}
         {best && <DirectionsButton kind="link" to={station} />}
         <ShareButton station={station} />
-        <Help look={best ? 'icon' : 'link'} reference={`${name} (${station.id})`} />
+        {!best && help}
       </Row>
       {swapRefusal === 'not_riding' && (
         <Text size="caption" color="secondary">
@@ -93,6 +94,7 @@ export function StationSheet({ station, surroundings, frame, onChoose }: Props):
       {best && <StationRows {...alternatives} onChoose={onChoose} />}
       <StationAddress station={station} />
       <WeekHours hours={station.hours} now={surroundings.now} />
+      {best && help}
     </Sheet>
   );
 }
