@@ -3,10 +3,15 @@ import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } fr
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../../../components/ErrorBoundary';
 import { StationMap, type StationMapProps } from '../../../components/map/StationMap';
+import type { MapSurface } from '../../../components/map/surface';
 import { afterPaint } from '../../../services/scheduling';
+import { AfterPaint } from '../../shared/AfterPaint';
 
 // Google's map may never say that its tiles have loaded.
 const SLOW_AFTER_MS = 10_000;
+
+// Until the tab is opened, the camera and the clusters are worked out and nothing is drawn.
+const BLANK_SURFACE: MapSurface = { Canvas: () => null, Marker: () => null };
 
 export type MapStatus = 'fine' | 'slow' | 'unavailable';
 
@@ -44,7 +49,9 @@ export function MapLoader(props: Props): ReactNode {
       style={[StyleSheet.absoluteFill, map.covered && styles.covered]}
     >
       <ErrorBoundary onError={() => onStatus('unavailable')}>
-        {isStarted && <StationMap {...map} onLoaded={onLoaded} />}
+        <AfterPaint>
+          <StationMap {...map} surface={isStarted ? map.surface : BLANK_SURFACE} onLoaded={onLoaded} />
+        </AfterPaint>
       </ErrorBoundary>
     </View>
   );
