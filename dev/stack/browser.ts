@@ -12,7 +12,7 @@ async function installChromium(): Promise<void> {
   if (findChromium()) return;
   if (process.getuid?.() !== 0 || !findProgram('apt-get')) return run(['npx', 'playwright', 'install', 'chromium']);
   await run(['apt-get', 'update', '-qq']);
-  await run(['env', 'DEBIAN_FRONTEND=noninteractive', 'apt-get', 'install', '-y', '-qq', 'chromium']);
+  await run(['env', 'DEBIAN_FRONTEND=noninteractive', 'apt-get', 'install', '-y', '-qq', 'chromium-headless-shell']);
 }
 
 /** Resolves to its address. */

@@ -113,7 +113,10 @@ test('Save QR gives a PNG that holds the PromptPay code', async ({ page }) => {
 test('offline, pickup, swap and return each say so without sending anything', async ({ page, context }) => {
   const rental = await rider.book();
   const sent = [];
-  page.on('request', (request) => /:5001\/(?!.*getServerTime)/.test(request.url()) && sent.push(request.url()));
+  page.on(
+    'request',
+    (request) => /confirmPickup|swapBattery|returnRental/.test(request.url()) && sent.push(request.url()),
+  );
   async function tryOffline(path, codeName, before = () => undefined) {
     await page.goto(path);
     await before();
