@@ -11,6 +11,8 @@ export const test = base.extend({
     async ({ context }, run) => {
       const faults = [];
       await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/])/, (route) => route.abort());
+      // The headless shell never reports a change of `connection`. Without that, NetInfo follows the window's events.
+      await context.addInitScript(() => delete Navigator.prototype.connection);
       context.on('weberror', (error) => faults.push(error.error().stack));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) faults.push(message.text());
