@@ -1,7 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { rideBike } from '../../dev/backOffice/bikes';
 import { idNumberOf } from '../../dev/seed/ScriptedRider';
 import { createBackend } from '../../functions/src/backend';
+import { transact } from '../../functions/src/store/UnitOfWork';
 import { MINUTE_MS } from '../../domain/time';
 import { inFreshWorld, MONDAY_NOON, outcomes, world } from '../support/world';
 import { expectBooksBalance, expectConsistent, snapshot } from './model/invariants';
@@ -28,6 +29,12 @@ it('gives a rental to one of two accounts of one person', async () => {
   const second = await world.rider('second', { idNumber: idNumberOf('first') });
   expect((await outcomes([rider.book(), second.book()])).sort()).toEqual(['id_in_use', 'ok']);
   await expectAllWell();
+});
+
+it('tries again when a read finds its transaction closed', async () => {
+  const closed = Object.assign(new Error('3 INVALID_ARGUMENT: Transaction is invalid or closed.'), { code: 3 });
+  const body = vi.fn().mockRejectedValueOnce(closed).mockResolvedValue('done');
+  expect(await transact(world.context, body)).toBe('done');
 });
 
 it('gives one battery to one of two riders', async () => {

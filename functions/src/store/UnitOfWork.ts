@@ -1,4 +1,4 @@
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 import { Refusal, type Reason } from '../../../domain/reasons';
 import { toStored } from '../../../domain/records/documents';
 import type { Fields } from '../../../domain/stored';
@@ -109,6 +109,12 @@ export class UnitOfWork {
   }
 }
 
+/** When contention aborts one read, another can fail first by finding the transaction closed. That is worth a retry too. */
+function asAbortIfClosed(error: unknown): unknown {
+  const isClosed = error instanceof Error && error.message.includes('Transaction is invalid or closed');
+  return isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
+
 /** Runs `body` in one transaction, again if another gets in its way. When it throws, nothing is written. */
 export async function transact<Result>(
   { db, clock, queue }: Context,
@@ -119,7 +125,9 @@ export async function transact<Result>(
       async (transaction) => {
         const unit = new UnitOfWork(db, transaction, clock());
         const result = await body(unit)
-          .catch((error: unknown) => (error instanceof RefusalAfterCommit ? error : Promise.reject(error)))
+          .catch((error: unknown) =>
+            error instanceof RefusalAfterCommit ? error : Promise.reject(asAbortIfClosed(error)),
+          )
           .finally(() => unit.endReads());
         unit.flush();
         return result;
