@@ -31,8 +31,9 @@ const project = (platform, files) => {
 module.exports = {
   // iOS runs every screen, and the files that test code which differs between the two.
   projects: [project('android', '*'), project('ios', '{screens,map,location,scanner,reminders,authPersistence}')],
-  // Jest would use one worker on two cores, and more than two would each compile the same files.
-  maxWorkers: 2,
+  // The browser tests have the other half. With a memory limit, even a lone worker is a process that jest can end.
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '2GB',
   // With a cold cache, the first test also waits for the whole app to be compiled, on a core that it shares.
   testTimeout: 400_000,
 };
