@@ -109,7 +109,7 @@ export class UnitOfWork {
   }
 }
 
-/** When contention aborts one read, another can fail first by finding the transaction closed. That is worth a retry too. */
+/** When contention aborts one read, another can fail first by finding the transaction closed. Both are retried. */
 function asAbortIfClosed(error: unknown): unknown {
   const isClosed = error instanceof Error && error.message.includes('Transaction is invalid or closed');
   return isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
