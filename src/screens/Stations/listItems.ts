@@ -3,6 +3,13 @@ import type { SearchHit, StationList } from '../../../domain/search/station-list
 export type Section = 'mine' | 'others' | 'outside' | 'farther';
 export type ListItem = SearchHit | Section;
 
+export interface FirstScreen {
+  /** How many stations fill it. */
+  count: number;
+  /** The rider's own stations, when those come first. */
+  myIds: ReadonlySet<string> | null;
+}
+
 /** The first `limit` stations under their section headings. Those of the rider's own come before the others. */
 export function listItems(list: StationList, limit: number, myIds: ReadonlySet<string> | null): ListItem[] {
   const mine = myIds?.size ? list.first(Math.min(limit, myIds.size), ({ id }) => myIds.has(id)) : [];

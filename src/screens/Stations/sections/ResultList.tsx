@@ -6,12 +6,14 @@ import { HighlightContext, noHighlight } from '../../../components/stations/High
 import { useLatestCallback } from '../../../components/useLatestCallback';
 import { useStationNetwork } from '../../../hooks/useStations';
 import { sizes } from '../../../styles/theme';
-import { useListItems } from '../hooks/useListItems';
+import { useFirstItems } from '../hooks/useFirstItems';
+import { useLaterItems } from '../hooks/useLaterItems';
+import { useMyStationIds } from '../hooks/useMyStationIds';
 import { useSteady } from '../hooks/useSteady';
 import type { ListItem } from '../listItems';
 import { FirstRows } from './FirstRows';
 import { ListHeader, shownSuggestions, type ListHeaderProps } from './ListHeader';
-import { ResultRows, TopContext } from './ResultRows';
+import { HasMoreContext, ResultRows, TopContext } from './ResultRows';
 
 export interface ResultListProps extends ListHeaderProps {
   /** Changes when the rider asks for other results. */
@@ -30,12 +32,13 @@ export const ResultList = memo(function ResultList(props: ResultListProps): Reac
 
   const [height, setHeight] = useState(likelyHeight);
   const room = height - shownSuggestions(results, isTyping).length * sizes.target;
-  const { first, prepared, later, hasMore, showLater, showMore } = useListItems(steady, {
-    request,
-    firstCount: Math.max(1, Math.ceil(room / sizes.stationRow)),
-    showsMine: !steady.found && !surroundings.place,
-    isTyping,
-  });
+  const myIds = useMyStationIds();
+  const firstScreen = {
+    count: Math.max(1, Math.ceil(room / sizes.stationRow)),
+    myIds: steady.found || surroundings.place ? null : myIds,
+  };
+  const { shown, prepared } = useFirstItems(steady, firstScreen, isTyping);
+  const { later, hasMore, showLater, showMore } = useLaterItems(steady.list, firstScreen, request);
 
   const rows = useRef<FlashListRef<ListItem>>(null);
   const scrolledBy = useRef(0);
@@ -51,7 +54,7 @@ export const ResultList = memo(function ResultList(props: ResultListProps): Reac
   const top = (
     <>
       <ListHeader {...header} />
-      <FirstRows shown={first} prepared={prepared} rowProps={rowProps} />
+      <FirstRows shown={shown} prepared={prepared} rowProps={rowProps} />
     </>
   );
   return (
@@ -65,15 +68,16 @@ export const ResultList = memo(function ResultList(props: ResultListProps): Reac
     >
       <TopContext value={top}>
         <HighlightContext value={steady.highlight ?? noHighlight}>
-          <ResultRows
-            ref={rows}
-            items={later}
-            hasMore={hasMore}
-            rowProps={rowProps}
-            finger={finger}
-            onScroll={followScroll}
-            onEndReached={showMore}
-          />
+          <HasMoreContext value={hasMore}>
+            <ResultRows
+              ref={rows}
+              items={later}
+              rowProps={rowProps}
+              finger={finger}
+              onScroll={followScroll}
+              onEndReached={showMore}
+            />
+          </HasMoreContext>
         </HighlightContext>
       </TopContext>
     </View>

@@ -12,22 +12,22 @@ const UNANCHORED = { disabled: true };
 
 const typeOfItem = (item: ListItem): string => typeof item;
 
-/** The top of the list comes by context, so that a keystroke does not make FlashList measure and draw again. */
+// What a keystroke changes comes by context, so that FlashList does not measure and draw again.
 export const TopContext = createContext<ReactNode>(null);
+export const HasMoreContext = createContext(false);
 
 function Top(): ReactNode {
   return use(TopContext);
 }
 
 function RoomToScroll(): ReactNode {
-  return <View style={styles.room} />;
+  return use(HasMoreContext) && <View style={styles.room} />;
 }
 
 interface Props {
   ref: Ref<FlashListRef<ListItem>>;
   /** Those below the top. */
   items: ListItem[];
-  hasMore: boolean;
   rowProps: RowProps;
   finger: Finger;
   onScroll(offset: number): void;
@@ -35,7 +35,7 @@ interface Props {
 }
 
 export const ResultRows = memo(function ResultRows(props: Props): ReactNode {
-  const { ref, items, hasMore, rowProps, finger, onScroll, onEndReached } = props;
+  const { ref, items, rowProps, finger, onScroll, onEndReached } = props;
   const { isRefreshing, refresh } = useStationRefresh();
   // FlashList measures where its rows start only when it renders.
   const [, setTopHeight] = useState(0);
@@ -66,7 +66,7 @@ export const ResultRows = memo(function ResultRows(props: Props): ReactNode {
           <Top />
         </View>
       }
-      ListFooterComponent={hasMore ? RoomToScroll : null}
+      ListFooterComponent={RoomToScroll}
     />
   );
 });
