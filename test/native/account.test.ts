@@ -175,6 +175,17 @@ describe('a sign-in code', () => {
     await tap('Sign in');
     expect(sent('checkSignInCode')).toMatchObject([{ challengeId: 'second' }]);
   });
+
+  test('keeps its typed digits until a new code has certainly been sent', async () => {
+    await wait(31);
+    await type('6-digit code', '123');
+    serve({ sendSignInCode: lost });
+    await tap('Send a new code');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('123');
+    serve({ sendSignInCode: { record: { challengeId: 'second' } } });
+    await tap('Send a new code');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
 });
 
 test('a code can be typed when the answer to sending it was lost', async () => {

@@ -33,7 +33,7 @@ interface Props {
 /** Takes a phone number, and then the code that was texted to it. */
 export function PhoneProof({ purpose, phoneLabel, submitLabel, prove }: Props): ReactNode {
   const { t } = useText();
-  const { sent, busy, send, forget } = useSentCode(purpose);
+  const { sent, resendCount, busy, send, forget } = useSentCode(purpose);
   const form = useForm({ resolver, defaultValues: { phone: '' } });
   const submit = form.handleSubmit(({ phone }) => send(phone));
 
@@ -42,7 +42,7 @@ export function PhoneProof({ purpose, phoneLabel, submitLabel, prove }: Props): 
     return (
       <>
         <CodeForm
-          key={sentAt}
+          key={resendCount}
           hint={t(isUnconfirmed ? 'welcome.codeMayCome' : 'welcome.codeSent', { phone: displayPhone(phone) })}
           submitLabel={submitLabel}
           onCode={(code) => prove({ challengeId, phone, code }).then(forget)}

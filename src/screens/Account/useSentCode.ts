@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Refusal } from '../../../domain/reasons';
 import { MINUTE_MS } from '../../../domain/time';
 import { useAction } from '../../hooks/useAction';
@@ -13,6 +13,8 @@ const CODE_LASTS_MS = 5 * MINUTE_MS;
 
 interface CodeSender {
   sent: SentCode | null;
+  /** How many times a new code has certainly taken the place of an older one. */
+  resendCount: number;
   busy: boolean;
   send(phone: string): void;
   forget(): void;
@@ -29,6 +31,7 @@ export function useSentCode(purpose: SentCode['purpose']): CodeSender {
   }, [saved, dispatch]);
 
   const sent = saved?.purpose === purpose ? saved : null;
+  const [resendCount, setResendCount] = useState(0);
   async function send(phone: string): Promise<void> {
     const challengeId = sent?.challengeId ?? newChallengeId();
     const remember = (code: Pick<SentCode, 'challengeId' | 'isUnconfirmed'>): unknown =>
@@ -39,10 +42,13 @@ export function useSentCode(purpose: SentCode['purpose']): CodeSender {
       if (error instanceof Refusal && error.reason === 'no_answer') remember({ challengeId, isUnconfirmed: true });
       throw error;
     }
-    if (sent) showToast('success', t('welcome.resent'));
+    if (!sent) return;
+    setResendCount(resendCount + 1);
+    showToast('success', t('welcome.resent'));
   }
   return {
     sent,
+    resendCount,
     busy,
     send: (phone) => void run(() => send(phone)),
     forget: () => dispatch(draftChanged({ sentCode: null })),
