@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { Platform, StyleSheet } from 'react-native';
 import { useBackgroundWork } from '../hooks/useBackgroundWork';
 import { useStarSync } from '../hooks/useStars';
 import { HistoryScreen } from '../screens/History';
@@ -13,9 +12,6 @@ import { StationsScreen } from '../screens/Stations';
 import type { TabRoutes } from '../types/routes';
 import { guardScreen } from './guardScreen';
 import { TabBar } from './TabBar';
-
-// Phones have this on already. In a browser it takes hidden tabs out of the keyboard's way.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -33,7 +29,10 @@ export function Tabs(): ReactNode {
         tabBar={(props) => <TabBar {...props} />}
         // Android makes its map anew, and can lose the markers, each time the tab leaves the window.
         detachInactiveScreens={Platform.OS !== 'android'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ navigation }) => ({
+          headerShown: false,
+          sceneStyle: !navigation.isFocused() && styles.hidden,
+        })}
         screenLayout={guardScreen}
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
@@ -48,3 +47,6 @@ export function Tabs(): ReactNode {
     </>
   );
 }
+
+// Only a browser needs this. Unlike `display`, it keeps a tab's layout, and with that a list's place.
+const styles = StyleSheet.create({ hidden: { visibility: 'hidden' } });

@@ -66,4 +66,9 @@ test('with 2,500 stations, the whole network is right within the budget of reads
   await farDown.click();
   await button(page, 'Close').click();
   expect((await farDown.boundingBox()).y).toBe(y);
+  await tab(page, 'Home').click();
+  await expect(farDown).toBeHidden();
+  await tab(page, 'Stations').click();
+  await farDown.waitFor();
+  expect((await farDown.boundingBox()).y).toBe(y);
 });
