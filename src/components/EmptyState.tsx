@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../styles/theme';
 import { Button } from './Button';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { Text } from './Text';
+
+// With larger text, the picture would push the button off a small screen.
+const MAX_FONT_SCALE_WITH_PICTURE = 1.5;
 
 export interface Advice {
   icon: IconName;
@@ -14,9 +17,10 @@ export interface Advice {
 }
 
 export function EmptyState({ icon, title, hint, action }: Advice): ReactNode {
+  const hasPicture = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_PICTURE;
   return (
     <View style={styles.state}>
-      <Disc icon={icon} size={80} ground="inset" ink="secondary" />
+      {hasPicture && <Disc icon={icon} size={80} ground="inset" ink="secondary" />}
       <Text bold centered size="title">
         {title}
       </Text>
