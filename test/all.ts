@@ -1,8 +1,8 @@
 // Every check and suite, in two lanes that together keep two cores busy.
 import { launch, leave, run } from '../dev/stack/processes';
 
-// Babel and ESLint make much short-lived garbage.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+// Babel and ESLint make much short-lived garbage, and no core is free to help collect it.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`;
 
 async function runInTurn(command, scripts) {
   for (const script of scripts) await run([...command, script]);

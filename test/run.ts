@@ -9,8 +9,8 @@ const RUNNERS = {
   e2e: ['npx', 'playwright', 'test'],
 };
 
-// A suite is over before Java's optimising compiler earns back the time that it takes.
-process.env.JAVA_TOOL_OPTIONS = `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
+// A suite is over before Java's optimising compiler and concurrent collector earn back the time that they take.
+process.env.JAVA_TOOL_OPTIONS = `-XX:TieredStopAtLevel=1 -XX:+UseSerialGC ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
 
 launch(async () => {
   const [suite, ...options] = process.argv.slice(2);

@@ -8,10 +8,13 @@ import { mount } from './mount';
 const ROUNDS = 8;
 const ROUND_MS = 10;
 const laidOut = new WeakSet();
+let needsLayout = false;
 
 export const isAndroid = Platform.OS === 'android';
 
 function layOut() {
+  if (!needsLayout) return;
+  needsLayout = false;
   const event = { nativeEvent: { layout: { x: 0, y: 0, ...phone.window } }, persist: () => undefined };
   for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
     if (!laidOut.has(view)) view.props.onLayout(event);
@@ -45,7 +48,7 @@ export async function quit() {
 export async function launch(path) {
   phone.openedBy = path ? `paitor://${path}` : null;
   const App = loadApp();
-  mount(<App />);
+  mount(<App />, () => (needsLayout = true));
   await happen();
 }
 

@@ -10,9 +10,12 @@ function checkStrings(node) {
 }
 
 /** Checks every render for a string outside Text, which the test renderer accepts and a phone's does not. */
-export function mount(element) {
+export function mount(element, onRender) {
   let view = null;
-  const check = () => [view?.toJSON()].flat().forEach(checkStrings);
+  function check() {
+    [view?.toJSON()].flat().forEach(checkStrings);
+    onRender?.();
+  }
   const wrapper = ({ children }) => (
     <Profiler id="app" onRender={check}>
       {children}
