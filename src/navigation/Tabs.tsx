@@ -29,10 +29,10 @@ export function Tabs(): ReactNode {
         tabBar={(props) => <TabBar {...props} />}
         // Android makes its map anew, and can lose the markers, each time the tab leaves the window.
         detachInactiveScreens={Platform.OS !== 'android'}
-        screenOptions={({ navigation }) => ({
-          headerShown: false,
-          sceneStyle: !navigation.isFocused() && styles.hidden,
-        })}
+        screenOptions={({ navigation, route }) => {
+          const { routes, index } = navigation.getState();
+          return { headerShown: false, sceneStyle: routes[index]?.key !== route.key && styles.hidden };
+        }}
         screenLayout={guardScreen}
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
