@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   opaque: { backgroundColor: colors.page, pointerEvents: 'auto' },
-  pending: { flexGrow: 1, padding: space.page },
+  pending: { flexGrow: 1, paddingHorizontal: space.page },
   progress: {
     marginHorizontal: space.page,
     marginBottom: space.tight,
