@@ -4,6 +4,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 import english from './assets/locales/en.json';
 import { version } from './package.json';
 import { readSettings } from './scripts/build-settings';
+import { schemaDigest } from './scripts/schema-digest';
 import { colors } from './src/styles/colors';
 
 const IDENTIFIER = 'app.paitor.rider';
@@ -82,6 +83,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
     extra: {
       ...readSettings(process.env),
       hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+      schemaDigest: schemaDigest(),
       eas: { projectId: process.env.EAS_PROJECT_ID || config.extra?.eas?.projectId },
     },
   };

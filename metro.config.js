@@ -22,9 +22,10 @@ config.transformer.getTransformOptions = async (_entries, { dev }) => {
   // A module loads when it is first used, so Home does not wait for the map, the camera or the calendar.
   return { transform: { experimentalImportSupport: true, inlineRequires: true } };
 };
-// The web build has its settings compiled in, and must never get another project's from the cache.
+// The web build has the app config compiled in, and must never get another one from the cache.
 config.cacheVersion = JSON.stringify([
   require('./package.json').version,
+  tsx.require('./scripts/schema-digest.ts', module.filename).schemaDigest(),
   Object.entries(process.env)
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),

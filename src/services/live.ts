@@ -4,6 +4,7 @@ import type { Snapshot } from '../../domain/records/documents';
 import { db } from '../firebase/app';
 import { loadCopy, saveCopy } from '../storage/savedCopy';
 import type { Live } from '../types/live';
+import { schemaDigest } from './appInfoService';
 import { listenToDocument, listenToQuery } from './listen';
 import { observable, type Observable } from './observable';
 import { riderCopy, riderId } from './sessionService';
@@ -25,12 +26,10 @@ export function documentFeed<Stored>(path: string): Feed<Stored | null> {
     listenToDocument(doc(db, path), { onServer: (snapshot) => onValue(readRecord(snapshot)), onUnavailable });
 }
 
-export function queryFeed<Stored>(
-  query: Query,
-  read: (snapshots: Snapshot[]) => Stored[] = readRecords,
-): Feed<Stored[]> {
+// As a default value, `readRecords` would load every schema before the first screen.
+export function queryFeed<Stored>(query: Query, read?: (snapshots: Snapshot[]) => Stored[]): Feed<Stored[]> {
   return (onValue, onUnavailable) =>
-    listenToQuery(query, { onServer: ({ docs }) => onValue(read(docs)), onUnavailable });
+    listenToQuery(query, { onServer: ({ docs }) => onValue(read ? read(docs) : readRecords(docs)), onUnavailable });
 }
 
 export function unavailableFeed(_: unknown, onUnavailable: () => void): () => void {
@@ -44,7 +43,7 @@ export function mapFeed<From, To>(feed: Feed<From>, convert: (value: From) => To
 
 interface Options<Value> {
   feed: Feed<Value>;
-  /** Opens the saved copy, which an earlier release may have written. Without it nothing is saved. */
+  /** Opens a copy that a release with other schemas saved. Without it nothing is saved. */
   restore?(saved: NoInfer<Value>): NoInfer<Value> | undefined;
   /** Takes out what must not be saved. */
   redact?(value: Value): Value;
@@ -53,7 +52,15 @@ interface Options<Value> {
 }
 
 export function saveValue(copy: string, value: unknown): void {
-  void saveCopy(copy, [value], { limitBytes: LIMIT_BYTES });
+  void saveCopy(copy, [value], { notes: schemaDigest, limitBytes: LIMIT_BYTES });
+}
+
+async function loadValue<Value>(copy: string, restore: Options<Value>['restore']): Promise<Value | undefined> {
+  const saved = restore && (await loadCopy<Value, string | null>(copy));
+  const value = saved?.items[0];
+  // Building the schemas would take a tenth of the app's start.
+  if (value === undefined || saved?.notes === schemaDigest) return value;
+  return restore?.(value);
 }
 
 const sources = new Map<string, unknown>();
@@ -71,8 +78,7 @@ function createSource<Value>(uid: string, name: string, options: Options<Value>)
   }
 
   async function start(): Promise<() => void> {
-    const saved = restore && (await loadCopy<Value>(copy))?.items[0];
-    state.set({ value: saved === undefined ? undefined : restore?.(saved), failed: false, isLoading: false });
+    state.set({ value: await loadValue<Value>(copy, restore), failed: false, isLoading: false });
     return feed(receive, () => state.set({ ...state.get(), failed: true }));
   }
 

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { deviceRows, FROZEN_AT, RIDERS } from '../fixtures/format1';
 import { phone } from './doubles/world';
 import { launch, listedStations, tap, wait } from './support/app';
+import { addRide } from './support/records';
+import { restartOffline, sees } from './support/rider';
 
 const ON_HOME = {
   riding: /95%/,
@@ -42,4 +44,15 @@ test('the stations, their stock, the filter and the chosen view are kept', async
 test('the catalogue and the draft are kept', async () => {
   await upgrade('refunding', 'models/lom-city');
   expect(screen.getByRole('radio', { name: /Weekly/ })).toBeChecked();
+});
+
+test('a saved record goes through its schema when, and only when, the schemas have changed', async () => {
+  addRide();
+  await launch();
+  for (const [key, row] of phone.storage) phone.storage.set(key, row.replace('"chargePct":64', '"chargePct":103'));
+  await restartOffline();
+  sees('103%');
+  phone.schemaDigest = 'next';
+  await restartOffline();
+  sees('100%');
 });

@@ -28,6 +28,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const rental = useOpenRental().value;
   const cards = (
     <>
+      <Announcements />
       <Motion effect="fadeUp">
         <RentalCard />
       </Motion>
@@ -39,7 +40,6 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
     // A new stage of the rental starts at the top, where its next step is.
     <Page key={rental?.state} root>
       {isRiding(rental) && <RidingPanel />}
-      <Announcements />
       {isRiding(rental) ? <AfterPaint>{cards}</AfterPaint> : cards}
     </Page>
   );

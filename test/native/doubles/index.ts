@@ -38,7 +38,12 @@ export const doubles = {
     get expoConfig() {
       return {
         version: '1.0.0',
-        extra: { firebase: {}, links: LINKS, hasMapsKey: { [Platform.OS]: phone.map.hasKey } },
+        extra: {
+          firebase: {},
+          links: LINKS,
+          schemaDigest: phone.schemaDigest,
+          hasMapsKey: { [Platform.OS]: phone.map.hasKey },
+        },
       };
     },
   },

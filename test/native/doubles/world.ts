@@ -28,6 +28,7 @@ export function resetWorld() {
     storage: new Map(),
     signedInAs: null,
     isConnected: true,
+    schemaDigest: 'current',
     appState: 'active',
     window: { width: 390, height: 760 },
     openedBy: null,
