@@ -16,8 +16,6 @@ export default defineConfig({
           name: 'emulator',
           include: ['test/emulator/**/*.test.ts'],
           setupFiles: 'test/support/seed-properties.ts',
-          // Each file's process ends before V8's optimising compiler earns back the time that it takes.
-          execArgv: ['--no-opt'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },

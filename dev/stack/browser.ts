@@ -25,8 +25,10 @@ export async function serveBuild(folder: string): Promise<string> {
 /** Gets a browser, and serves an optimised web build of the local app at the address in APP_URL. */
 export async function prepareBrowserRun(...exportOptions: string[]): Promise<void> {
   enterLocalEnvironment();
-  await installChromium();
   drawArtwork();
-  await run(['npx', 'expo', 'export', '--platform', 'web', ...exportOptions], { quiet: true, cwd: 'dev/app' });
+  await Promise.all([
+    installChromium(),
+    run(['npx', 'expo', 'export', '--platform', 'web', ...exportOptions], { quiet: true, cwd: 'dev/app' }),
+  ]);
   process.env.APP_URL = await serveBuild('dev/app/dist');
 }
