@@ -12,7 +12,9 @@ async function installChromium(): Promise<void> {
   if (findChromium()) return;
   if (process.getuid?.() !== 0 || !findProgram('apt-get')) return run(['npx', 'playwright', 'install', 'chromium']);
   await run(['apt-get', 'update', '-qq']);
-  await run(['env', 'DEBIAN_FRONTEND=noninteractive', 'apt-get', 'install', '-y', '-qq', 'chromium-headless-shell']);
+  // What it recommends is for a desktop: printing, power management and notifications.
+  const install = ['apt-get', 'install', '-y', '-qq', '--no-install-recommends', 'chromium-headless-shell'];
+  await run(['env', 'DEBIAN_FRONTEND=noninteractive', ...install]);
 }
 
 /** Resolves to its address. */
