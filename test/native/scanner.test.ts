@@ -3,7 +3,7 @@ import { MAX_REFUSALS } from './doubles/permission';
 import { phone, server } from './doubles/world';
 import { happen, isAndroid, launch, setAppState, tap, type } from './support/app';
 import { addRide, addSwap } from './support/records';
-import { holdUp, recordAt, sees, sent, typeCode } from './support/rider';
+import { holdUp, readAndTap, recordAt, sees, seesNo, sent, typeCode } from './support/rider';
 
 const camera = () => screen.getByTestId('camera');
 const openSwap = () => launch('swap-at/siam');
@@ -23,6 +23,15 @@ test('the station’s code, still in view, is not read as the battery’s', asyn
   await holdUp('BAT-2');
   expect(server.callable.mock.calls).toEqual(SWAP_SENT);
   expect(screen.getByText('Battery swapped')).toBeOnTheScreen();
+});
+
+test('a second tap on Confirm does not ask for the next code before it could be typed', async () => {
+  await openSwap();
+  await typeCode('Station code', 'ST-siam');
+  await tap('Confirm');
+  seesNo('Please fill this in.');
+  await readAndTap('Confirm');
+  sees('Please fill this in.');
 });
 
 test('a neighbour’s code outside the square, or one that the camera cannot place, does not count', async () => {
@@ -94,9 +103,9 @@ test('a rider who denies the camera swaps by typing both codes', async () => {
   expect(screen.queryByTestId('camera')).toBeNull();
   expect(screen.getByText(/type the code that is printed/)).toBeOnTheScreen();
   await type('Station code', 'ST-siam');
-  await tap('Confirm');
+  await readAndTap('Confirm');
   await type('Battery code', 'BAT-2');
-  await tap('Confirm');
+  await readAndTap('Confirm');
   expect(server.callable.mock.calls).toEqual(SWAP_SENT);
   expect(phone.camera.permission.questions).toBe(1);
 });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { codeSchema } from '../../../domain/codes';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
+import { GuardedButton } from '../../components/GuardedButton';
 import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
 import { Viewfinder, type Scan } from '../../components/scanner/Viewfinder';
@@ -55,7 +56,9 @@ export function ScanPage({ title, reference, hint, request, steps, children, aft
   const footer = (isTyping || request.refusal) && (
     <>
       <RequestNotice request={request} steps={steps} reference={reference} />
-      {isTyping && <Button label={t('scanner.submit')} busy={request.busy} onPress={() => submit()} />}
+      {isTyping && (
+        <GuardedButton key={scan.codeName} label={t('scanner.submit')} busy={request.busy} onPress={() => submit()} />
+      )}
     </>
   );
   return (

@@ -52,7 +52,7 @@ export function holdUp(data, { across = 0, down = 0 } = {}) {
 export async function typeCode(label, code) {
   if (screen.queryByText('Type the code')) await tap('Type the code');
   await type(label, code);
-  await tap('Confirm');
+  await readAndTap('Confirm');
 }
 
 /** Sets what each callable answers: an answer, or a function of the input. */
