@@ -1,6 +1,6 @@
 import { createFinder, type Finder } from '../../domain/places/finder';
 import { observable, type Observable } from './observable';
-import { operatorLandmarks, stationNetwork } from './stationService';
+import { lacksLandmarks, operatorLandmarks, stationNetwork } from './stationService';
 
 // Half a frame, so that neither typing nor the map waits for the index.
 const SLICE_MS = 8;
@@ -9,10 +9,15 @@ const ANNOUNCE_EVERY_MS = 400;
 /** A new object whenever the same search could give a better answer. */
 export interface Searcher extends Pick<Finder, 'search' | 'near'> {
   isIndexing: boolean;
+  lacksLandmarks: boolean;
 }
 
 const finder = createFinder();
-const searcherFor = (isIndexing: boolean): Searcher => ({ search: finder.search, near: finder.near, isIndexing });
+
+function searcherFor(isIndexing: boolean): Searcher {
+  return { search: finder.search, near: finder.near, isIndexing, lacksLandmarks: lacksLandmarks.get() };
+}
+
 const current = observable(searcherFor(true));
 
 export const searcher: Observable<Searcher> = current;
@@ -58,5 +63,6 @@ export function startIndexing(): void {
   isStarted = true;
   stationNetwork.subscribe(() => stationNetwork.get().stations !== indexedStations && reindex());
   operatorLandmarks.subscribe(reindex);
+  lacksLandmarks.subscribe(reindex);
   reindex();
 }

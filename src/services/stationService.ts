@@ -18,7 +18,7 @@ import { observable, type Observable } from './observable';
 import { runWhile } from './scheduling';
 import { riderId } from './sessionService';
 import { followPack } from './stations/followPack';
-import { missingParts, PackLoader } from './stations/PackLoader';
+import { isPartial, missingParts, PackLoader } from './stations/PackLoader';
 import { fetchHead, fetchPart } from './stations/packSource';
 import { StationStore } from './stations/StationStore';
 
@@ -31,10 +31,12 @@ const landmarkPack = new PackLoader<Landmark>(savedPacks.landmarks, fetchPart, r
 const store = new StationStore(clockOffsetMs.get);
 const landmarks = observable<readonly Landmark[]>([]);
 const areLandmarksRestored = observable(false);
+const areLandmarksPartial = observable(true);
 
 export const stationNetwork: Observable<StationNetwork> = store.network;
 /** Those that the operator has added to the built-in ones. */
 export const operatorLandmarks: Observable<readonly Landmark[]> = landmarks;
+export const lacksLandmarks: Observable<boolean> = areLandmarksPartial;
 
 // A delivery rider's app lies behind others for hours, and each update that it heard there would be billed.
 function whileInUse(start: () => () => void): () => void {
@@ -78,6 +80,7 @@ function publishLandmarks(): void {
   const { parts } = landmarkPack.state.get();
   if (parts !== publishedLandmarks) landmarks.set([...parts.values()].flat());
   publishedLandmarks = parts;
+  areLandmarksPartial.set(isPartial(landmarkPack.state.get()));
 }
 
 function followPacks(): () => void {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { write } from './doubles/firestore';
-import { phone } from './doubles/world';
+import { events, phone, server } from './doubles/world';
 import { happen, listedStations, tap, type, wait } from './support/app';
 import { cardNames, mapSays, openMap, panTo } from './support/map';
 import { addStation, NEAR_EKKAMAI, NEAR_SIAM } from './support/records';
@@ -105,4 +105,19 @@ test('an operator’s landmark is found offline, with location denied', async ()
   await submit('wombat pier');
   sees('Near Wombat Pier');
   expect(cardNames()[0]).toBe('Ekkamai');
+});
+
+test('search does not say that nothing matches while the landmarks are on their way', async () => {
+  write('landmarks/one', { kind: 'pier', name: 'Wombat Pier', ...NEAR_EKKAMAI });
+  await openMap();
+  server.areReadsStalled = true;
+  await wait(2);
+  await search('wombat');
+  sees('Not every place has loaded yet');
+
+  server.areReadsStalled = false;
+  await happen(() => events.firestore.emit());
+  sees('Near Wombat Pier');
+  await search('echidna');
+  sees('No station or place matches');
 });

@@ -20,6 +20,10 @@ export function missingParts({ head, parts }: PackState<unknown>): string[] {
   return head?.parts.map(({ id }) => id).filter((id) => !parts.has(id)) ?? [];
 }
 
+export function isPartial(pack: PackState<unknown>): boolean {
+  return !pack.head || missingParts(pack).length > 0;
+}
+
 /** Null when it is missing or damaged, which both end in fetching it again. */
 async function open<Value>(text: string | null): Promise<Value | null> {
   if (text === null) return null;

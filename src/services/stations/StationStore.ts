@@ -5,7 +5,7 @@ import { placeOf, reportOf, type StationDocument } from '../../../domain/station
 import type { Station, Stock, StockReport, StockTable } from '../../../domain/stations/station';
 import type { StationNetwork } from '../../types/stations';
 import { observable } from '../observable';
-import { missingParts, type PackState } from './PackLoader';
+import { isPartial, missingParts, type PackState } from './PackLoader';
 
 /** What a station's own document said. */
 interface Reading {
@@ -112,7 +112,7 @@ export class StationStore {
     this.network.set({
       stations: hasList ? (unchanged ?? this.places()) : null,
       stock: this.stock(),
-      isPartial: !head || missingParts(this.pack).length > 0,
+      isPartial: isPartial(this.pack),
       progress: loadedShare < 1 ? loadedShare : null,
     });
   }

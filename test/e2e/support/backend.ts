@@ -6,6 +6,7 @@ import { writeStations } from '../../../dev/seed/stations';
 import { PROJECT_ID } from '../../../dev/stack/addresses';
 import { localAdmin } from '../../../dev/stack/admin';
 import { packCatalogue } from '../../../functions/src/packs/catalogue';
+import { packLandmarks } from '../../../functions/src/packs/landmarks';
 import { packStations } from '../../../functions/src/packs/stations';
 import { emptyFirestore } from '../../../dev/stack/emulators';
 import { away, station } from '../../support/places';
@@ -33,7 +34,7 @@ export async function resetBackend(stations = SWAP_STATIONS) {
     writeStationBatteries(db, SWAP_STATIONS),
     writeCatalogue(db, process.env.APP_URL, 1),
   ]);
-  await Promise.all([repack(), packCatalogue(local.context)]);
+  await Promise.all([repack(), packLandmarks(local.context), packCatalogue(local.context)]);
 }
 
 export const setStock = (id, chargedAvailable) => db.doc(`stations/${id}`).update({ chargedAvailable }).then(repack);

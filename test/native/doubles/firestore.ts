@@ -26,7 +26,7 @@ function bill({ path }, { docs }) {
 }
 
 async function readFromServer(target) {
-  await until(() => !server.isStalled);
+  await until(() => !server.isStalled && !server.areReadsStalled);
   if (isOffline()) throw Object.assign(new Error('The client is offline.'), { code: 'unavailable' });
   const snapshot = read(target);
   bill(target, snapshot);

@@ -22,6 +22,8 @@ export function resetWorld() {
     clockAheadMs: 0,
     /** The phone has a network, on which Firestore and Auth never answer. */
     isStalled: false,
+    /** Listeners answer, and single reads, such as those of a pack's parts, wait. */
+    areReadsStalled: false,
     signIn: { email: 'rider@example.com', phoneNumber: null },
   });
   Object.assign(phone, {

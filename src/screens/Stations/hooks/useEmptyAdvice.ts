@@ -6,7 +6,8 @@ import { filtersSet } from '../../../store/slices/finderSlice';
 import type { Results } from './useResults';
 
 /** Why no station is shown, and what to do about it. Null while there are some, or may yet be. */
-export function useEmptyAdvice({ list, matchCount, found, isIndexing, isPartial }: Results): Advice | null {
+export function useEmptyAdvice(results: Results): Advice | null {
+  const { list, matchCount, found, isIndexing, isPartial, lacksLandmarks } = results;
   const { t } = useText();
   const dispatch = useUiDispatch();
   if (list.count > 0 || isIndexing) return null;
@@ -21,8 +22,10 @@ export function useEmptyAdvice({ list, matchCount, found, isIndexing, isPartial 
       action: { label: t('stations.clearFilters'), onPress: () => dispatch(filtersSet(NO_FILTERS)) },
     };
   }
-  if (isPartial)
-    return { icon: 'cloud-download-outline', title: t('stations.partial'), hint: t('stations.partialHint') };
+  if (isPartial || (found && lacksLandmarks)) {
+    const title = t(isPartial ? 'stations.partial' : 'stations.placesPartial');
+    return { icon: 'cloud-download-outline', title, hint: t('stations.partialHint') };
+  }
   if (found) return { icon: 'search-outline', title: t('stations.noMatch'), hint: t('stations.noMatchHint') };
   return { icon: 'map-outline', title: t('stations.noStations'), hint: t('stations.noStationsHint') };
 }

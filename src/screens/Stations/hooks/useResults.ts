@@ -29,6 +29,8 @@ export interface Results {
   isIndexing: boolean;
   /** Not every station has loaded. */
   isPartial: boolean;
+  /** Not every one of the operator's landmarks has loaded. */
+  lacksLandmarks: boolean;
 }
 
 const AT_A_SPOT_KM = 5;
@@ -68,6 +70,7 @@ export function useResults(
     return [openNow ? filtered(false) : matches, filtered(true)];
   }, [matches, openNow, stock, now]);
   const isIndexing = searcher?.isIndexing ?? false;
+  const lacksLandmarks = searcher?.lacksLandmarks ?? false;
   const unsearchedOrder = place || rider ? 'distance' : 'name';
   const order = found && !near ? 'match' : unsearchedOrder;
   return useMemo(
@@ -81,7 +84,8 @@ export function useResults(
       order,
       isIndexing,
       isPartial,
+      lacksLandmarks,
     }),
-    [found, listedFrom, matches, searched, byChargedFilter, charged, order, isIndexing, isPartial],
+    [found, listedFrom, matches, searched, byChargedFilter, charged, order, isIndexing, isPartial, lacksLandmarks],
   );
 }
