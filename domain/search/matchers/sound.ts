@@ -68,13 +68,11 @@ export function latinSound(letters: string, finished: boolean, isThorough: boole
     }
   }
 
-  const asWord = GAP + letters + (finished ? GAP : '');
   return {
     firstSounds: firstSoundsOf(letters),
     findAll(corpus, report) {
       findIn(corpus, false, report);
-      const isInEnglish = corpus.trustsEnglish && corpus.latin[1].letters.includes(asWord);
-      if (isThorough && !isInEnglish) findIn(corpus, true, report);
+      if (isThorough) findIn(corpus, true, report);
     },
     findAt({ sounds, fields, isTranslated }, start, report) {
       hear(sounds, start, isTranslated[sectionAt(fields, start)] ?? false, report);

@@ -24,7 +24,7 @@ export interface Corpus extends Folded {
   itemOf: number[];
   isTranslated: boolean[];
   itemCount: number;
-  /** Saves time: translated Thai is searched by sound only for words that the English lacks, and only at word starts. */
+  /** Saves time: translated Thai is searched by sound only at word starts. */
   trustsEnglish: boolean;
   /** The names come before this offset, and the addresses from it on. */
   namesEnd: number;

@@ -151,6 +151,15 @@ describe('while indexes are built', () => {
   });
 });
 
+it('hears a landmark among thousands, even when another’s English has the spelling that was typed', () => {
+  const among = finderOf(STATIONS, [
+    ...Array.from({ length: 2000 }, (_, at) => ({ kind: 'stop', name: `Stop ${at}`, ...away(20) })),
+    { kind: 'rail', name: 'MRT ลาดพร้าว 71', nameEn: 'MRT Lad Phrao 71', ...away(4) },
+    { kind: 'stop', name: 'หมู่บ้านใบไม้ ลาดพร้าว 71', nameEn: 'Leaf Village Ladprao 71', ...away(6) },
+  ]);
+  for (const query of ['ลาดพร้าว 71', 'ladprao 71']) expect(submit(query, SIAM, among).name).toBe('MRT ลาดพร้าว 71');
+});
+
 it('answers the same whether a query was typed or pasted', () => {
   const stations = generateStations(60);
   const [typedInto, pastedInto] = [finderOf(stations, LANDMARKS), finderOf(stations, LANDMARKS)];
